@@ -1,0 +1,11 @@
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from quadrat.settings import DatabaseSettings
+
+database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+
+with create_engine(database_url, poolclass=NullPool).connect() as connection:
+    context.configure(connection=connection)
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,44 @@
+"""The authenticated user of a request, with the request's transaction."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import Engine
+from sqlmodel import Session, col, update
+
+from quadrat.auth.models import Account, DeviceSession
+from quadrat.auth.tokens import TokenClaims
+from quadrat.clock import get_utc_now
+from quadrat.database import begin_user_transaction
+from quadrat.errors import ApiError, ErrorCode
+
+SESSION_LIFETIME = timedelta(days=90)
+LAST_USE_RESOLUTION = timedelta(minutes=10)
+
+
+@dataclass(frozen=True)
+class Caller:
+    session: Session
+    user_id: UUID
+    device_session_id: UUID
+
+    def get_account(self) -> Account:
+        return self.session.get_one(Account, self.user_id)
+
+
+@contextmanager
+def authenticate_caller(engine: Engine, claims: TokenClaims) -> Iterator[Caller]:
+    with begin_user_transaction(engine, claims.user_id) as session:
+        now = get_utc_now()
+        device_session = session.get(DeviceSession, claims.device_session_id)
+        if device_session is None or now - device_session.last_used_at > SESSION_LIFETIME:
+            raise ApiError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
+
+        if now - device_session.last_used_at > LAST_USE_RESOLUTION:
+            is_current = col(DeviceSession.id) == device_session.id
+            session.exec(update(DeviceSession).where(is_current).values(last_used_at=now))
+
+        yield Caller(session, claims.user_id, claims.device_session_id)

@@ -1,0 +1,99 @@
+"""Sign-in by one-time code or password. No result reveals whether an email has an account."""
+
+import hmac
+import secrets
+from datetime import timedelta
+
+from sqlmodel import Session, select
+
+from quadrat.auth.accounts import PASSWORD_CONTEXT, build_account_response
+from quadrat.auth.models import Account, AccountPassword, DeviceSession, SignInCode
+from quadrat.auth.rate_limit import enforce_hourly_limit
+from quadrat.auth.schemas import LoginRequest, SignInResponse, VerifyRequest
+from quadrat.auth.tokens import TokenClaims, encode_token
+from quadrat.clock import get_utc_now
+from quadrat.context import AppContext
+from quadrat.errors import ApiError, ErrorCode
+from quadrat.settings import Settings
+
+CODE_LIFETIME = timedelta(minutes=10)
+MAX_CODE_ATTEMPT_COUNT = 5
+
+
+def count_attempt(session: Session, key: str, max_count: int) -> None:
+    """Commit at once, so that the attempt counts even if the request then fails."""
+    enforce_hourly_limit(session, key, max_count)
+    session.commit()
+
+
+def send_code(session: Session, context: AppContext, email: str) -> None:
+    enforce_hourly_limit(session, f"code:{email}", context.settings.hourly_sign_in_limit_per_email)
+
+    code = f"{secrets.randbelow(1_000_000):06}"
+    code_hash = hash_code(email, code, context.settings)
+    expires_at = get_utc_now() + CODE_LIFETIME
+    session.merge(SignInCode(email=email, code_hash=code_hash, expires_at=expires_at))
+    session.flush()
+
+    context.mailer.send_mail(
+        email,
+        "Your Quadrat sign-in code",
+        f"Your sign-in code is {code}\n\n"
+        "It works once, for 10 minutes. If you did not ask for it, you can ignore this email.",
+    )
+
+
+def verify_code(session: Session, settings: Settings, request: VerifyRequest) -> SignInResponse:
+    invalid_code_error = ApiError(ErrorCode.INVALID_CODE, "code is incorrect or expired")
+    stored_code = session.get(SignInCode, request.email, with_for_update=True)
+    if (
+        stored_code is None
+        or stored_code.expires_at <= get_utc_now()
+        or stored_code.attempt_count >= MAX_CODE_ATTEMPT_COUNT
+    ):
+        raise invalid_code_error
+
+    code_hash = hash_code(request.email, request.code, settings)
+    if not hmac.compare_digest(stored_code.code_hash, code_hash):
+        stored_code.attempt_count += 1
+        session.commit()
+        raise invalid_code_error
+
+    session.delete(stored_code)
+    account = find_account(session, request.email) or Account(email=request.email)
+    session.add(account)
+    session.flush()
+    return start_device_session(session, settings, account, request.device_name)
+
+
+def verify_password(session: Session, settings: Settings, request: LoginRequest) -> SignInResponse:
+    count_attempt(session, f"password:{request.email}", settings.hourly_sign_in_limit_per_email)
+
+    account = find_account(session, request.email)
+    password = session.get(AccountPassword, account.id) if account else None
+    # With no hash, passlib verifies a dummy one, so the response time is the same.
+    is_valid = PASSWORD_CONTEXT.verify(
+        request.password, password.password_hash if password else None
+    )
+    if account is None or not is_valid:
+        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+
+    return start_device_session(session, settings, account, request.device_name)
+
+
+def find_account(session: Session, email: str) -> Account | None:
+    return session.exec(select(Account).where(Account.email == email)).one_or_none()
+
+
+def hash_code(email: str, code: str, settings: Settings) -> str:
+    secret = settings.token_secret.get_secret_value().encode()
+    return hmac.new(secret, f"sign-in:{email}:{code}".encode(), "sha256").hexdigest()
+
+
+def start_device_session(
+    session: Session, settings: Settings, account: Account, device_name: str
+) -> SignInResponse:
+    device_session = DeviceSession(user_id=account.id, device_name=device_name)
+    session.add(device_session)
+    token = encode_token(TokenClaims(account.id, device_session.id), settings)
+    return SignInResponse(token=token, account=build_account_response(session, account))

@@ -1,0 +1,62 @@
+"""Transactions as the login role, or as a user under row-level security."""
+
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import contextmanager
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ColumnElement, Connection, Engine, Uuid, cast, event, text
+from sqlalchemy.orm import SessionTransaction
+from sqlmodel import Session, create_engine
+
+from quadrat.settings import Settings
+
+CONNECT_TIMEOUT_S = 5
+
+SET_CALLER = text(
+    "SELECT set_config('role', app_role, true), set_config('app.user_id', :user_id, true) "
+    "FROM server_state"
+)
+
+
+class RestrictedSession(Session):
+    """A session whose every transaction runs as the application role."""
+
+
+@event.listens_for(RestrictedSession, "after_begin")
+def set_caller(session: Session, _transaction: SessionTransaction, connection: Connection) -> None:
+    connection.execute(SET_CALLER, {"user_id": str(session.info["user_id"])}).one()
+
+
+def create_database_engine(settings: Settings) -> Engine:
+    return create_engine(
+        settings.database_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        # The policies inflate cost estimates enough to trigger JIT compilation of fast queries.
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_S,
+            "options": "-c jit=off -c timezone=UTC",
+        },
+    )
+
+
+@contextmanager
+def begin_user_transaction(engine: Engine, user_id: UUID) -> Iterator[Session]:
+    with RestrictedSession(engine, info={"user_id": user_id}, expire_on_commit=False) as session:
+        yield session
+        session.commit()
+
+
+@contextmanager
+def begin_system_transaction(engine: Engine) -> Iterator[Session]:
+    """Bypass row-level security. Only for sign-in, scheduled jobs and operator commands."""
+    with Session(engine, expire_on_commit=False) as session:
+        yield session
+        session.commit()
+
+
+def build_uuid_array(ids: Iterable[UUID]) -> ColumnElement[Sequence[UUID]]:
+    """Return `ids` as one bind parameter; IN would bind each element separately."""
+    return cast(list(ids), ARRAY(Uuid))
