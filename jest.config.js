@@ -1,0 +1,31 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+process.env.TZ = 'Australia/Melbourne';
+
+// Jest loads CommonJS, so packages that ship only ES modules go through Babel.
+const ES_MODULE_PACKAGES = [
+  '@noble',
+  '@exodus',
+  '@rnmapbox',
+  '@shopify',
+  '@mapbox',
+  'uuid',
+  'd3-',
+  'internmap',
+  'ensure-string',
+  'bwip-js',
+];
+const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
+  testTimeout: 60_000,
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    ...otherPatterns,
+  ],
+};

@@ -1,0 +1,77 @@
+import { create as createAxios, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+
+import { ApiError, NetworkError } from '@/api/errors';
+import type { Schemas } from '@/types/api';
+import type { ServiceAdapters } from '@/types/coreAdapters';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
+const STATUS_OK = 200;
+const STATUS_NO_CONTENT = 204;
+
+export interface HttpClientOptions {
+  adapters: Pick<ServiceAdapters, 'sendRequest' | 'uploadFile' | 'openSocket'>;
+  apiUrl: string;
+  token?: string;
+  onUnauthenticated?: () => void;
+}
+
+export interface HttpClient {
+  request<Result = void>(method: string, path: string, body?: unknown): Promise<Result>;
+  upload(path: string, fields: Record<string, string>, bytes: Uint8Array): Promise<void>;
+  /** Sends no token, because `url` belongs to the media store. */
+  download(url: string): Promise<Uint8Array>;
+}
+
+export function createHttpClient(options: HttpClientOptions): HttpClient {
+  const { adapters, apiUrl, token, onUnauthenticated } = options;
+  const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
+  const client = createAxios({
+    adapter: adapters.sendRequest,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: null,
+  });
+
+  function send(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+    return client.request<unknown>(config).catch(throwNoResponse);
+  }
+
+  return {
+    async request<Result>(method: string, path: string, body?: unknown) {
+      const { status, data } = await send({ method, url: apiUrl + path, headers, data: body });
+      if (status === STATUS_NO_CONTENT || (status === STATUS_OK && typeof data === 'object')) {
+        return data as Result;
+      }
+      if (!isErrorResponse(data)) {
+        throw new NetworkError(`${method} ${path} got status ${status} without an API response`);
+      }
+
+      if (data.code === 'unauthenticated') onUnauthenticated?.();
+      throw new ApiError(data.code, data.message);
+    },
+
+    async upload(path, fields, bytes) {
+      const request = { url: apiUrl + path, headers, fields, bytes };
+      const status = await adapters.uploadFile(request).catch(throwNoResponse);
+      if (status !== STATUS_NO_CONTENT) throw new NetworkError(`POST ${path} got status ${status}`);
+    },
+
+    async download(url) {
+      const { status, data } = await send({
+        url,
+        responseType: 'arraybuffer',
+        timeout: DOWNLOAD_TIMEOUT_MS,
+      });
+      if (status !== STATUS_OK) throw new ApiError('not_found', `Download got status ${status}`);
+      return new Uint8Array(data as ArrayBuffer);
+    },
+  };
+}
+
+function throwNoResponse(cause: unknown): never {
+  throw new NetworkError('Request got no response', { cause });
+}
+
+function isErrorResponse(data: unknown): data is Schemas['ErrorResponse'] {
+  return typeof data === 'object' && data !== null && 'code' in data && 'message' in data;
+}

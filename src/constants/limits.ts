@@ -1,0 +1,10 @@
+export const MAX_BATCH_WRITE_COUNT = 1_000;
+export const MAX_RECORD_BYTES = 256 * 1024;
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_SHAPE_VERTEX_COUNT = 5_000;
+export const MAX_IMPORT_ROW_COUNT = 5_000;
+export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+export const MAX_SAMPLE_FIELD_COUNT = 100;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_CODE_LENGTH = 200;
+export const MAX_TEXT_LENGTH = 2_000;

@@ -1,0 +1,30 @@
+export const SECURE_KEYS = {
+  deviceKey: 'device-key',
+  signIn: 'sign-in',
+  getAccountKeys: (userId: string): string => `account-keys.${userId}`,
+};
+
+/** Scopes nest: `user/<id>/project/<id>/outbox`. */
+export const STORAGE_KEYS = {
+  // Device scope
+  preferences: 'preferences',
+  offlineAreas: 'offline-areas',
+  getUserScope: (userId: string): string => `user/${userId}`,
+
+  // User scope
+  account: 'account',
+  isRecoveryKeySaved: 'is-recovery-key-saved',
+  projectListing: 'project-listing',
+  getProjectScope: (projectId: string): string => `project/${projectId}`,
+
+  // Project scope
+  summary: 'summary',
+  keyring: 'keyring',
+  members: 'members',
+  recordCache: 'cache',
+  outbox: 'outbox',
+  mapCamera: 'map-camera',
+  mapOptions: 'map-options',
+  importHistory: 'import-history',
+  getDraft: (name: string): string => `draft/${name}`,
+};

@@ -1,0 +1,34 @@
+import { STORAGE_KEYS } from '@/constants/storageKeys';
+import { createCoreServices, type CoreServices } from '@/services/createCoreServices';
+import { LocationTracker } from '@/services/location/LocationTracker';
+import { DEFAULT_PREFERENCES, type Preferences } from '@/services/preferences/preferences';
+import { PersistedValue } from '@/services/storage/PersistedValue';
+import type { Adapters } from '@/types/adapters';
+import type { AppConfig } from '@/types/coreAdapters';
+
+export interface AppServices extends CoreServices {
+  adapters: Adapters;
+  config: AppConfig;
+  preferences: PersistedValue<Preferences>;
+  locationTracker: LocationTracker;
+}
+
+export async function createAppServices(
+  adapters: Adapters,
+  config: AppConfig,
+): Promise<AppServices> {
+  const core = await createCoreServices(adapters, config.apiUrl);
+  const preferences = await PersistedValue.load(
+    core.storage,
+    STORAGE_KEYS.preferences,
+    DEFAULT_PREFERENCES,
+  );
+  const locationPermission = await adapters.location.getPermission();
+  const locationTracker = new LocationTracker(
+    adapters.location,
+    core.connectivity,
+    locationPermission,
+  );
+
+  return { ...core, adapters, config, preferences, locationTracker };
+}

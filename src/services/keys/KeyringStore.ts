@@ -1,0 +1,51 @@
+import { attemptAsync } from 'es-toolkit';
+
+import { STORAGE_KEYS } from '@/constants/storageKeys';
+import type { UserContext } from '@/services/auth/userContext';
+import { openGrant } from '@/services/crypto/grants';
+import { Keyring } from '@/services/crypto/Keyring';
+import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+import type { Schemas } from '@/types/api';
+
+/** The keyring that this device trusts for one project. */
+export class KeyringStore {
+  private constructor(
+    private readonly context: UserContext,
+    private readonly storage: EncryptedStorage,
+    private trustedKeyring: Keyring | null,
+  ) {}
+
+  static async load(context: UserContext, storage: EncryptedStorage): Promise<KeyringStore> {
+    const dataKeys = await storage.getValue<string[]>(STORAGE_KEYS.keyring);
+    const keyring = dataKeys && (await Keyring.importKeys(context.adapters.cipher, dataKeys));
+    return new KeyringStore(context, storage, keyring);
+  }
+
+  get keyring(): Keyring | null {
+    return this.trustedKeyring;
+  }
+
+  /** Ignores a grant that is forged or does not extend the trusted keyring. */
+  async acceptGrants({ id: projectId, grants }: Schemas['ProjectResponse']): Promise<void> {
+    const { adapters, accountKeys } = this.context;
+
+    for (const { publicKey, keyVersion, ciphertext } of grants) {
+      const accountKey = accountKeys.findKey(publicKey);
+      if (!accountKey || keyVersion <= (this.trustedKeyring?.version ?? 0)) continue;
+
+      const [, keyring] = await attemptAsync(() =>
+        openGrant(adapters.cipher, projectId, ciphertext, accountKey),
+      );
+      if (!keyring || (this.trustedKeyring && !keyring.isExtensionOf(this.trustedKeyring)))
+        continue;
+
+      await this.storage.setValues({ [STORAGE_KEYS.keyring]: keyring.dataKeys });
+      this.trustedKeyring = keyring;
+    }
+  }
+
+  async removeKeyring(): Promise<void> {
+    await this.storage.removeValues([STORAGE_KEYS.keyring]);
+    this.trustedKeyring = null;
+  }
+}

@@ -1,0 +1,125 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ConnectivityStore } from '@/services/sync/connectivity';
+import type { PermissionStatus, Unsubscribe } from '@/types/coreAdapters';
+import type { LocationAdapters, LocationFix, RawFix } from '@/types/locationAdapters';
+import { coalesceCalls } from '@/utils/coalesceCalls';
+import { runInBackground } from '@/utils/errors';
+
+export const MAX_FIX_AGE_MS = 30_000;
+
+export interface LocationState {
+  permission: PermissionStatus;
+  /** The latest fix, or null once it is older than 30 s. */
+  fix: LocationFix | null;
+  /** GPS time minus the device's clock, measured from a live stream of fixes. */
+  clockOffsetMs: number;
+}
+
+/** Shares one GPS subscription, which runs only while a screen needs it in the foreground. */
+export class LocationTracker {
+  readonly state: StoreApi<LocationState>;
+
+  private readonly updateWatch = coalesceCalls(() => this.startOrStopWatch());
+  private consumerCount = 0;
+  private stopWatch: Unsubscribe | null = null;
+  private previousDelivery: { timestamp: number; uptimeMs: number } | null = null;
+  private expiryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly adapter: LocationAdapters['location'],
+    private readonly connectivity: ConnectivityStore,
+    permission: PermissionStatus,
+  ) {
+    this.state = createStore<LocationState>(() => ({ permission, fix: null, clockOffsetMs: 0 }));
+    // The user can change the permission in the system settings while the app is in the background.
+    connectivity.subscribe(() => runInBackground(this.updateWatch()));
+  }
+
+  startTracking(): Unsubscribe {
+    this.consumerCount += 1;
+    this.scheduleExpiry();
+    runInBackground(this.updateWatch());
+
+    return () => {
+      this.consumerCount -= 1;
+      runInBackground(this.updateWatch());
+    };
+  }
+
+  async requestPermission(): Promise<void> {
+    this.state.setState({ permission: await this.adapter.requestPermission() });
+    await this.updateWatch();
+  }
+
+  /** Checks the age now, so a stamp is correct even if the expiry timer is late. */
+  findFreshFix(): LocationFix | null {
+    const { fix } = this.state.getState();
+    return fix && Math.abs(this.getAgeMs(fix)) <= MAX_FIX_AGE_MS ? fix : null;
+  }
+
+  private async startOrStopWatch(): Promise<void> {
+    const permission = await this.adapter.getPermission();
+    if (permission !== this.state.getState().permission)
+      this.state.setState({ permission, fix: null });
+
+    const isNeeded =
+      permission === 'granted' &&
+      this.consumerCount > 0 &&
+      this.connectivity.getState().isForeground;
+    if (isNeeded) {
+      this.scheduleExpiry();
+      this.stopWatch ??= await this.adapter.watchPosition((fix) => this.handleFix(fix));
+      return;
+    }
+
+    this.stopWatch?.();
+    this.stopWatch = null;
+    this.previousDelivery = null;
+    clearTimeout(this.expiryTimer);
+  }
+
+  private handleFix({ accuracyM, ...rawFix }: RawFix): void {
+    // A fix without an accuracy cannot be stamped honestly, and a repeated one is no newer.
+    if (
+      accuracyM === null ||
+      accuracyM < 0 ||
+      rawFix.timestamp === this.previousDelivery?.timestamp
+    )
+      return;
+
+    if (this.continuesLiveStream(rawFix.timestamp)) {
+      this.state.setState({ clockOffsetMs: rawFix.timestamp - Date.now() });
+    }
+    this.previousDelivery = { timestamp: rawFix.timestamp, uptimeMs: performance.now() };
+
+    const fix = { ...rawFix, accuracyM };
+    if (Math.abs(this.getAgeMs(fix)) <= MAX_FIX_AGE_MS) this.state.setState({ fix });
+    this.scheduleExpiry();
+  }
+
+  /** Live fixes advance at the rate of real time, whatever the device's clock says. */
+  private continuesLiveStream(timestamp: number): boolean {
+    if (!this.previousDelivery) return false;
+
+    const elapsedMs = performance.now() - this.previousDelivery.uptimeMs;
+    return Math.abs(timestamp - this.previousDelivery.timestamp - elapsedMs) < elapsedMs / 2;
+  }
+
+  private scheduleExpiry(): void {
+    clearTimeout(this.expiryTimer);
+    const fix = this.findFreshFix();
+    if (fix) {
+      this.expiryTimer = setTimeout(
+        () => this.scheduleExpiry(),
+        MAX_FIX_AGE_MS - this.getAgeMs(fix) + 1,
+      );
+    } else if (this.state.getState().fix) {
+      this.state.setState({ fix: null });
+    }
+  }
+
+  private getAgeMs(fix: LocationFix): number {
+    return Date.now() + this.state.getState().clockOffsetMs - fix.timestamp;
+  }
+}

@@ -1,0 +1,203 @@
+import { Mutex } from 'async-mutex';
+import { attemptAsync } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { hasErrorCode } from '@/api/errors';
+import { STORAGE_KEYS } from '@/constants/storageKeys';
+import { isExpired } from '@/services/access/permissions';
+import type { UserContext } from '@/services/auth/userContext';
+import {
+  applyAccess,
+  hasUnsentWork,
+  maintainKeyring,
+  revokeAccess,
+} from '@/services/projects/projectAccess';
+import { ProjectSession } from '@/services/projects/ProjectSession';
+import { buildInitialSummary } from '@/services/projects/projectSummary';
+import { sendNewProject, type NewProject } from '@/services/projects/sendNewProject';
+import { PersistedValue } from '@/services/storage/PersistedValue';
+import type { ReceivedInvite, Schemas } from '@/types/api';
+import type { ProjectSummary } from '@/types/projects';
+import { coalesceCalls } from '@/utils/coalesceCalls';
+import { toError, UserError } from '@/utils/errors';
+
+interface DirectoryState {
+  projects: readonly ProjectSession[];
+  invites: readonly ReceivedInvite[];
+  /** False until the list has been fetched once on this device. */
+  isLoaded: boolean;
+  /** The failure of the latest refresh. */
+  error: Error | null;
+}
+
+interface StoredListing {
+  projectIds: string[];
+  invites: readonly ReceivedInvite[];
+}
+
+/** The user's projects and invites, stored for offline use. */
+export class ProjectDirectory {
+  readonly state: StoreApi<DirectoryState>;
+  readonly refreshProjects = coalesceCalls(() => this.mutex.runExclusive(() => this.runRefresh()));
+
+  private readonly mutex = new Mutex();
+  private isStopped = false;
+
+  private constructor(
+    private readonly context: UserContext,
+    private readonly listing: PersistedValue<StoredListing | null>,
+  ) {
+    this.state = createStore<DirectoryState>(() => ({
+      projects: [],
+      invites: listing.value?.invites ?? [],
+      isLoaded: listing.value !== null,
+      error: null,
+    }));
+  }
+
+  static async load(context: UserContext): Promise<ProjectDirectory> {
+    const listing = await PersistedValue.load<StoredListing | null>(
+      context.storage,
+      STORAGE_KEYS.projectListing,
+      null,
+    );
+    const directory = new ProjectDirectory(context, listing);
+
+    for (const id of listing.value?.projectIds ?? []) {
+      const storage = context.storage.createScope(STORAGE_KEYS.getProjectScope(id));
+      const summary = await storage.getValue<ProjectSummary>(STORAGE_KEYS.summary);
+      // The summary is missing if the app was killed while it removed the project.
+      if (summary) directory.addProject(await directory.loadProject(id, summary));
+    }
+    return directory;
+  }
+
+  listProjects(): readonly ProjectSession[] {
+    return this.state.getState().projects;
+  }
+
+  findProject(projectId: string): ProjectSession | undefined {
+    return this.listProjects().find(({ id }) => id === projectId);
+  }
+
+  getProject(projectId: string): ProjectSession {
+    const project = this.findProject(projectId);
+    if (!project) throw new UserError('You do not have access to this project.');
+    return project;
+  }
+
+  async createProject(newProject: NewProject): Promise<ProjectSession> {
+    const projectId = await sendNewProject(this.context, newProject);
+    await this.refreshProjects();
+    const project = this.getProject(projectId);
+    await project.sync.syncNow();
+    return project;
+  }
+
+  async acceptInvite(invite: ReceivedInvite): Promise<void> {
+    await this.context.api.acceptInvite(invite.id);
+    await this.refreshProjects();
+  }
+
+  /** A failure is reported through `state.error`. */
+  async refreshIfOnline(): Promise<void> {
+    if (this.context.connectivity.getState().isOnline) await attemptAsync(this.refreshProjects);
+  }
+
+  /** Ends expired memberships without a request, and removes lost projects that hold no work. */
+  async pruneProjects(): Promise<void> {
+    const isEnded = ({ summary }: ProjectSession) =>
+      summary.value.status === 'accessLost' || isExpired(summary.value.membership);
+    if (!this.listProjects().some(isEnded)) return;
+
+    await this.mutex.runExclusive(async () => {
+      for (const project of this.listProjects().filter(isEnded)) await this.endAccess(project);
+    });
+  }
+
+  async removeAllProjects(): Promise<void> {
+    for (const project of this.listProjects()) await this.removeProject(project);
+  }
+
+  /** Resolves when nothing is writing to storage any more. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    const stopping = this.listProjects().map((project) => project.stop());
+    await Promise.all([...stopping, this.mutex.waitForUnlock()]);
+  }
+
+  private async runRefresh(): Promise<void> {
+    if (this.isStopped) return;
+
+    try {
+      const responses = await this.fetchListing();
+      // A device trusts a new key only after the server has committed it and returns its grant.
+      if (await this.maintainKeyrings(responses)) await this.fetchListing();
+    } catch (error) {
+      this.state.setState({ error: toError(error) });
+      throw error;
+    }
+  }
+
+  private async fetchListing(): Promise<Schemas['ProjectResponse'][]> {
+    const { projects, invites, serverEpoch } = await this.context.api.listProjects();
+    const responses = projects.filter(({ membership }) => !isExpired(membership));
+
+    for (const project of this.listProjects()) {
+      if (!responses.some(({ id }) => id === project.id))
+        await this.endAccess(project, serverEpoch);
+    }
+    for (const response of responses) {
+      const knownProject = this.findProject(response.id);
+      const project =
+        knownProject ?? (await this.loadProject(response.id, buildInitialSummary(response)));
+      await applyAccess(project, response);
+      // A restored server needs this device's records even if the project is never opened.
+      if (project.replica.checkpoint.serverEpoch !== serverEpoch) project.sync.isBehind = true;
+      if (!knownProject) this.addProject(project);
+    }
+
+    await this.listing.setValue({ projectIds: this.listProjects().map(({ id }) => id), invites });
+    this.state.setState({ invites: this.listing.value?.invites, isLoaded: true, error: null });
+    return responses;
+  }
+
+  private async maintainKeyrings(responses: Schemas['ProjectResponse'][]): Promise<boolean> {
+    let hasChanged = false;
+    for (const response of responses) {
+      try {
+        if (await maintainKeyring(this.getProject(response.id), response)) hasChanged = true;
+      } catch (error) {
+        // Another Owner or Admin came first. A later refresh repeats whatever is still needed.
+        if (!hasErrorCode(error, 'key_revision_conflict')) throw error;
+        hasChanged = true;
+      }
+    }
+    return hasChanged;
+  }
+
+  private async endAccess(project: ProjectSession, serverEpoch?: string): Promise<void> {
+    await revokeAccess(project, serverEpoch);
+    if (!hasUnsentWork(project)) await this.removeProject(project);
+  }
+
+  private loadProject(id: string, summary: ProjectSummary): Promise<ProjectSession> {
+    return ProjectSession.load(
+      { id, context: this.context, refreshAccess: this.refreshProjects },
+      summary,
+    );
+  }
+
+  private addProject(project: ProjectSession): void {
+    this.state.setState(({ projects }) => ({ projects: [...projects, project] }));
+  }
+
+  private async removeProject(project: ProjectSession): Promise<void> {
+    await project.photoFiles.removeAllImages();
+    await project.storage.clear();
+    this.state.setState(({ projects }) => ({
+      projects: projects.filter((other) => other !== project),
+    }));
+    await project.stop();
+  }
+}

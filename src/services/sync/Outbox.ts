@@ -1,0 +1,71 @@
+import { uniqBy } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+import { SegmentedList } from '@/services/storage/SegmentedList';
+import type { OutboxEntry, OutboxStatus } from '@/types/sync';
+
+export function isPending({ status }: OutboxEntry): boolean {
+  return status === 'pending';
+}
+
+export function isRejected({ status }: OutboxEntry): boolean {
+  return status === 'forbidden' || status === 'invalid';
+}
+
+/**
+ * The pending queue and the rejected writes, as one list in save order. Rejecting or retrying a
+ * write changes its status in place, so it is atomic and keeps an asset ahead of its samples.
+ */
+export class Outbox {
+  readonly store: StoreApi<readonly OutboxEntry[]>;
+
+  private constructor(private readonly list: SegmentedList<OutboxEntry>) {
+    this.store = createStore<readonly OutboxEntry[]>(() => list.getItems());
+  }
+
+  static async load(storage: EncryptedStorage): Promise<Outbox> {
+    const list = await SegmentedList.open<OutboxEntry, null>(storage, null);
+    await list.loadItems();
+    return new Outbox(list);
+  }
+
+  getPendingWrites(): OutboxEntry[] {
+    return this.store.getState().filter(isPending);
+  }
+
+  getRejectedWrites(): OutboxEntry[] {
+    return this.store.getState().filter(isRejected);
+  }
+
+  appendEntries(entries: readonly OutboxEntry[]): Promise<void> {
+    return this.publishAfter(this.list.appendItems(entries));
+  }
+
+  /** An entry replaces any existing one with the same write id. */
+  async prependEntries(entries: readonly OutboxEntry[]): Promise<void> {
+    if (entries.length === 0) return;
+
+    const getEntries = () =>
+      uniqBy([...entries, ...this.list.getItems()], (entry) => entry.record.writeId);
+    await this.publishAfter(this.list.replaceItems(getEntries));
+  }
+
+  /** A null status removes the entry. */
+  setStatuses(statusByWriteId: ReadonlyMap<string, OutboxStatus | null>): Promise<void> {
+    const update = this.list.updateItems((entry) => {
+      const status = statusByWriteId.get(entry.record.writeId);
+      if (status === undefined) return entry;
+      return status === null ? null : { ...entry, status };
+    });
+    return this.publishAfter(update);
+  }
+
+  setStatus(entries: readonly OutboxEntry[], status: OutboxStatus | null): Promise<void> {
+    return this.setStatuses(new Map(entries.map(({ record }) => [record.writeId, status])));
+  }
+
+  private publishAfter(change: Promise<void>): Promise<void> {
+    return change.finally(() => this.store.setState(this.list.getItems(), true));
+  }
+}

@@ -1,0 +1,101 @@
+import { STORAGE_KEYS } from '@/constants/storageKeys';
+import type { PhotoFiles } from '@/services/photos/PhotoFiles';
+import { buildResendEntry } from '@/services/records/buildOutboxEntries';
+import { isNewerVersion } from '@/services/records/recordParts';
+import { RecordStore } from '@/services/records/RecordStore';
+import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+import { SegmentedList } from '@/services/storage/SegmentedList';
+import { Outbox } from '@/services/sync/Outbox';
+import type { ProjectRecord } from '@/types/records';
+import type { CorruptRecord } from '@/types/sync';
+
+/** Stored in the same write as the records that it describes. */
+export interface Checkpoint {
+  cursor: number;
+  accessVersion: string | null;
+  serverEpoch: string | null;
+  /** False until a pull has reached the last page. */
+  isComplete: boolean;
+  corruptRecords: CorruptRecord[];
+}
+
+export const EMPTY_CHECKPOINT: Checkpoint = {
+  cursor: 0,
+  accessVersion: null,
+  serverEpoch: null,
+  isComplete: false,
+  corruptRecords: [],
+};
+
+/** One project's data on this device: the confirmed cache, the outbox and their merged view. */
+export class Replica {
+  readonly records = new RecordStore();
+  private loading: Promise<void> | null = null;
+
+  private constructor(
+    readonly outbox: Outbox,
+    private readonly cache: SegmentedList<ProjectRecord, Checkpoint>,
+    private readonly photoFiles: PhotoFiles,
+  ) {}
+
+  /** Reads the outbox and the checkpoint. `loadRecords` reads the cache, which can be large. */
+  static async open(storage: EncryptedStorage, photoFiles: PhotoFiles): Promise<Replica> {
+    const cacheStorage = storage.createScope(STORAGE_KEYS.recordCache);
+    const [outbox, cache] = await Promise.all([
+      Outbox.load(storage.createScope(STORAGE_KEYS.outbox)),
+      SegmentedList.open<ProjectRecord, Checkpoint>(cacheStorage, EMPTY_CHECKPOINT),
+    ]);
+    return new Replica(outbox, cache, photoFiles);
+  }
+
+  get checkpoint(): Checkpoint {
+    return this.cache.metadata;
+  }
+
+  loadRecords(): Promise<void> {
+    this.loading ??= this.readCache().catch((error: unknown) => {
+      this.loading = null;
+      throw error;
+    });
+    return this.loading;
+  }
+
+  async addConfirmed(records: readonly ProjectRecord[], checkpoint: Checkpoint): Promise<void> {
+    const currentRecords = records.filter((record) => {
+      const cached = this.records.findConfirmed(record.id);
+      return !cached || !isNewerVersion(cached, record);
+    });
+    await this.cache.appendItems(currentRecords, checkpoint);
+    this.records.addConfirmed(currentRecords);
+  }
+
+  /** Swaps the whole cache, and deletes the image files of photos that are no longer in it. */
+  async replaceConfirmed(records: readonly ProjectRecord[], checkpoint: Checkpoint): Promise<void> {
+    const retainedIds = new Set(records.map(({ id }) => id));
+    await this.rejectUnsentPhotos(retainedIds);
+    await this.photoFiles.pruneCache(retainedIds);
+    await this.cache.replaceItems(() => records, checkpoint);
+    this.records.replaceConfirmed(records);
+  }
+
+  /** An image that was never uploaded must stay reachable when its record leaves the cache. */
+  private async rejectUnsentPhotos(retainedIds: ReadonlySet<string>): Promise<void> {
+    const queuedIds = new Set(this.outbox.getPendingWrites().map(({ record }) => record.id));
+    const photos = [...this.photoFiles.unsentIds.getState()]
+      .filter((id) => !retainedIds.has(id) && !queuedIds.has(id))
+      .flatMap((id) => this.records.findConfirmed(id) ?? []);
+    await this.outbox.prependEntries(
+      photos.map((photo) => ({ ...buildResendEntry(photo, this.records), status: 'forbidden' })),
+    );
+  }
+
+  private async readCache(): Promise<void> {
+    await this.cache.loadItems();
+    this.records.addConfirmed(this.cache.getItems());
+
+    const applyPending = () =>
+      this.records.replacePending(this.outbox.getPendingWrites().map(({ record }) => record));
+    applyPending();
+    this.outbox.store.subscribe(applyPending);
+  }
+}

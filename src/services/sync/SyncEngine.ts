@@ -1,0 +1,114 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { hasErrorCode } from '@/api/errors';
+import { MAX_BATCH_WRITE_COUNT } from '@/constants/limits';
+import type { UserContext } from '@/services/auth/userContext';
+import { UnknownKeyVersionError, type Keyring } from '@/services/crypto/Keyring';
+import { pullChanges } from '@/services/sync/pullChanges';
+import { pushWrites } from '@/services/sync/pushWrites';
+import type { Replica } from '@/services/sync/Replica';
+import { TransferLimit } from '@/services/sync/TransferLimit';
+import type { SyncProgress } from '@/types/sync';
+import { coalesceCalls } from '@/utils/coalesceCalls';
+import { toError } from '@/utils/errors';
+
+const MAX_PAGE_RECORD_COUNT = 5_000;
+
+interface SyncEngineOptions {
+  context: UserContext;
+  replica: Replica;
+  /** Returns null while the user has no access, or no approved key. */
+  findKeyring: () => Keyring | null;
+  /** Fetches the membership and the grant again. */
+  refreshAccess: () => Promise<void>;
+  onSynced: () => Promise<void>;
+}
+
+export class SyncEngine {
+  readonly progress: StoreApi<SyncProgress>;
+  /** Pushes, then pulls. Never rejects: a failure is in `progress.error`. */
+  readonly syncNow = coalesceCalls(() => this.runPass());
+  /** True if the last pass failed or was skipped, so the server may have unseen changes. */
+  isBehind = false;
+
+  private readonly mutex = new Mutex();
+  private readonly pushLimit = new TransferLimit(MAX_BATCH_WRITE_COUNT);
+  private readonly pullLimit = new TransferLimit(MAX_PAGE_RECORD_COUNT);
+
+  constructor(private readonly options: SyncEngineOptions) {
+    this.progress = createStore<SyncProgress>(() => ({
+      ...this.readCheckpoint(),
+      isSyncing: false,
+      pulledCount: 0,
+      error: null,
+    }));
+  }
+
+  syncIfOnline(): void {
+    if (this.options.context.connectivity.getState().isOnline) void this.syncNow();
+  }
+
+  /** Runs `task` while no push or pull is in progress. */
+  runExclusive(task: () => Promise<void>): Promise<void> {
+    return this.mutex
+      .runExclusive(task)
+      .finally(() => this.progress.setState(this.readCheckpoint()));
+  }
+
+  private async runPass(): Promise<void> {
+    this.progress.setState({ isSyncing: true, pulledCount: 0 });
+    try {
+      await this.transferWithCurrentAccess();
+      this.progress.setState({ isSyncing: false, error: null });
+    } catch (error) {
+      this.progress.setState({ isSyncing: false, error: toError(error) });
+    }
+  }
+
+  private async transferWithCurrentAccess(): Promise<void> {
+    try {
+      await this.runExclusive(() => this.transferRecords());
+    } catch (error) {
+      if (!isStaleAccessError(error)) throw error;
+
+      // Outside the mutex, which a loss of access takes in order to delete the cache.
+      await this.options.refreshAccess();
+      await this.runExclusive(() => this.transferRecords());
+    }
+  }
+
+  private async transferRecords(): Promise<void> {
+    const { context, replica, findKeyring, onSynced } = this.options;
+    this.isBehind = true;
+    const keyring = findKeyring();
+    if (!keyring) return;
+
+    const transfer = { api: context.api, keyring, replica };
+    await replica.loadRecords();
+    // A pull can queue writes, after a server restore.
+    do {
+      await pushWrites({ ...transfer, limit: this.pushLimit });
+      await pullChanges({
+        ...transfer,
+        limit: this.pullLimit,
+        userId: context.userId,
+        onProgress: (pulledCount) => this.progress.setState({ pulledCount }),
+      });
+    } while (replica.outbox.getPendingWrites().length > 0);
+    await onSynced();
+    this.isBehind = false;
+  }
+
+  private readCheckpoint(): Pick<SyncProgress, 'hasInitialData' | 'corruptRecords'> {
+    const { isComplete, corruptRecords } = this.options.replica.checkpoint;
+    return { hasInitialData: isComplete, corruptRecords };
+  }
+}
+
+function isStaleAccessError(error: unknown): boolean {
+  return (
+    error instanceof UnknownKeyVersionError ||
+    hasErrorCode(error, 'forbidden', 'project_not_found', 'key_version_mismatch')
+  );
+}

@@ -1,0 +1,13 @@
+/** An expected failure whose message is written for the user. */
+export class UserError extends Error {}
+
+export class StorageError extends Error {}
+
+export function toError(thrown: unknown): Error {
+  return thrown instanceof Error ? thrown : new Error(String(thrown));
+}
+
+/** For work that no caller awaits. A failure is logged, as no screen can show it. */
+export function runInBackground(work: Promise<unknown>): void {
+  work.catch((error: unknown) => console.error('Background task failed', error));
+}
