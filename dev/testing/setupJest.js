@@ -1,0 +1,9 @@
+// Expo installs a UTF-8-only TextDecoder. On the phone, index.ts replaces it too.
+globalThis.TextDecoder = require('node:util').TextDecoder;
+
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

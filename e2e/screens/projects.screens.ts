@@ -1,0 +1,65 @@
+import { seedDemo } from '@dev/demo/seedDemo';
+import { TEST_LOGINS, TEST_PASSWORD } from '@dev/demo/testLogins';
+import {
+  addMember,
+  buildAccess,
+  createOwner,
+  createUser,
+  generateEmail,
+  removeMember,
+} from '@dev/testing/clients';
+
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+test('sign in', async ({ launchApp }) => {
+  const app = await launchApp();
+  await app.getHeading('Sign in').waitFor();
+  await captureScreen(app, 'sign-in');
+
+  await app.getField('Email').fill(generateEmail());
+  await app.getButton('Email me a code').click();
+  await app.getField('Code').fill('12');
+  await app.getButton('Sign in').click();
+  await captureScreen(app, 'sign-in-code-error');
+});
+
+test('projects of the demo Owner', async ({ backend, launchApp }) => {
+  await seedDemo(backend);
+  const app = await launchApp();
+  await app.getButton('Use a password instead').click();
+  await app.getField('Email').fill(TEST_LOGINS.owner.email);
+  await app.getField('Password').fill(TEST_PASSWORD);
+  await captureScreen(app, 'sign-in-password');
+
+  await app.getButton('Sign in').click();
+  await app.getText('96 assets · you’re here').waitFor();
+  await captureScreen(app, 'projects');
+
+  await app.setDeviceState({ isAirplaneMode: true });
+  await captureScreen(app, 'projects-offline');
+});
+
+test('projects of a new user', async ({ backend, launchApp }) => {
+  const client = await createUser(backend, 'Alex Morgan');
+  const app = await launchApp();
+  await app.signInAs(client);
+  await captureScreen(app, 'projects-empty');
+
+  const owner = await createOwner(backend);
+  await owner.user.api.inviteMember(owner.project.id, { ...buildAccess(), email: client.email });
+  await app.getButton('Join project').waitFor();
+  await captureScreen(app, 'projects-invite');
+
+  await app.getButton('Decline').click();
+  await captureScreen(app, 'projects-decline-dialog');
+});
+
+test('access ended', async ({ backend, launchProject }) => {
+  const owner = await createOwner(backend);
+  const editor = await addMember(owner);
+  const app = await launchProject(editor);
+  await removeMember(owner, editor);
+  await app.getHeading('You no longer have access').waitFor();
+  await captureScreen(app, 'project-access-ended');
+});

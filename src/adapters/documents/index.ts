@@ -1,0 +1,5 @@
+import type { DocumentAdapters } from '@/types/documentAdapters';
+
+export function createDocumentAdapters(): DocumentAdapters {
+  return {};
+}

@@ -1,0 +1,55 @@
+import {
+  CircleLayer,
+  FillLayer,
+  HeatmapLayer,
+  LineLayer,
+  ShapeSource,
+  SymbolLayer,
+} from '@rnmapbox/maps';
+import { camelCase, mapKeys } from 'es-toolkit';
+import { memo, type ComponentType } from 'react';
+
+import type { MapSource } from '@/types/mapAdapters';
+
+interface LayerProps {
+  id: string;
+  filter?: readonly unknown[];
+  minZoomLevel?: number;
+  style?: object;
+}
+
+const LAYER_COMPONENTS = {
+  circle: CircleLayer,
+  fill: FillLayer,
+  heatmap: HeatmapLayer,
+  line: LineLayer,
+  symbol: SymbolLayer,
+};
+
+/** Memoised, because each render of a ShapeSource serialises all of its data. */
+export const MapboxSource = memo(function MapboxSource({ id, data, cluster, layers }: MapSource) {
+  return (
+    <ShapeSource
+      id={id}
+      shape={data}
+      cluster={Boolean(cluster)}
+      clusterRadius={cluster?.radius}
+      clusterMaxZoomLevel={cluster?.maxZoom}
+    >
+      {layers.map((layer) => {
+        const Layer = LAYER_COMPONENTS[layer.type] as ComponentType<LayerProps>;
+        return (
+          <Layer
+            key={layer.id}
+            id={layer.id}
+            filter={layer.filter}
+            minZoomLevel={layer.minzoom}
+            style={mapKeys({ ...layer.layout, ...layer.paint }, (_value, name) =>
+              camelCase(String(name)),
+            )}
+          />
+        );
+      })}
+    </ShapeSource>
+  );
+});

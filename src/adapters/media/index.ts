@@ -1,0 +1,5 @@
+import type { MediaAdapters } from '@/types/mediaAdapters';
+
+export function createMediaAdapters(): MediaAdapters {
+  return {};
+}

@@ -1,0 +1,21 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme/metrics';
+
+/** Places buttons side by side, and stacks them when their labels do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        (child) => isValidElement(child) && <View style={styles.cell}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});

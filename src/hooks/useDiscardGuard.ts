@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { useOverlays } from '@/contexts/OverlayContext';
+
+/** Asks before any back action drops unsaved input. Call `allowLeaving` before leaving after a save. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeaving: () => void } {
+  const navigation = useNavigation();
+  const { requestConfirmation } = useOverlays();
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (isLeavingAllowed.current) return navigation.dispatch(data.action);
+
+    void requestConfirmation({
+      title: 'Discard your changes?',
+      message: 'What you entered here has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  return {
+    allowLeaving: () => {
+      isLeavingAllowed.current = true;
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+
+export function useIsOnline(): boolean {
+  return useStore(useServices().connectivity, ({ isOnline }) => isOnline);
+}

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+
+import type { AccountParamList, LockedParamList } from '@/navigation/routes/accountRoutes';
+import type { CaptureParamList } from '@/navigation/routes/captureRoutes';
+import type { MapParamList } from '@/navigation/routes/mapRoutes';
+import type { MeasureParamList } from '@/navigation/routes/measureRoutes';
+import type { MemberParamList } from '@/navigation/routes/memberRoutes';
+import type { RecordParamList } from '@/navigation/routes/recordRoutes';
+import type { TransferParamList } from '@/navigation/routes/transferRoutes';
+
+export type ScreenMap<ParamList> = Partial<Record<keyof ParamList, ComponentType>>;
+
+export type TabParamList = {
+  Map: undefined;
+  /** `assetId` opens the Samples tab filtered to that asset. */
+  Tables: { assetId?: string } | undefined;
+  Scan: undefined;
+  Charts: undefined;
+  Overview: undefined;
+};
+
+export type ProjectParamList = RecordParamList &
+  CaptureParamList &
+  MeasureParamList &
+  MapParamList &
+  MemberParamList &
+  TransferParamList & {
+    Tabs: NavigatorScreenParams<TabParamList> | undefined;
+    FirstSync: undefined;
+    AwaitingApproval: undefined;
+    ProjectSettings: undefined;
+    Sync: undefined;
+  };
+
+export type RootParamList = AccountParamList &
+  LockedParamList & {
+    SignIn: undefined;
+    Settings: undefined;
+    Projects: undefined;
+    NewProject: undefined;
+    Project: { projectId: string };
+  };
+
+/** A screen of a project can also navigate to a screen of the root stack. */
+export type AppParamList = RootParamList & ProjectParamList;

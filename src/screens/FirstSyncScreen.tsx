@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/shared/Banner';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { ErrorState } from '@/components/shared/ErrorState';
+import { ListSkeleton } from '@/components/shared/ListSkeleton';
+import { Screen } from '@/components/shared/Screen';
+import { useOpenProject } from '@/contexts/OpenProjectContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useProjectName } from '@/hooks/useProjectSummary';
+import { formatCount } from '@/utils/formatNumber';
+
+export function FirstSyncScreen(): ReactNode {
+  return (
+    <Screen title={useProjectName()}>
+      <DownloadState />
+    </Screen>
+  );
+}
+
+function DownloadState(): ReactNode {
+  const { sync } = useOpenProject();
+  const { error, isSyncing, pulledCount } = useStore(sync.progress);
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="wifi-off"
+        tone="warning"
+        title="Not on this phone yet"
+        message="Connect once to download this project. After that it works with no signal."
+      />
+    );
+  }
+  if (error && !isSyncing) {
+    return (
+      <ErrorState
+        title="Could not download this project"
+        error={error}
+        onRetry={() => void sync.syncNow()}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Banner
+        tone="info"
+        icon="cloud-download"
+        title="Downloading for offline use."
+        message={`${formatCount(pulledCount, 'record')} so far.`}
+      />
+      <ListSkeleton rowCount={6} />
+    </>
+  );
+}
