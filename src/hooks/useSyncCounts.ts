@@ -1,10 +1,11 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { hasPermission } from '@/services/access/permissions';
 import type { ProjectSession } from '@/services/projects/ProjectSession';
 import { countUnsynced } from '@/services/sync/countUnsynced';
 import { isPending } from '@/services/sync/Outbox';
+import { listConflictingAssets } from '@/services/syncReport/syncItems';
+import type { Asset } from '@/types/records';
 
 interface SyncCounts {
   unsyncedCount: number;
@@ -15,13 +16,7 @@ interface SyncCounts {
 export function useSyncCounts(project: ProjectSession): SyncCounts {
   const entries = useStore(project.outbox.store);
   const uploads = useStore(project.photoUploader.uploads);
-  const membership = useStore(project.summary.store, (summary) => summary.membership);
-  const assets = useSyncExternalStore(project.records.subscribe, () => project.records.getAssets());
-
-  const hasCodeConflict = useMemo(
-    () => assets.some((asset) => asset.hasCodeConflict && hasPermission(membership, 'edit', asset)),
-    [assets, membership],
-  );
+  const hasCodeConflict = useConflictingAssets(project).length > 0;
 
   return useMemo(() => {
     const pendingRecords = entries.filter(isPending).map(({ record }) => record);
@@ -33,4 +28,11 @@ export function useSyncCounts(project: ProjectSession): SyncCounts {
         uploads.some(({ state }) => state === 'failed'),
     };
   }, [entries, uploads, hasCodeConflict]);
+}
+
+export function useConflictingAssets({ summary, records }: ProjectSession): readonly Asset[] {
+  const membership = useStore(summary.store, (value) => value.membership);
+  const assets = useSyncExternalStore(records.subscribe, () => records.getAssets());
+
+  return useMemo(() => listConflictingAssets(assets, membership), [assets, membership]);
 }

@@ -1,3 +1,4 @@
+import { attemptAsync } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_PHOTO_BYTES } from '@/constants/limits';
@@ -8,6 +9,7 @@ import {
   generateId,
   KEY_BYTE_COUNT,
 } from '@/services/crypto/primitives';
+import type { JpegImage } from '@/types/mediaAdapters';
 import type { Photo } from '@/types/records';
 import { fromBase64, toBase64 } from '@/utils/bytes';
 import { StorageError, UserError } from '@/utils/errors';
@@ -15,12 +17,6 @@ import { StorageError, UserError } from '@/utils/errors';
 const FILE_EXTENSION = '.jpg';
 
 type Directory = 'unsent' | 'cache';
-
-export interface JpegImage {
-  bytes: Uint8Array;
-  width: number;
-  height: number;
-}
 
 /** A stored image. It is uploaded once a photo record with these properties is saved. */
 export type PhotoDraft = Pick<Photo, 'id' | 'width' | 'height' | 'takenAt' | 'fileKey'>;
@@ -34,6 +30,8 @@ export class PhotoFiles {
     () => new Set(),
   );
 
+  private startupIds: string[] = [];
+
   private constructor(
     private readonly context: UserContext,
     private readonly projectId: string,
@@ -41,8 +39,14 @@ export class PhotoFiles {
 
   static async open(context: UserContext, projectId: string): Promise<PhotoFiles> {
     const files = new PhotoFiles(context, projectId);
-    files.unsentIds.setState(new Set(await files.listIds('unsent')), true);
+    files.startupIds = await files.listIds('unsent');
+    files.unsentIds.setState(new Set(files.startupIds), true);
     return files;
+  }
+
+  /** Returns the ids that were unsent when the app started. Later calls return none. */
+  takeStartupIds(): string[] {
+    return this.startupIds.splice(0);
   }
 
   async storeImage({ bytes, width, height }: JpegImage): Promise<PhotoDraft> {
@@ -92,7 +96,8 @@ export class PhotoFiles {
       await key.encrypt(bytes, encodeContext([this.projectId, photo.id])),
     );
 
-    await this.writeImage('cache', photo.id, bytes);
+    // The server has the image, so a full disk must not fail the upload. A later view downloads it.
+    await attemptAsync(() => this.writeImage('cache', photo.id, bytes));
     await this.removeUnsentImage(photo.id);
   }
 

@@ -17,7 +17,7 @@ export interface PhotoUpload {
 
 /** Uploads images one at a time, apart from the record queue, so a stuck photo blocks no record. */
 export class PhotoUploader {
-  /** Every saved photo whose image is not yet on the server. */
+  /** Every saved photo whose image is not yet on the server, except deleted ones. */
   readonly uploads: StoreApi<readonly PhotoUpload[]> = createStore<readonly PhotoUpload[]>(
     () => [],
   );
@@ -43,17 +43,31 @@ export class PhotoUploader {
     return this.uploadPending();
   }
 
+  retryAllUploads(): Promise<void> {
+    this.failureCounts.clear();
+    this.publishUploads();
+    return this.uploadPending();
+  }
+
   stop(): void {
     this.isStopped = true;
     this.retryTimers.forEach((timer) => clearTimeout(timer));
   }
 
+  /** Deleted photos are uploaded too, because a teammate can restore them. */
   private async uploadEachPhoto(): Promise<void> {
-    for (const { photo, state } of this.uploads.getState()) {
-      const isDue = state === 'pending' && !this.retryTimers.has(photo.id);
-      if (isDue && this.canUpload() && this.records.findConfirmed(photo.id))
-        await this.uploadPhoto(photo);
+    for (const photo of this.listUnsentPhotos()) {
+      if (this.canUpload() && this.isDue(photo.id)) await this.uploadPhoto(photo);
     }
+  }
+
+  /** The server accepts an image only after its record. */
+  private isDue(photoId: string): boolean {
+    return (
+      this.records.findConfirmed(photoId) !== undefined &&
+      this.getUploadState(photoId) === 'pending' &&
+      !this.retryTimers.has(photoId)
+    );
   }
 
   private async uploadPhoto(photo: Photo): Promise<void> {
@@ -88,9 +102,15 @@ export class PhotoUploader {
     return !this.isStopped && this.connectivity.getState().isOnline;
   }
 
+  private listUnsentPhotos(): Photo[] {
+    return [...this.files.unsentIds.getState()].flatMap(
+      (id) => this.records.findRecord('photo', id) ?? [],
+    );
+  }
+
   private publishUploads(): void {
-    const uploads = [...this.files.unsentIds.getState()]
-      .flatMap((id) => this.records.findRecord('photo', id) ?? [])
+    const uploads = this.listUnsentPhotos()
+      .filter((photo) => !photo.deleted)
       .map((photo) => ({ photo, state: this.getUploadState(photo.id) }));
     if (!isEqual(uploads, this.uploads.getState())) this.uploads.setState(uploads, true);
   }

@@ -1,0 +1,127 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { AssetSuggestions } from '@/components/scanner/AssetSuggestions';
+import { ScanResult } from '@/components/scanner/ScanResult';
+import { AppText } from '@/components/shared/AppText';
+import { IconButton } from '@/components/shared/IconButton';
+import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { TextField } from '@/components/shared/TextField';
+import { MAX_CODE_LENGTH } from '@/constants/limits';
+import { useTheme } from '@/contexts/ThemeContext';
+import { usePreferences } from '@/hooks/usePreferences';
+import { usePermission } from '@/hooks/useProjectSummary';
+import type { ScanLookup } from '@/hooks/useScanLookup';
+import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING } from '@/theme/metrics';
+import type { Asset } from '@/types/records';
+
+const AFTER_SCAN_OPTIONS = [
+  { value: 'openAsset', label: 'Open asset' },
+  { value: 'addSample', label: 'Add sample' },
+] as const;
+
+/** The scan result, manual entry and the `afterScan` preference, below the camera. */
+export function ScanPanel({
+  lastCode,
+  lookUpCode,
+  openAsset,
+  hasCamera,
+}: ScanLookup & { hasCamera: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const { afterScan, updatePreferences } = usePreferences();
+  const canCreate = usePermission('create');
+  const [text, setText] = useState('');
+  const typedCode = text.trim();
+  const hasResults = hasCamera || lastCode !== null || typedCode !== '';
+
+  // Text left in the field would hide the result of the next scan.
+  useFocusEffect(useCallback(() => setText(''), []));
+
+  function clearEntry(): void {
+    setText('');
+    Keyboard.dismiss();
+  }
+
+  function handleSubmit(): void {
+    clearEntry();
+    if (typedCode !== '') lookUpCode(typedCode);
+  }
+
+  function handleSelect(asset: Asset): void {
+    clearEntry();
+    openAsset(asset);
+  }
+
+  return (
+    <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+      {hasResults && (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={styles.results}
+          contentContainerStyle={styles.resultsContent}
+        >
+          {typedCode === '' ? (
+            <ScanResult code={lastCode} />
+          ) : (
+            <AssetSuggestions
+              text={typedCode}
+              onSelect={handleSelect}
+              fallback={<ScanResult code={typedCode} />}
+            />
+          )}
+        </ScrollView>
+      )}
+      <TextField
+        label="Type a code"
+        isLabelHidden
+        placeholder="Type a code"
+        icon="keyboard"
+        value={text}
+        maxLength={MAX_CODE_LENGTH}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onChangeText={setText}
+        onSubmitEditing={handleSubmit}
+        trailing={
+          text !== '' && <IconButton icon="close" label="Clear code" onPress={clearEntry} />
+        }
+      />
+      {canCreate && typedCode === '' && (
+        <View style={styles.preference}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
+            After a scan
+          </AppText>
+          <SegmentedControl
+            label="After a scan"
+            options={AFTER_SCAN_OPTIONS}
+            value={afterScan}
+            onChange={(value) => updatePreferences({ afterScan: value })}
+            style={styles.control}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    gap: SPACING.md,
+    marginTop: -SPACING.lg,
+    padding: SPACING.lg,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  results: { flexGrow: 0 },
+  resultsContent: { gap: SPACING.md },
+  preference: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  control: { flex: 1 },
+});

@@ -1,0 +1,99 @@
+import { format, isToday } from 'date-fns';
+import { compact, upperFirst } from 'es-toolkit';
+
+import { MAX_UPLOAD_RETRY_COUNT } from '@/services/photos/PhotoUploader';
+import type { RecordIndex } from '@/services/records/RecordIndex';
+import { describeSample } from '@/services/samples/describeSample';
+import type { SyncItem } from '@/services/syncReport/syncItems';
+import { listGroupPhotos, type WriteGroup } from '@/services/syncReport/writeGroups';
+import type { Collection } from '@/types/records';
+import type { OutboxStatus } from '@/types/sync';
+import { formatDateTime, formatRelativeDay } from '@/utils/formatDate';
+import { formatCount } from '@/utils/formatNumber';
+
+export const REASON_BY_STATUS: Record<OutboxStatus, string> = {
+  pending: '',
+  forbidden: 'Refused: your access did not allow it.',
+  invalid: 'Refused: the server could not accept it.',
+  superseded: 'A newer change replaced yours.',
+  asset_deleted: 'Saved, but its asset has been deleted.',
+};
+
+const NOUN_BY_COLLECTION: Record<Collection, string> = {
+  project: 'project settings',
+  sample_field: 'sample field',
+  asset: 'asset',
+  sample: 'sample',
+  photo: 'photo',
+  shape: 'shape',
+};
+
+export function describeSyncItem(
+  item: SyncItem,
+  records: RecordIndex,
+  getMemberName: (userId: string) => string,
+): { title: string; subtitle: string } {
+  switch (item.kind) {
+    case 'duplicateCode': {
+      const ownerName = records.findAssetByCode(item.asset.code ?? '')?.name ?? 'another asset';
+      return {
+        title: item.asset.name,
+        subtitle: `Code already used by ${ownerName}. Saved without a working code.`,
+      };
+    }
+    case 'failedPhoto':
+      return {
+        title: joinParts(['Photo', records.findRecord('asset', item.photo.assetId)?.name]),
+        subtitle: `Upload failed after ${MAX_UPLOAD_RETRY_COUNT} retries`,
+      };
+    case 'corruptRecord': {
+      const { collection, updatedBy, updatedAt } = item.record;
+      return {
+        title: `Unreadable ${NOUN_BY_COLLECTION[collection]}`,
+        subtitle: `${getMemberName(updatedBy)} saved it ${formatRelativeDay(updatedAt)}, and it arrived damaged. Ask them to save it again.`,
+      };
+    }
+    default:
+      return {
+        title: getGroupTitle(item.group),
+        subtitle: compact([
+          summarizeGroup(item.group, records),
+          REASON_BY_STATUS[item.group.subject.status],
+        ]).join('\n'),
+      };
+  }
+}
+
+/** Examples: `Sample · Packhouse east`, `Edited asset · Weir north`, `2 photos · Weir north`. */
+export function getGroupTitle(group: WriteGroup): string {
+  const { record, asset } = group.subject;
+  if (record.collection === 'project' || record.collection === 'sample_field')
+    return 'Project settings';
+
+  return joinParts([describeChange(group), 'name' in record ? record.name : asset?.name]);
+}
+
+function describeChange(group: WriteGroup): string {
+  const { collection, deleted } = group.subject.record;
+  const photoCount = listGroupPhotos(group).length;
+  if (collection === 'photo' && photoCount > 0)
+    return photoCount === 1 ? 'Photo' : formatCount(photoCount, 'photo');
+  if (deleted) return `Deleted ${collection}`;
+  if (!group.isNew) return `Edited ${collection}`;
+  return collection === 'sample' ? 'Sample' : `New ${collection}`;
+}
+
+/** Example: `7 flies · with 1 photo · 9:12`. */
+function summarizeGroup(group: WriteGroup, records: RecordIndex): string {
+  const { record, queuedAt } = group.subject;
+  const photoCount = record.collection === 'photo' ? 0 : listGroupPhotos(group).length;
+
+  const values = record.collection === 'sample' && describeSample(record, records.getFields());
+  const photos = photoCount > 0 ? `with ${formatCount(photoCount, 'photo')}` : '';
+  const time = isToday(queuedAt) ? format(queuedAt, 'H:mm') : formatDateTime(queuedAt);
+  return joinParts([values, values ? photos : upperFirst(photos), time]);
+}
+
+function joinParts(parts: (string | false | undefined)[]): string {
+  return compact(parts).join(' · ');
+}
