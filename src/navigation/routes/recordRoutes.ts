@@ -1,4 +1,10 @@
 import type { ScreenMap } from '@/navigation/paramLists';
+import { AssetDetailScreen } from '@/screens/AssetDetailScreen';
+import { AssetFormScreen } from '@/screens/AssetFormScreen';
+import { HistoryScreen } from '@/screens/HistoryScreen';
+import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
+import { SampleDetailScreen } from '@/screens/SampleDetailScreen';
+import { SampleFormScreen } from '@/screens/SampleFormScreen';
 import type { LngLat } from '@/types/geo';
 
 export type RecordParamList = {
@@ -12,4 +18,11 @@ export type RecordParamList = {
   RecentlyDeleted: undefined;
 };
 
-export const RECORD_SCREENS: ScreenMap<RecordParamList> = {};
+export const RECORD_SCREENS: ScreenMap<RecordParamList> = {
+  AssetDetail: AssetDetailScreen,
+  AssetForm: AssetFormScreen,
+  History: HistoryScreen,
+  RecentlyDeleted: RecentlyDeletedScreen,
+  SampleDetail: SampleDetailScreen,
+  SampleForm: SampleFormScreen,
+};

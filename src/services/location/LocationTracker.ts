@@ -21,9 +21,11 @@ export class LocationTracker {
   readonly state: StoreApi<LocationState>;
 
   private readonly updateWatch = coalesceCalls(() => this.startOrStopWatch());
-  private consumerCount = 0;
+  private readonly consumers = new Set<symbol>();
   private stopWatch: Unsubscribe | null = null;
   private previousDelivery: { timestamp: number; uptimeMs: number } | null = null;
+  /** When the current fix arrived, on the monotonic clock. */
+  private fixUptimeMs = 0;
   private expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -37,12 +39,13 @@ export class LocationTracker {
   }
 
   startTracking(): Unsubscribe {
-    this.consumerCount += 1;
+    const consumer = Symbol();
+    this.consumers.add(consumer);
     this.scheduleExpiry();
     runInBackground(this.updateWatch());
 
     return () => {
-      this.consumerCount -= 1;
+      this.consumers.delete(consumer);
       runInBackground(this.updateWatch());
     };
   }
@@ -55,7 +58,7 @@ export class LocationTracker {
   /** Checks the age now, so a stamp is correct even if the expiry timer is late. */
   findFreshFix(): LocationFix | null {
     const { fix } = this.state.getState();
-    return fix && Math.abs(this.getAgeMs(fix)) <= MAX_FIX_AGE_MS ? fix : null;
+    return fix && this.getCurrentFixAgeMs(fix) <= MAX_FIX_AGE_MS ? fix : null;
   }
 
   private async startOrStopWatch(): Promise<void> {
@@ -65,7 +68,7 @@ export class LocationTracker {
 
     const isNeeded =
       permission === 'granted' &&
-      this.consumerCount > 0 &&
+      this.consumers.size > 0 &&
       this.connectivity.getState().isForeground;
     if (isNeeded) {
       this.scheduleExpiry();
@@ -80,21 +83,20 @@ export class LocationTracker {
   }
 
   private handleFix({ accuracyM, ...rawFix }: RawFix): void {
-    // A fix without an accuracy cannot be stamped honestly, and a repeated one is no newer.
-    if (
-      accuracyM === null ||
-      accuracyM < 0 ||
-      rawFix.timestamp === this.previousDelivery?.timestamp
-    )
-      return;
+    // A missing accuracy is negative on iOS and 0 on Android. Such a fix cannot be stamped.
+    if (accuracyM === null || accuracyM <= 0) return;
+    if (rawFix.timestamp === this.previousDelivery?.timestamp) return;
 
-    if (this.continuesLiveStream(rawFix.timestamp)) {
-      this.state.setState({ clockOffsetMs: rawFix.timestamp - Date.now() });
-    }
+    const isLive = this.continuesLiveStream(rawFix.timestamp);
+    if (isLive) this.state.setState({ clockOffsetMs: rawFix.timestamp - Date.now() });
     this.previousDelivery = { timestamp: rawFix.timestamp, uptimeMs: performance.now() };
 
     const fix = { ...rawFix, accuracyM };
-    if (Math.abs(this.getAgeMs(fix)) <= MAX_FIX_AGE_MS) this.state.setState({ fix });
+    const isNewest = isLive || fix.timestamp >= (this.findFreshFix()?.timestamp ?? -Infinity);
+    if (isNewest && this.getAgeMs(fix) <= MAX_FIX_AGE_MS) {
+      this.fixUptimeMs = performance.now();
+      this.state.setState({ fix });
+    }
     this.scheduleExpiry();
   }
 
@@ -112,14 +114,19 @@ export class LocationTracker {
     if (fix) {
       this.expiryTimer = setTimeout(
         () => this.scheduleExpiry(),
-        MAX_FIX_AGE_MS - this.getAgeMs(fix) + 1,
+        MAX_FIX_AGE_MS - this.getCurrentFixAgeMs(fix) + 1,
       );
     } else if (this.state.getState().fix) {
       this.state.setState({ fix: null });
     }
   }
 
+  /** The wall clock can be set back, and the monotonic clock stops while the device sleeps. */
+  private getCurrentFixAgeMs(fix: LocationFix): number {
+    return Math.max(this.getAgeMs(fix), performance.now() - this.fixUptimeMs);
+  }
+
   private getAgeMs(fix: LocationFix): number {
-    return Date.now() + this.state.getState().clockOffsetMs - fix.timestamp;
+    return Math.abs(Date.now() + this.state.getState().clockOffsetMs - fix.timestamp);
   }
 }

@@ -1,0 +1,108 @@
+import { capitalize } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MarkerColorField } from '@/components/asset/MarkerColorField';
+import { PositionField } from '@/components/asset/PositionField';
+import { PhotoDraftField } from '@/components/photo/PhotoDraftField';
+import { DeletedRecordBanner } from '@/components/record/DeletedRecordBanner';
+import { DraftBanners } from '@/components/record/DraftBanners';
+import { FormErrorSummary } from '@/components/record/FormErrorSummary';
+import { ScanCodeSheet } from '@/components/scanner/ScanCodeSheet';
+import { Button } from '@/components/shared/Button';
+import { IconButton } from '@/components/shared/IconButton';
+import { Screen } from '@/components/shared/Screen';
+import type { ScreenHeaderProps } from '@/components/shared/ScreenHeader';
+import { TextField } from '@/components/shared/TextField';
+import { useAssetForm, type AssetFormOptions } from '@/hooks/useAssetForm';
+import { useRecords } from '@/hooks/useRecords';
+import { SPACING } from '@/theme/metrics';
+
+const TEXT_FIELD_NAMES = ['name', 'code', 'notes'] as const;
+
+export function AssetForm({
+  header,
+  ...options
+}: AssetFormOptions & { header: ScreenHeaderProps }): ReactNode {
+  const form = useAssetForm(options);
+  const { color, position } = form.values;
+  const defaultColor = useRecords((records) => records.getDefaultMarkerColor());
+  const [isScanning, setIsScanning] = useState(false);
+
+  const footer = (
+    <>
+      <FormErrorSummary
+        invalidLabels={TEXT_FIELD_NAMES.filter(form.getError).map(capitalize)}
+        submitError={form.submitError}
+      />
+      <Button
+        variant="accent"
+        icon="check"
+        label="Save"
+        isDisabled={!form.canSave}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen {...header} footer={footer}>
+      <DraftBanners status={form} restoreHint="Check the position before you save." />
+      <DeletedRecordBanner record={options.asset} message="Saving restores it with your changes." />
+      <View style={styles.fields}>
+        <TextField
+          label="Name"
+          isRequired
+          labelDetail={form.isNameSuggested ? 'Next in the series' : undefined}
+          placeholder="Trap 1"
+          autoCorrect={false}
+          {...form.getTextProps('name')}
+        />
+        <TextField
+          label="Code"
+          placeholder="Type or scan the tag"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          trailing={
+            <IconButton
+              icon="qr-code-scanner"
+              label="Scan code"
+              color="link"
+              onPress={() => setIsScanning(true)}
+            />
+          }
+          {...form.getTextProps('code')}
+        />
+        <PositionField
+          value={position}
+          markerColor={color ?? defaultColor}
+          onChange={(nextPosition) => form.setValue('position', nextPosition)}
+        />
+        <MarkerColorField
+          color={color}
+          defaultColor={defaultColor}
+          onChange={(nextColor) => form.setValue('color', nextColor)}
+        />
+        <TextField
+          label="Notes"
+          placeholder="How to find it, access, hazards"
+          multiline
+          {...form.getTextProps('notes')}
+        />
+        <PhotoDraftField drafts={form.photos} onChange={form.setPhotos} />
+      </View>
+      {isScanning && (
+        <ScanCodeSheet
+          title="Scan the tag"
+          onScan={(code) => form.setValue('code', code)}
+          onClose={() => setIsScanning(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/shared/Banner';
+import { useRecords } from '@/hooks/useRecords';
+import { findCodeError } from '@/services/assets/assetSchema';
+import type { Asset } from '@/types/records';
+
+interface CodeConflictBannerProps {
+  asset: Asset;
+  /** Omitted for a member who cannot edit the asset. */
+  onFix?: () => void;
+}
+
+export function CodeConflictBanner({ asset, onFix }: CodeConflictBannerProps): ReactNode {
+  // Null if the other asset is hidden from this member, or has since released the code.
+  const codeError = useRecords((records) => findCodeError(records, asset));
+  if (!asset.hasCodeConflict) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      icon="qr-code-2"
+      title={`${codeError ?? 'Another asset had this code first'}.`}
+      message="Scanning it does not open this asset."
+      action={onFix && { label: 'Fix', onPress: onFix }}
+    />
+  );
+}

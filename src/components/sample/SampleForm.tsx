@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PhotoDraftField } from '@/components/photo/PhotoDraftField';
+import { DeletedRecordBanner } from '@/components/record/DeletedRecordBanner';
+import { DraftBanners } from '@/components/record/DraftBanners';
+import { FormErrorSummary } from '@/components/record/FormErrorSummary';
+import { LiveStamp } from '@/components/sample/LiveStamp';
+import { SampledTodayBanner } from '@/components/sample/SampledTodayBanner';
+import { SampleFieldInput } from '@/components/sample/SampleFieldInput';
+import { StampCard } from '@/components/sample/StampCard';
+import { Banner } from '@/components/shared/Banner';
+import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
+import { Screen } from '@/components/shared/Screen';
+import type { ScreenHeaderProps } from '@/components/shared/ScreenHeader';
+import { useRecords } from '@/hooks/useRecords';
+import { useSampleForm, type SampleFormOptions } from '@/hooks/useSampleForm';
+import { listVisibleFields, toFieldInput } from '@/services/samples/sampleSchema';
+import { SPACING } from '@/theme/metrics';
+
+interface SampleFormProps extends SampleFormOptions {
+  header: ScreenHeaderProps;
+  isFirstFieldFocused: boolean;
+}
+
+export function SampleForm({
+  header,
+  isFirstFieldFocused,
+  ...options
+}: SampleFormProps): ReactNode {
+  const { asset, sample, draft } = options;
+  const form = useSampleForm(options);
+  const savedValues = sample?.values ?? {};
+  const allFields = useRecords((records) => records.getFields());
+  const fields = listVisibleFields(allFields, { ...savedValues, ...form.values });
+  const earlierSamples = useRecords((records) => records.getAssetSamples(asset.id)).filter(
+    ({ id, takenAt }) => id !== draft.recordId && takenAt <= (sample?.takenAt ?? Infinity),
+  );
+
+  const footer = (
+    <>
+      <FormErrorSummary
+        invalidLabels={fields.filter(({ id }) => form.getError(id)).map(({ label }) => label)}
+        submitError={form.submitError}
+      />
+      <ButtonRow>
+        {!sample && (
+          <Button
+            variant="secondary"
+            icon="qr-code-scanner"
+            label="Save & scan next"
+            isDisabled={!form.canSave}
+            onPress={form.submitAndScan}
+          />
+        )}
+        <Button
+          variant="accent"
+          icon="check"
+          label="Save"
+          isDisabled={!form.canSave}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen {...header} footer={footer}>
+      <DraftBanners
+        status={form}
+        restoreHint={
+          sample
+            ? 'Your changes are not saved yet.'
+            : 'It takes the time and position at which you save.'
+        }
+      />
+      <DeletedRecordBanner
+        record={asset}
+        message="You can still save. The sample shows once the asset is restored."
+      />
+      <DeletedRecordBanner record={sample} message="Saving restores it with your changes." />
+      {sample ? <StampCard stamp={sample} asset={asset} /> : <LiveStamp asset={asset} />}
+      {!sample && <SampledTodayBanner samples={earlierSamples} />}
+      {fields.length === 0 && (
+        <Banner
+          tone="neutral"
+          title="This project has no sample fields."
+          message="A sample still records the time, the position and photos."
+        />
+      )}
+
+      <View style={styles.fields}>
+        {fields.map((field, index) => (
+          <SampleFieldInput
+            key={field.id}
+            ref={form.getTextProps(field.id).ref}
+            field={field}
+            input={form.values[field.id] ?? toFieldInput(savedValues[field.id])}
+            previousValue={earlierSamples[0]?.values[field.id]}
+            error={form.getError(field.id)}
+            autoFocus={isFirstFieldFocused && index === 0}
+            onChange={(input) => form.setValue(field.id, input)}
+          />
+        ))}
+        <PhotoDraftField drafts={form.photos} onChange={form.setPhotos} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg },
+});

@@ -1,0 +1,122 @@
+import { isEqual, pickBy } from 'es-toolkit';
+import type { FormikValues } from 'formik';
+import type { ObjectSchema } from 'joi';
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { useOpenProject } from '@/contexts/OpenProjectContext';
+import { useAdapters } from '@/contexts/ServicesContext';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useForm, type Form } from '@/hooks/useForm';
+import { usePermission } from '@/hooks/useProjectSummary';
+import { buildPhotoInputs } from '@/services/photos/buildPhotoInputs';
+import type { PhotoDraft } from '@/services/photos/PhotoFiles';
+import { hasInput, type FormDraft } from '@/services/records/formDraft';
+import { getSampleId } from '@/services/records/recordParts';
+import type { AssetContent, RecordInput, SampleContent } from '@/types/records';
+import { runInBackground } from '@/utils/errors';
+
+/** Saves the record with the form's photos in one write, and removes the draft. */
+export type SaveRecord = (record: RecordInput<AssetContent | SampleContent>) => Promise<void>;
+
+interface RecordFormOptions<Values, Parsed> {
+  draft: FormDraft<Values>;
+  /** Must keep its identity. */
+  defaultValues: Values;
+  schema: ObjectSchema<Parsed>;
+  /** `changes` holds the parsed values whose input differs from `defaultValues`. */
+  onSubmit: (changes: Partial<Parsed>, saveRecord: SaveRecord) => Promise<void>;
+}
+
+export interface DraftStatus {
+  /** When the restored draft was started, or null if the form holds none. */
+  restoredDraftAt: number | null;
+  hasStorageFailed: boolean;
+  canSave: boolean;
+  resetForm: () => void;
+}
+
+export interface RecordForm<Values> extends Form<Values>, DraftStatus {
+  photos: readonly PhotoDraft[];
+  setPhotos: (photos: readonly PhotoDraft[]) => void;
+}
+
+/** A form whose values and photos are stored at each change, until they are saved or discarded. */
+export function useRecordForm<Values extends FormikValues, Parsed extends FormikValues>(
+  options: RecordFormOptions<Values, Parsed>,
+): RecordForm<Values> {
+  const { draft, defaultValues, schema, onSubmit } = options;
+  const project = useOpenProject();
+  const { playHaptic } = useAdapters();
+  const editedRecord = draft.isNewRecord ? undefined : project.records.findById(draft.recordId);
+  const canSave = usePermission(draft.isNewRecord ? 'create' : 'edit', editedRecord);
+  const [photos, setPhotos] = useState(draft.photos);
+  const [restoredDraftAt, setRestoredDraftAt] = useState(hasInput(draft) ? draft.startedAt : null);
+  const [hasStorageFailed, setHasStorageFailed] = useState(false);
+  // The screen still takes input while it slides away.
+  const isClosed = useRef(false);
+
+  const form: Form<Values> = useForm({
+    initialValues: { ...defaultValues, ...draft.changes },
+    schema,
+    onSubmit: handleSubmit,
+  });
+  const changes = useMemo(
+    () => pickBy(form.values, (value, name) => !isEqual(value, defaultValues[name])),
+    [form.values, defaultValues],
+  );
+  // Without the permission to save, closing keeps the draft.
+  const guard = useDiscardGuard(canSave && hasInput({ changes, photos }), () => {
+    removePhotoFiles();
+    closeDraft();
+  });
+
+  useEffect(() => {
+    if (isClosed.current) return;
+
+    const nextDraft = { ...draft, startedAt: restoredDraftAt ?? Date.now(), changes, photos };
+    const write = hasInput(nextDraft)
+      ? project.drafts.saveDraft(draft.name, nextDraft)
+      : project.drafts.removeDraft(draft.name);
+    write.then(
+      () => setHasStorageFailed(false),
+      () => setHasStorageFailed(true),
+    );
+  }, [project, draft, restoredDraftAt, changes, photos]);
+
+  async function handleSubmit(values: Parsed): Promise<void> {
+    if (isClosed.current) return;
+
+    await onSubmit(
+      pickBy(values, (_value, name) => name in changes),
+      saveRecord,
+    );
+  }
+
+  async function saveRecord(record: Parameters<SaveRecord>[0]): Promise<void> {
+    const assetId = record.collection === 'asset' ? record.id : record.assetId;
+    const photoInputs = buildPhotoInputs(photos, { assetId, sampleId: getSampleId(record) });
+    await project.saveRecords([{ ...record, deleted: false }, ...photoInputs]);
+
+    closeDraft();
+    guard.allowLeaving();
+    playHaptic('success');
+  }
+
+  function closeDraft(): void {
+    isClosed.current = true;
+    runInBackground(project.drafts.removeDraft(draft.name));
+  }
+
+  function removePhotoFiles(): void {
+    for (const { id } of photos) runInBackground(project.photoFiles.removeUnsentImage(id));
+  }
+
+  function resetForm(): void {
+    for (const name of Object.keys(changes)) form.setValue(name, defaultValues[name]);
+    removePhotoFiles();
+    setPhotos([]);
+    setRestoredDraftAt(null);
+  }
+
+  return { ...form, photos, setPhotos, restoredDraftAt, hasStorageFailed, canSave, resetForm };
+}
