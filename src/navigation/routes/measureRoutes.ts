@@ -1,4 +1,7 @@
 import type { ScreenMap } from '@/navigation/paramLists';
+import { MeasureScreen } from '@/screens/MeasureScreen';
+import { ShapeDetailScreen } from '@/screens/ShapeDetailScreen';
+import { ShapesScreen } from '@/screens/ShapesScreen';
 import type { MapCamera } from '@/types/mapAdapters';
 
 export type MeasureParamList = {
@@ -8,4 +11,8 @@ export type MeasureParamList = {
   ShapeDetail: { shapeId: string };
 };
 
-export const MEASURE_SCREENS: ScreenMap<MeasureParamList> = {};
+export const MEASURE_SCREENS: ScreenMap<MeasureParamList> = {
+  Measure: MeasureScreen,
+  Shapes: ShapesScreen,
+  ShapeDetail: ShapeDetailScreen,
+};

@@ -16,3 +16,15 @@ export function toDegrees(radians: number): number {
 export function wrapLongitude(lng: number, referenceLng = 0): number {
   return lng - 360 * Math.round((lng - referenceLng) / 360);
 }
+
+export type Segment<Vertex = LngLat> = [from: Vertex, to: Vertex];
+
+/** Returns each pair of consecutive vertices. */
+export function listSegments<Vertex>(vertices: readonly Vertex[]): Segment<Vertex>[] {
+  return vertices.slice(1).map((to, index) => [vertices[index] as Vertex, to]);
+}
+
+/** Repeats the first vertex at the end. */
+export function closeRing<Vertex>(vertices: readonly Vertex[]): Vertex[] {
+  return [...vertices, ...vertices.slice(0, 1)];
+}

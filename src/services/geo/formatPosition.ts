@@ -1,19 +1,11 @@
 import { NO_FIX_ACCURACY_M } from '@/constants/records';
-import { METERS_PER_FOOT, METERS_PER_MILE } from '@/constants/units';
+import { LENGTH_UNITS } from '@/constants/units';
 import { getBearingDeg, getDistanceM } from '@/services/geo/measurement';
 import type { LngLat, UnitSystem } from '@/types/geo';
 import { formatNumber } from '@/utils/formatNumber';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 const MAX_SMALL_UNIT_COUNT = 999;
-
-const DISTANCE_UNITS = {
-  metric: { small: { label: 'm', sizeM: 1 }, large: { label: 'km', sizeM: 1000 } },
-  imperial: {
-    small: { label: 'ft', sizeM: METERS_PER_FOOT },
-    large: { label: 'mi', sizeM: METERS_PER_MILE },
-  },
-};
 
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
@@ -24,11 +16,11 @@ export function formatCoordinates({ lat, lng }: { lat: number; lng: number }): s
 
 /** A rounded distance for orientation, such as `46 m` or `1.2 km`. Measurements keep 2 decimals. */
 export function formatRoundedDistance(distanceM: number, units: UnitSystem): string {
-  const { small, large } = DISTANCE_UNITS[units];
-  const smallCount = Math.round(distanceM / small.sizeM);
+  const { small, large } = LENGTH_UNITS[units];
+  const smallCount = Math.round(distanceM / small.size);
   if (smallCount <= MAX_SMALL_UNIT_COUNT) return `${smallCount} ${small.label}`;
 
-  const largeCount = distanceM / large.sizeM;
+  const largeCount = distanceM / large.size;
   return `${formatNumber(largeCount, largeCount < 10 ? 1 : 0)} ${large.label}`;
 }
 

@@ -9,7 +9,7 @@ import type { MapCamera } from '@/types/mapAdapters';
 const WORLD_SIZE_AT_ZOOM_0_PX = 512;
 const MAX_MERCATOR_LAT = 85.051129;
 const MAX_FIT_ZOOM = 17;
-const FIT_PADDING_PX = 36;
+export const FIT_PADDING_PX = 36;
 const WORLD_CAMERA: MapCamera = { center: [0, 10], zoom: 1, headingDeg: 0 };
 
 export interface Viewport extends MapCamera, ScreenSize {}
@@ -20,15 +20,23 @@ export function toMercator([lng, lat]: LngLat): ScreenPoint {
   return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI) };
 }
 
-export function projectPosition([lng, lat]: LngLat, viewport: Viewport): ScreenPoint {
+export function projectPosition(position: LngLat, viewport: Viewport): ScreenPoint {
+  return createScreenProjection(viewport)(position);
+}
+
+/** For many positions: it computes the viewport's scale and centre once. */
+export function createScreenProjection(viewport: Viewport): (position: LngLat) => ScreenPoint {
   const scale = getWorldSizePx(viewport.zoom);
   const center = toMercator(viewport.center);
-  const world = toMercator([wrapLongitude(lng, viewport.center[0]), lat]);
-  const offset = rotatePoint(
-    { x: world.x - center.x, y: world.y - center.y },
-    -viewport.headingDeg,
-  );
-  return { x: viewport.width / 2 + offset.x * scale, y: viewport.height / 2 + offset.y * scale };
+
+  return ([lng, lat]) => {
+    const world = toMercator([wrapLongitude(lng, viewport.center[0]), lat]);
+    const offset = rotatePoint(
+      { x: world.x - center.x, y: world.y - center.y },
+      -viewport.headingDeg,
+    );
+    return { x: viewport.width / 2 + offset.x * scale, y: viewport.height / 2 + offset.y * scale };
+  };
 }
 
 export function unprojectPoint({ x, y }: ScreenPoint, viewport: Viewport): LngLat {
@@ -42,7 +50,11 @@ export function unprojectPoint({ x, y }: ScreenPoint, viewport: Viewport): LngLa
 }
 
 /** Returns the north-up camera that shows every position, across the antimeridian if shorter. */
-export function fitCamera(positions: readonly LngLat[], { width, height }: ScreenSize): MapCamera {
+export function fitCamera(
+  positions: readonly LngLat[],
+  { width, height }: ScreenSize,
+  maxZoom = MAX_FIT_ZOOM,
+): MapCamera {
   const [firstPosition] = positions;
   if (!firstPosition) return WORLD_CAMERA;
 
@@ -58,7 +70,7 @@ export function fitCamera(positions: readonly LngLat[], { width, height }: Scree
 
   return {
     center: fromMercator({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 }),
-    zoom: clamp(Math.log2(worldSizePx / WORLD_SIZE_AT_ZOOM_0_PX), 0, MAX_FIT_ZOOM),
+    zoom: clamp(Math.log2(worldSizePx / WORLD_SIZE_AT_ZOOM_0_PX), 0, maxZoom),
     headingDeg: 0,
   };
 }

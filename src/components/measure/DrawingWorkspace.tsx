@@ -1,0 +1,107 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { DrawingActions } from '@/components/measure/DrawingActions';
+import { DrawingControls } from '@/components/measure/DrawingControls';
+import { DrawingMap } from '@/components/measure/DrawingMap';
+import { DrawingPanel } from '@/components/measure/DrawingPanel';
+import { Screen } from '@/components/shared/Screen';
+import { useServices } from '@/contexts/ServicesContext';
+import { useBoundaryWalk } from '@/hooks/useBoundaryWalk';
+import { useDrawingCamera } from '@/hooks/useDrawingCamera';
+import { useDrawingDraft, type DrawingDraftOptions } from '@/hooks/useDrawingDraft';
+import { useDrawingEditor } from '@/hooks/useDrawingEditor';
+import { usePreferences } from '@/hooks/usePreferences';
+import { useRecords } from '@/hooks/useRecords';
+import { toLngLat } from '@/services/geo/coordinates';
+import { getDrawingHint } from '@/services/shapes/describeDrawing';
+import { getGeometry } from '@/services/shapes/drawing';
+import { measureShape } from '@/services/shapes/measureShape';
+import type { MapCamera, MapHandle } from '@/types/mapAdapters';
+import type { Shape } from '@/types/records';
+
+interface DrawingWorkspaceProps {
+  title: string;
+  draft: DrawingDraftOptions;
+  /** The saved shape that is being edited. */
+  shape?: Shape;
+  /** The camera of the map that the user came from. */
+  originCamera?: MapCamera;
+}
+
+export function DrawingWorkspace({
+  title,
+  draft,
+  shape,
+  originCamera,
+}: DrawingWorkspaceProps): ReactNode {
+  const { locationTracker } = useServices();
+  const assets = useRecords((records) => records.getAssets());
+  const [units, setUnits] = useState(usePreferences().units);
+  const mapRef = useRef<MapHandle>(null);
+  const camera = useDrawingCamera(mapRef);
+  const editor = useDrawingEditor(draft.restoredDrawing ?? draft.initialDrawing);
+  const finishDraft = useDrawingDraft(editor, draft);
+  const walk = useBoundaryWalk(editor, camera.revealPosition);
+
+  const drawing = useStore(editor.store, (state) => state.throttledPreview ?? state.drawing);
+  const geometry = useMemo(() => getGeometry(drawing), [drawing]);
+  const hint = useMemo(() => getDrawingHint(drawing, assets), [drawing, assets]);
+  const isRestored = drawing === draft.restoredDrawing;
+  const sharedProps = { editor, camera, units };
+
+  const [initialView] = useState(() => {
+    if (geometry.coords.length > 0) return camera.getFittedCamera(geometry);
+
+    const fix = locationTracker.findFreshFix();
+    return originCamera ?? (assets.length === 0 && fix ? [fix] : assets).map(toLngLat);
+  });
+
+  // A restored drawing can be far from the area that the user came to measure.
+  function handleClear(): void {
+    if (isRestored && originCamera) camera.moveCamera(originCamera);
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={isRestored ? 'Your unfinished drawing is back' : hint}
+      leading="close"
+      isScrollable={false}
+    >
+      <View style={styles.mapArea}>
+        <DrawingMap
+          {...sharedProps}
+          ref={mapRef}
+          initialView={initialView}
+          editedShapeId={shape?.id}
+          crossingEdges={measureShape(geometry).crossingEdges}
+          isEditable={!walk.isRecording}
+        />
+        <DrawingControls {...sharedProps} walk={walk} />
+      </View>
+      <DrawingPanel
+        {...sharedProps}
+        walk={walk}
+        geometry={geometry}
+        isNewShape={!shape}
+        onUnitsChange={setUnits}
+        actions={
+          <DrawingActions
+            editor={editor}
+            geometry={geometry}
+            shape={shape}
+            units={units}
+            onFinish={finishDraft}
+            onClear={handleClear}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mapArea: { flex: 1, overflow: 'hidden' },
+});

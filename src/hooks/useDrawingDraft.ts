@@ -1,0 +1,64 @@
+import { isEqual } from 'es-toolkit';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useOpenProject } from '@/contexts/OpenProjectContext';
+import { useOverlays } from '@/contexts/OverlayContext';
+import { useErrorToast } from '@/hooks/useAction';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { isEmptyDrawing, type Drawing } from '@/services/shapes/drawing';
+import type { DrawingEditor } from '@/services/shapes/DrawingEditor';
+
+export interface DrawingDraftOptions {
+  draftName: string;
+  /** The drawing without the user's changes. It needs no draft. */
+  initialDrawing: Drawing;
+  /** The draft that was stored when the screen opened. */
+  restoredDrawing: Drawing | null;
+}
+
+/**
+ * Stores every committed edit, so the drawing outlives the screen and the app. Call the returned
+ * function before leaving a finished drawing, with whatever part of it should remain a draft.
+ */
+export function useDrawingDraft(
+  editor: DrawingEditor,
+  { draftName, initialDrawing, restoredDrawing }: DrawingDraftOptions,
+): (remainder: Drawing | null) => void {
+  const { drafts } = useOpenProject();
+  const navigation = useAppNavigation();
+  const { showToast } = useOverlays();
+  const showError = useErrorToast();
+  const isUnfinished = useRef(restoredDrawing !== null);
+
+  function storeDraft(drawing: Drawing | null): void {
+    const write = drawing ? drafts.saveDraft(draftName, drawing) : drafts.removeDraft(draftName);
+    write.catch(showError);
+  }
+
+  const handleCommit = useEffectEvent((drawing: Drawing) => {
+    isUnfinished.current = !isEmptyDrawing(drawing) && !isEqual(drawing, initialDrawing);
+    storeDraft(isUnfinished.current ? drawing : null);
+  });
+
+  useEffect(
+    () =>
+      editor.store.subscribe(({ drawing }, previousState) => {
+        if (drawing !== previousState.drawing) handleCommit(drawing);
+      }),
+    [editor],
+  );
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (isUnfinished.current)
+          showToast({ message: 'Your unfinished drawing is kept for next time' });
+      }),
+    [navigation, showToast],
+  );
+
+  return (remainder) => {
+    isUnfinished.current = false;
+    storeDraft(remainder);
+  };
+}

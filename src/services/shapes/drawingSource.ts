@@ -1,0 +1,121 @@
+import type { Feature } from 'geojson';
+
+import type { Segment } from '@/services/geo/coordinates';
+import { buildPathOutline } from '@/services/geo/outline';
+import { buildFeature, buildFeatureCollection, buildPointFeature } from '@/services/map/geojson';
+import { getGeometry, getRadiusHandlePosition, type Drawing } from '@/services/shapes/drawing';
+import { buildGeoJsonGeometry } from '@/services/shapes/shapeGeoJson';
+import { POLYGON_FILTER, ROUND_LINE_LAYOUT } from '@/services/shapes/shapeSource';
+import { SHAPE_COLORS } from '@/theme/shapeColors';
+import type { MapLayer, MapSource } from '@/types/mapAdapters';
+
+/** Above this count the vertices are drawn small, so that they do not hide the outline. */
+const MAX_LARGE_VERTEX_COUNT = 30;
+
+type Role = 'outline' | 'radius' | 'crossing' | 'vertices' | 'activeHandle';
+
+const LAYERS: MapLayer[] = [
+  {
+    id: 'drawing-fill',
+    type: 'fill',
+    filter: POLYGON_FILTER,
+    paint: { 'fill-color': SHAPE_COLORS.drawing, 'fill-opacity': 0.24 },
+  },
+  buildLineLayer('drawing-casing', 'outline', {
+    'line-color': SHAPE_COLORS.casing,
+    'line-opacity': 0.4,
+    'line-width': 5,
+  }),
+  buildLineLayer('drawing-outline', 'outline', {
+    'line-color': SHAPE_COLORS.drawing,
+    'line-width': 3,
+  }),
+  buildLineLayer('drawing-radius', 'radius', {
+    'line-color': SHAPE_COLORS.activeHandle,
+    'line-width': 1.5,
+  }),
+  buildLineLayer('drawing-crossing', 'crossing', {
+    'line-color': SHAPE_COLORS.crossing,
+    'line-width': 3,
+  }),
+  // The halo shows where short edges cross on a long walked boundary.
+  buildLineLayer('drawing-crossing-halo', 'crossing', {
+    'line-color': SHAPE_COLORS.crossing,
+    'line-opacity': 0.25,
+    'line-width': 20,
+  }),
+  {
+    id: 'drawing-vertices',
+    type: 'circle',
+    filter: buildRoleFilter('vertices'),
+    paint: {
+      'circle-radius': ['case', ['get', 'isDense'], 3, 7],
+      'circle-color': SHAPE_COLORS.handle,
+      'circle-stroke-color': SHAPE_COLORS.drawing,
+      'circle-stroke-width': ['case', ['get', 'isDense'], 1.5, 3],
+    },
+  },
+  {
+    id: 'drawing-active-handle',
+    type: 'circle',
+    filter: buildRoleFilter('activeHandle'),
+    paint: {
+      'circle-radius': 10,
+      'circle-color': SHAPE_COLORS.activeHandle,
+      'circle-stroke-color': SHAPE_COLORS.handle,
+      'circle-stroke-width': 3,
+    },
+  },
+];
+
+export function buildDrawingSource(
+  drawing: Drawing,
+  selectedIndex: number | null,
+  crossingEdges: readonly Segment[] = [],
+): MapSource {
+  const geometry = getGeometry(drawing);
+  const { coords } = geometry;
+  const features = [
+    buildFeature(buildGeoJsonGeometry(geometry), { role: 'outline' }),
+    buildFeature(
+      { type: 'MultiPoint', coordinates: coords },
+      { role: 'vertices', isDense: coords.length > MAX_LARGE_VERTEX_COUNT },
+    ),
+    ...crossingEdges.map((edge) => buildSegmentFeature(edge, 'crossing')),
+    ...buildActiveHandleFeatures(drawing, selectedIndex),
+  ];
+
+  return {
+    id: 'drawing',
+    data: buildFeatureCollection(coords.length > 0 ? features : []),
+    layers: LAYERS,
+  };
+}
+
+function buildActiveHandleFeatures(
+  { tool, circle, vertices }: Drawing,
+  selectedIndex: number | null,
+): Feature[] {
+  if (tool === 'circle' && circle) {
+    const position = getRadiusHandlePosition(circle);
+    return [
+      buildSegmentFeature([circle.center, position], 'radius'),
+      buildPointFeature(position, { role: 'activeHandle' }),
+    ];
+  }
+
+  const selectedVertex = selectedIndex === null ? undefined : vertices[selectedIndex];
+  return selectedVertex ? [buildPointFeature(selectedVertex, { role: 'activeHandle' })] : [];
+}
+
+function buildSegmentFeature(segment: Segment, role: Role): Feature {
+  return buildFeature({ type: 'LineString', coordinates: buildPathOutline(segment) }, { role });
+}
+
+function buildLineLayer(id: string, role: Role, paint: MapLayer['paint']): MapLayer {
+  return { id, type: 'line', filter: buildRoleFilter(role), layout: ROUND_LINE_LAYOUT, paint };
+}
+
+function buildRoleFilter(role: Role): unknown[] {
+  return ['==', ['get', 'role'], role];
+}
