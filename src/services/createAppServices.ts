@@ -1,16 +1,23 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { createCoreServices, type CoreServices } from '@/services/createCoreServices';
 import { LocationTracker } from '@/services/location/LocationTracker';
+import { watchMapToken, type MapTokenStatus } from '@/services/map/mapToken';
+import { OfflineAreaManager } from '@/services/offline/OfflineAreaManager';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/services/preferences/preferences';
 import { PersistedValue } from '@/services/storage/PersistedValue';
 import type { Adapters } from '@/types/adapters';
 import type { AppConfig } from '@/types/coreAdapters';
+import type { OfflineArea } from '@/types/offline';
 
 export interface AppServices extends CoreServices {
   adapters: Adapters;
   config: AppConfig;
   preferences: PersistedValue<Preferences>;
   locationTracker: LocationTracker;
+  mapTokenStatus: StoreApi<MapTokenStatus>;
+  offlineAreas: OfflineAreaManager;
 }
 
 export async function createAppServices(
@@ -29,6 +36,12 @@ export async function createAppServices(
     core.connectivity,
     locationPermission,
   );
+  const mapTokenStatus = watchMapToken(config.mapboxToken, adapters, core.connectivity);
+  const offlineAreas = new OfflineAreaManager(
+    await PersistedValue.load<OfflineArea[]>(core.storage, STORAGE_KEYS.offlineAreas, []),
+    adapters,
+    core.connectivity,
+  );
 
-  return { ...core, adapters, config, preferences, locationTracker };
+  return { ...core, adapters, config, preferences, locationTracker, mapTokenStatus, offlineAreas };
 }

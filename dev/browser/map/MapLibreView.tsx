@@ -65,12 +65,6 @@ export function MapLibreView({ ref, ...props }: MapViewProps): ReactNode {
         ) ?? []
       );
     },
-    async takeSnapshot() {
-      const map = mapRef.current;
-      if (!map) throw new Error('mapRef is null: the map is not mounted');
-      if (!map.loaded()) await map.once('idle');
-      return map.getCanvas().toDataURL();
-    },
   }));
 
   return <div ref={containerRef} style={{ position: 'absolute', inset: 0 }} />;

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import type { FeatureCollection } from 'geojson';
 import type { GeoJSONSource, LayerSpecification, Map as MapLibreMap } from 'maplibre-gl';
 
-import type { MapViewProps } from '@/types/mapAdapters';
+import type { MapSource, MapViewProps } from '@/types/mapAdapters';
 import valley from '@dev/browser/map/alder-valley.json';
 import { buildValleyLayers, VALLEY_SOURCE_ID } from '@dev/browser/map/valleyLayers';
 
@@ -11,13 +11,37 @@ export type MapContent = Pick<MapViewProps, 'baseLayer' | 'colorScheme' | 'sourc
 /** Applies the difference between `previous` and `content` to a loaded map. */
 export function applyMapContent(
   map: MapLibreMap,
-  content: MapContent,
+  { baseLayer, colorScheme, sources }: MapContent,
   previous: MapContent | null,
 ): void {
   if (!previous)
     map.addSource(VALLEY_SOURCE_ID, { type: 'geojson', data: valley as FeatureCollection });
 
-  for (const { id, data, cluster } of content.sources) {
+  const previousSources = previous?.sources ?? [];
+  const hasNewBase = previous?.baseLayer !== baseLayer || previous.colorScheme !== colorScheme;
+  const hasNewLayers =
+    hasNewBase || !isEqual(sources.map(getDefinition), previousSources.map(getDefinition));
+
+  if (hasNewLayers) listLayers(previousSources).forEach(({ id }) => map.removeLayer(id));
+  if (hasNewBase) {
+    map.getLayersOrder().forEach((layerId) => map.removeLayer(layerId));
+    buildValleyLayers(baseLayer, colorScheme).forEach((layer) => map.addLayer(layer));
+  }
+  updateSources(map, sources, previousSources);
+  if (hasNewLayers) listLayers(sources).forEach((layer) => map.addLayer(layer));
+}
+
+function updateSources(
+  map: MapLibreMap,
+  sources: readonly MapSource[],
+  previousSources: readonly MapSource[],
+): void {
+  for (const { id, cluster } of previousSources) {
+    const isReusable = sources.some((other) => other.id === id && isEqual(other.cluster, cluster));
+    if (!isReusable) map.removeSource(id);
+  }
+
+  for (const { id, data, cluster } of sources) {
     const source = map.getSource<GeoJSONSource>(id);
     if (!source) {
       const clusterOptions = cluster && {
@@ -26,20 +50,18 @@ export function applyMapContent(
         clusterMaxZoom: cluster.maxZoom,
       };
       map.addSource(id, { type: 'geojson', data, ...clusterOptions });
-    } else if (previous?.sources.find((other) => other.id === id)?.data !== data) {
+    } else if (previousSources.find((other) => other.id === id)?.data !== data) {
       void source.setData(data);
     }
   }
-
-  const layers = buildLayers(content);
-  if (previous && isEqual(layers, buildLayers(previous))) return;
-  map.getLayersOrder().forEach((layerId) => map.removeLayer(layerId));
-  layers.forEach((layer) => map.addLayer(layer));
 }
 
-function buildLayers({ baseLayer, colorScheme, sources }: MapContent): LayerSpecification[] {
-  const appLayers = sources.flatMap(({ id, layers }) =>
+function getDefinition({ id, cluster, layers }: MapSource): Omit<MapSource, 'data'> {
+  return { id, cluster, layers };
+}
+
+function listLayers(sources: readonly MapSource[]): LayerSpecification[] {
+  return sources.flatMap(({ id, layers }) =>
     layers.map((layer) => ({ ...layer, source: id }) as LayerSpecification),
   );
-  return [...buildValleyLayers(baseLayer, colorScheme), ...appLayers];
 }

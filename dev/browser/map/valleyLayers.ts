@@ -1,10 +1,17 @@
 import type { LayerSpecification } from 'maplibre-gl';
 
 import type { ColorScheme } from '@/theme/colors';
+import { IMAGERY_DIMMING_COLOR } from '@/theme/mapColors';
 import type { BaseLayer } from '@/types/mapAdapters';
 import palettes from '@dev/browser/map/base-map-palettes.json';
 
 export const VALLEY_SOURCE_ID = 'valley';
+
+const DIMMING_LAYER: LayerSpecification = {
+  id: 'valley-dimming',
+  type: 'background',
+  paint: { 'background-color': IMAGERY_DIMMING_COLOR },
+};
 
 /** A line width that is `widthPx` at zoom 16 and scales with the ground. */
 function scaleWidth(widthPx: number): unknown[] {
@@ -34,12 +41,20 @@ function buildLayer(
   } as LayerSpecification;
 }
 
+export function getLandColor(colorScheme: ColorScheme): string {
+  return selectPalette(null, colorScheme).land;
+}
+
+function selectPalette(baseLayer: BaseLayer | null, colorScheme: ColorScheme) {
+  const isDark = colorScheme === 'dark' && baseLayer !== 'satellite';
+  return isDark ? palettes.dark : palettes[baseLayer ?? 'monochrome'];
+}
+
 export function buildValleyLayers(
   baseLayer: BaseLayer | null,
   colorScheme: ColorScheme,
 ): LayerSpecification[] {
-  const isDark = colorScheme === 'dark' && baseLayer !== 'satellite';
-  const palette = isDark ? palettes.dark : palettes[baseLayer ?? 'monochrome'];
+  const palette = selectPalette(baseLayer, colorScheme);
   const background: LayerSpecification = {
     id: 'valley-land',
     type: 'background',
@@ -79,10 +94,10 @@ export function buildValleyLayers(
           'line-dasharray': [0.01, 1.3],
         },
       }),
-    'contour' in palette &&
+    baseLayer === 'terrain' &&
       buildLayer('contour', 'contour', {
         type: 'line',
-        paint: { 'line-color': palette.contour, 'line-opacity': 0.5 },
+        paint: { 'line-color': palettes.terrain.contour, 'line-opacity': 0.5 },
       }),
     buildFill('water', palette.water),
     buildFill('building', palette.building),
@@ -99,6 +114,7 @@ export function buildValleyLayers(
     }),
     buildLabel('road'),
     buildLabel('river_label'),
+    baseLayer === 'satellite' && colorScheme === 'dark' && DIMMING_LAYER,
   ];
   return layers.filter((layer) => layer !== false);
 }

@@ -26,8 +26,21 @@ const LAYER_COMPONENTS = {
   symbol: SymbolLayer,
 };
 
+interface MapboxSourceProps extends MapSource {
+  /** False omits text layers: a tile that waits for glyphs draws none of its source's layers. */
+  hasGlyphs: boolean;
+}
+
 /** Memoised, because each render of a ShapeSource serialises all of its data. */
-export const MapboxSource = memo(function MapboxSource({ id, data, cluster, layers }: MapSource) {
+export const MapboxSource = memo(function MapboxSource({
+  id,
+  data,
+  cluster,
+  layers,
+  hasGlyphs,
+}: MapboxSourceProps) {
+  const drawableLayers = layers.filter(({ type }) => hasGlyphs || type !== 'symbol');
+
   return (
     <ShapeSource
       id={id}
@@ -36,7 +49,7 @@ export const MapboxSource = memo(function MapboxSource({ id, data, cluster, laye
       clusterRadius={cluster?.radius}
       clusterMaxZoomLevel={cluster?.maxZoom}
     >
-      {layers.map((layer) => {
+      {drawableLayers.map((layer) => {
         const Layer = LAYER_COMPONENTS[layer.type] as ComponentType<LayerProps>;
         return (
           <Layer

@@ -1,34 +1,39 @@
-import { Camera, MapView } from '@rnmapbox/maps';
+import { Camera, MapView, type MapState } from '@rnmapbox/maps';
 import type { Feature, Point, Position } from 'geojson';
-import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import {
+  Fragment,
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DarkThemeLayers } from '@/adapters/map/DarkThemeLayers';
 import { MapboxSource } from '@/adapters/map/MapboxSource';
-import { getStyleUrl } from '@/adapters/map/styleUrls';
+import { useMapboxStyle } from '@/adapters/map/useMapboxStyle';
 import { wrapLongitude } from '@/services/geo/coordinates';
-import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
 import type { LngLat } from '@/types/geo';
 import type { MapCamera, MapPress, MapViewProps } from '@/types/mapAdapters';
 
+const ORNAMENT_MARGIN_PX = 8;
+const LOGO_WIDTH_PX = 88;
+
 export function MapboxView({ ref, ...props }: MapViewProps): ReactNode {
-  const {
-    baseLayer,
-    colorScheme,
-    sources,
-    initialCamera,
-    isInteractive,
-    onPress,
-    onLongPress,
-    onCameraChange,
-  } = props;
+  const { sources, initialCamera, isInteractive, onPress, onLongPress } = props;
   const mapRef = useRef<MapView>(null);
   const cameraRef = useRef<Camera>(null);
+  const styleProps = useMapboxStyle(props);
+  const handleCameraChanged = useCameraHandler(props.onCameraChange);
+  const defaultSettings = useMemo(() => toCameraStop(initialCamera), [initialCamera]);
 
   useImperativeHandle(ref, () => ({
     moveCamera: (camera, durationMs) =>
       cameraRef.current?.setCamera({
         ...toCameraStop(camera),
-        animationMode: 'easeTo',
+        animationMode: durationMs > 0 ? 'easeTo' : 'none',
         animationDuration: durationMs,
       }),
 
@@ -40,50 +45,66 @@ export function MapboxView({ ref, ...props }: MapViewProps): ReactNode {
       );
       return result?.features ?? [];
     },
-
-    async takeSnapshot() {
-      if (!mapRef.current) throw new Error('mapRef is null: the map is not mounted');
-      return mapRef.current.takeSnap(true);
-    },
   }));
 
-  const backgroundColor = (colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS).surfaceMuted;
-  const plainStyle = {
-    version: 8,
-    sources: {},
-    layers: [
-      { id: 'background', type: 'background', paint: { 'background-color': backgroundColor } },
-    ],
-  };
+  const hasBaseStyle = styleProps.styleURL !== undefined;
+  const darkBaseLayer = hasBaseStyle && props.colorScheme === 'dark' ? props.baseLayer : null;
+  // Android reads ornament margins as integers.
+  const ornamentBottom = Math.round(props.bottomInsetPx) + ORNAMENT_MARGIN_PX;
+  // Mapbox stacks layers in the order of mounting and reads cluster options once, so any change
+  // of structure has to mount every source again.
+  const structureKey = JSON.stringify([
+    hasBaseStyle,
+    darkBaseLayer,
+    sources.map(({ id, cluster, layers }) => [id, cluster, layers.map((layer) => layer.id)]),
+  ]);
 
   return (
     <MapView
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      {...(baseLayer
-        ? { styleURL: getStyleUrl(baseLayer, colorScheme) }
-        : { styleJSON: JSON.stringify(plainStyle) })}
+      {...styleProps}
       projection="mercator"
+      // A SurfaceView ignores rounded corners and is missing from a view capture.
       surfaceView={false}
       scaleBarEnabled={false}
+      logoPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN_PX }}
+      attributionPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN_PX + LOGO_WIDTH_PX }}
       pitchEnabled={false}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={isInteractive}
       onPress={(feature) => onPress?.(toMapPress(feature))}
       onLongPress={(feature) => onLongPress?.(toMapPress(feature))}
-      onCameraChanged={({ properties: { center, zoom, heading }, gestures }) =>
-        onCameraChange?.(
-          { center: toPosition(center), zoom, headingDeg: heading },
-          gestures.isGestureActive,
-        )
-      }
+      onCameraChanged={handleCameraChanged}
     >
-      <Camera ref={cameraRef} defaultSettings={toCameraStop(initialCamera)} />
-      {sources.map((source) => (
-        <MapboxSource key={source.id} {...source} />
-      ))}
+      <Camera ref={cameraRef} defaultSettings={defaultSettings} />
+      <Fragment key={structureKey}>
+        <DarkThemeLayers baseLayer={darkBaseLayer} />
+        {sources.map((source) => (
+          <MapboxSource key={source.id} {...source} hasGlyphs={hasBaseStyle} />
+        ))}
+      </Fragment>
     </MapView>
+  );
+}
+
+/** Returns a stable handler, because each new `onCameraChanged` costs a native call. */
+function useCameraHandler(
+  onCameraChange: MapViewProps['onCameraChange'],
+): (state: MapState) => void {
+  const latestListener = useRef(onCameraChange);
+  useLayoutEffect(() => {
+    latestListener.current = onCameraChange;
+  });
+
+  return useCallback(
+    ({ properties: { center, zoom, heading }, gestures }) =>
+      latestListener.current?.(
+        { center: toPosition(center), zoom, headingDeg: heading },
+        gestures.isGestureActive,
+      ),
+    [],
   );
 }
 

@@ -1,10 +1,14 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { createStore } from 'zustand';
 
 import { useAdapters } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useBaseLayer } from '@/hooks/useBaseLayer';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePreferences } from '@/hooks/usePreferences';
-import { fitCamera, type Viewport } from '@/services/geo/projection';
+import type { Viewport } from '@/services/geo/projection';
+import { fitCameraInside } from '@/services/map/viewport';
 import type { LngLat, ScreenSize } from '@/types/geo';
 import type { BaseLayer, MapCamera, MapViewProps } from '@/types/mapAdapters';
 
@@ -19,41 +23,55 @@ export interface BaseMapProps extends Pick<
   /** Defaults to the user's choice. */
   baseLayer?: BaseLayer;
   isInteractive?: boolean;
+  /** The height of whatever covers the bottom edge. Fitted positions and the logo stay above it. */
+  bottomInsetPx?: number;
   /** Called on the first layout, on a resize and on every camera change. */
   onViewportChange?: (viewport: Viewport, isGesture: boolean) => void;
 }
 
-/** The map adapter with the user's theme and base layer. It fills its parent. */
+/**
+ * The map adapter with the user's theme and base layer. It fills its parent. Offline it falls back
+ * to a downloaded base layer, and without a usable token to a plain background.
+ */
 export function BaseMap({
   label,
   initialView,
   baseLayer,
   isInteractive = true,
+  bottomInsetPx = 0,
   onViewportChange,
   ...viewProps
 }: BaseMapProps): ReactNode {
   const { MapView } = useAdapters();
   const { scheme, colors } = useTheme();
   const preferences = usePreferences();
+  const isOnline = useIsOnline();
   const [initialCamera, setInitialCamera] = useState<MapCamera | null>(null);
-  const viewport = useRef<Viewport | null>(null);
+  const [viewportStore] = useState(() => createStore<Viewport | null>(() => null));
+  const drawnBaseLayer = useBaseLayer(baseLayer ?? preferences.baseLayer, viewportStore);
 
   function publishViewport(
     camera: MapCamera,
     { width, height }: ScreenSize,
     isGesture: boolean,
   ): void {
-    viewport.current = { ...camera, width, height };
-    onViewportChange?.(viewport.current, isGesture);
+    const viewport = { ...camera, width, height };
+    viewportStore.setState(viewport, true);
+    onViewportChange?.(viewport, isGesture);
   }
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.width === 0 || layout.height === 0) return;
 
-    const camera =
-      viewport.current ?? ('zoom' in initialView ? initialView : fitCamera(initialView, layout));
+    const view = viewportStore.getState() ?? initialView;
+    const camera = 'zoom' in view ? view : fitCameraInside(view, layout, { bottom: bottomInsetPx });
     if (!initialCamera) setInitialCamera(camera);
     publishViewport(camera, layout, false);
+  }
+
+  function handleCameraChange(camera: MapCamera, isGesture: boolean): void {
+    const size = viewportStore.getState();
+    if (size) publishViewport(camera, size, isGesture);
   }
 
   return (
@@ -61,20 +79,29 @@ export function BaseMap({
       role="group"
       aria-label={label}
       onLayout={handleLayout}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.surfaceMuted }]}
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: colors.surfaceMuted },
+        !isInteractive && !viewProps.onPress && styles.static,
+      ]}
     >
       {initialCamera && (
         <MapView
           {...viewProps}
-          baseLayer={baseLayer ?? preferences.baseLayer}
+          baseLayer={drawnBaseLayer}
           colorScheme={scheme}
           initialCamera={initialCamera}
           isInteractive={isInteractive}
-          onCameraChange={(camera, isGesture) =>
-            viewport.current && publishViewport(camera, viewport.current, isGesture)
-          }
+          isOnline={isOnline}
+          bottomInsetPx={bottomInsetPx}
+          onCameraChange={handleCameraChange}
         />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The native view consumes touches even with its gestures off, which would block a parent's.
+  static: { pointerEvents: 'none' },
+});

@@ -1,7 +1,6 @@
-import { toLngLat, toRadians } from '@/services/geo/coordinates';
-import { EARTH_RADIUS_M } from '@/services/geo/measurement';
-import { getWorldSizePx } from '@/services/geo/projection';
+import { toLngLat } from '@/services/geo/coordinates';
 import { buildFeatureCollection, buildPointFeature } from '@/services/map/geojson';
+import { getMetersPerPixel } from '@/services/map/scaleBar';
 import { MARKER_RING_COLOR, USER_LOCATION_COLOR } from '@/theme/colors';
 import type { LocationFix } from '@/types/locationAdapters';
 import type { MapLayer, MapSource } from '@/types/mapAdapters';
@@ -51,6 +50,5 @@ export function buildUserLocationSource(fix: LocationFix | null): MapSource {
 }
 
 function getAccuracyRadiusPx({ lat, accuracyM }: LocationFix): number {
-  const parallelLengthM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(toRadians(lat));
-  return (accuracyM / parallelLengthM) * getWorldSizePx(MAX_ZOOM);
+  return accuracyM / getMetersPerPixel(lat, MAX_ZOOM);
 }

@@ -1,0 +1,88 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HeatmapFigure } from '@/components/heatmap/HeatmapFigure';
+import { HeatmapPickers } from '@/components/heatmap/HeatmapPickers';
+import { BaseMap } from '@/components/map/BaseMap';
+import { useProjectSources } from '@/components/map/useProjectSources';
+import { LimitedViewBanner } from '@/components/project/LimitedViewBanner';
+import { Button } from '@/components/shared/Button';
+import { useAdapters } from '@/contexts/ServicesContext';
+import { useAction } from '@/hooks/useAction';
+import { useBaseLayer } from '@/hooks/useBaseLayer';
+import { useHeatmap } from '@/hooks/useHeatmap';
+import { usePreferences } from '@/hooks/usePreferences';
+import { useProjectPositions } from '@/hooks/useProjectPositions';
+import { useProjectName } from '@/hooks/useProjectSummary';
+import { buildFileName } from '@/services/export/fileName';
+import type { MapOptions } from '@/services/map/mapOptions';
+import { ViewportTracker } from '@/services/map/ViewportTracker';
+import { SPACING } from '@/theme/metrics';
+import type { MapCamera } from '@/types/mapAdapters';
+
+interface HeatmapExporterProps {
+  /** The Map tab's options. Changes made for the export are not stored. */
+  mapOptions: MapOptions;
+  camera?: MapCamera;
+}
+
+export function HeatmapExporter({ mapOptions, camera }: HeatmapExporterProps): ReactNode {
+  const { captureView, shareFile } = useAdapters();
+  const insets = useSafeAreaInsets();
+  const projectName = useProjectName();
+  const projectPositions = useProjectPositions();
+  const [options, setOptions] = useState(mapOptions.heatmap);
+  const [tracker] = useState(() => new ViewportTracker());
+  const figureRef = useRef<View>(null);
+
+  const baseLayer = useBaseLayer(usePreferences().baseLayer, tracker.live);
+  const heatmap = useHeatmap(options, tracker);
+  const { shapeSource, assetSource } = useProjectSources({
+    ...mapOptions,
+    hasHeatmap: true,
+    roundFilter: 'all',
+  });
+
+  const share = useAction(async () =>
+    shareFile({
+      name: buildFileName(projectName, 'heatmap', 'png'),
+      mimeType: 'image/png',
+      bytes: await captureView(figureRef),
+    }),
+  );
+
+  return (
+    <View style={[styles.body, { paddingBottom: SPACING.md + insets.bottom }]}>
+      <View style={styles.preview}>
+        <HeatmapPickers heatmap={heatmap} options={options} onChange={setOptions} />
+        <HeatmapFigure
+          ref={figureRef}
+          heatmap={heatmap}
+          dateRange={options.dateRange}
+          baseLayer={baseLayer}
+        >
+          <BaseMap
+            label="Heatmap preview"
+            sources={[shapeSource, heatmap.source, assetSource]}
+            initialView={camera ?? projectPositions}
+            onViewportChange={tracker.setViewport}
+          />
+        </HeatmapFigure>
+      </View>
+      <LimitedViewBanner />
+      <Button
+        icon="ios-share"
+        label="Share PNG"
+        isDisabled={heatmap.scale.sampleCount === 0}
+        isLoading={share.isRunning}
+        onPress={share.run}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  preview: { flex: 1 },
+});

@@ -1,0 +1,99 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { useMapCamera, type MapCameraControls } from '@/hooks/useMapCamera';
+import { toLngLat } from '@/services/geo/coordinates';
+import { fitCamera, type Viewport } from '@/services/geo/projection';
+import type { StoredMapState } from '@/services/map/mapOptions';
+import { toCamera } from '@/services/map/viewport';
+import type { LngLat } from '@/types/geo';
+import type { MapCamera, MapHandle } from '@/types/mapAdapters';
+import { runInBackground } from '@/utils/errors';
+
+const MIN_FOLLOW_ZOOM = 15;
+const CLUSTER_ZOOM_STEP = 2;
+
+export interface ProjectCamera extends MapCameraControls {
+  isFollowing: boolean;
+  toggleFollowing: () => void;
+  canFitProject: boolean;
+  fitProject: () => void;
+  getCamera: () => MapCamera | undefined;
+  expandCluster: (center: LngLat) => void;
+  handleViewportChange: (viewport: Viewport, isGesture: boolean) => void;
+}
+
+/** Stores the camera when it stops, and follows the GPS until the user moves the map. */
+export function useProjectCamera(
+  mapRef: RefObject<MapHandle | null>,
+  storedCamera: StoredMapState['camera'],
+  projectPositions: readonly LngLat[],
+): ProjectCamera {
+  const { locationTracker } = useServices();
+  const { tracker, moveCamera } = useMapCamera(mapRef);
+  const canFitProject = projectPositions.length > 0;
+  const [isFollowing, setIsFollowing] = useState(!canFitProject && !storedCamera.value);
+  const wasProjectEmpty = useRef(!canFitProject);
+
+  function fitProject(): void {
+    const viewport = tracker.live.getState();
+    setIsFollowing(false);
+    if (viewport) moveCamera(fitCamera(projectPositions, viewport));
+  }
+
+  // A project's first records can be anywhere, as after an import.
+  useEffect(() => {
+    if (wasProjectEmpty.current && canFitProject) fitProject();
+    wasProjectEmpty.current = !canFitProject;
+  });
+
+  useEffect(
+    () =>
+      tracker.settled.subscribe((viewport, previous) => {
+        if (viewport && previous && !isEqual(toCamera(viewport), toCamera(previous)))
+          runInBackground(storedCamera.setValue(toCamera(viewport)));
+      }),
+    [tracker, storedCamera],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isFollowing) return;
+
+      function centerOnFix(): void {
+        const fix = locationTracker.findFreshFix();
+        const zoom = Math.max(MIN_FOLLOW_ZOOM, tracker.live.getState()?.zoom ?? 0);
+        if (fix) moveCamera({ center: toLngLat(fix), zoom });
+      }
+
+      centerOnFix();
+      return locationTracker.state.subscribe(centerOnFix);
+    }, [isFollowing, locationTracker, tracker, moveCamera]),
+  );
+
+  return {
+    tracker,
+    moveCamera,
+    isFollowing,
+    toggleFollowing: () => setIsFollowing(!isFollowing),
+    canFitProject,
+    fitProject,
+
+    getCamera() {
+      const viewport = tracker.live.getState();
+      return viewport ? toCamera(viewport) : undefined;
+    },
+
+    expandCluster(center) {
+      setIsFollowing(false);
+      moveCamera({ center, zoom: (tracker.live.getState()?.zoom ?? 0) + CLUSTER_ZOOM_STEP });
+    },
+
+    handleViewportChange(viewport, isGesture) {
+      tracker.setViewport(viewport);
+      if (isGesture && isFollowing) setIsFollowing(false);
+    },
+  };
+}

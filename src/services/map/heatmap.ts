@@ -1,0 +1,101 @@
+import { max, min, sum } from 'd3-array';
+
+import { containsPosition } from '@/services/map/viewport';
+import type { Bounds, LngLat } from '@/types/geo';
+import type { Asset, Sample, SampleField } from '@/types/records';
+
+/** About 30 m: the GPS scatter of repeated visits to one asset. */
+const SITE_RADIUS_DEG = 0.0003;
+
+/**
+ * The samples taken at one position. A heatmap layer adds up overlapping points, so with a point per
+ * sample an asset would look hotter just for being visited more often.
+ */
+export interface HeatmapSite {
+  position: LngLat;
+  sampleCount: number;
+  /** The mean of the field or, without a field, `sampleCount`. */
+  value: number;
+  minValue: number;
+  maxValue: number;
+}
+
+/** The values at the two ends of the colour ramp. `maxValue` is always above `minValue`. */
+export interface HeatmapScale {
+  minValue: number;
+  maxValue: number;
+  sampleCount: number;
+}
+
+/** Returns null for sample density. A removed field falls back to the first of `numberFields`. */
+export function resolveHeatmapField(
+  numberFields: readonly SampleField[],
+  fieldId: string | null | undefined,
+): SampleField | null {
+  if (fieldId === null) return null;
+  return numberFields.find(({ id }) => id === fieldId) ?? numberFields[0] ?? null;
+}
+
+/** Skips samples whose field is blank. A null `fieldId` counts samples. */
+export function groupSamplesBySite(
+  samples: readonly Sample[],
+  assets: readonly Asset[],
+  fieldId: string | null,
+): HeatmapSite[] {
+  const assetsById = new Map(assets.map((asset) => [asset.id, asset]));
+  const sites = new Map<string, HeatmapSite>();
+
+  for (const sample of samples) {
+    const value = fieldId === null ? 0 : sample.values[fieldId];
+    if (typeof value !== 'number') continue;
+
+    const anchor = getSiteAnchor(sample, assetsById.get(sample.assetId));
+    const site = sites.get(anchor.id);
+    if (site) {
+      site.sampleCount += 1;
+      site.value += (value - site.value) / site.sampleCount;
+      site.minValue = Math.min(site.minValue, value);
+      site.maxValue = Math.max(site.maxValue, value);
+    } else {
+      const position: LngLat = [anchor.lng, anchor.lat];
+      sites.set(anchor.id, { position, sampleCount: 1, value, minValue: value, maxValue: value });
+    }
+  }
+
+  return [...sites.values()].map((site) =>
+    fieldId === null ? { ...site, value: site.sampleCount, maxValue: site.sampleCount } : site,
+  );
+}
+
+/** Normalises across the samples inside `bounds`, or across all samples if `bounds` is null. */
+export function getHeatmapScale(
+  sites: readonly HeatmapSite[],
+  bounds: Bounds | null,
+): HeatmapScale {
+  const visibleSites = sites.filter(
+    ({ position }) => !bounds || containsPosition(bounds, position),
+  );
+  const sampleCount = sum(visibleSites, (site) => site.sampleCount);
+  const minValue = min(visibleSites, (site) => site.minValue) ?? 0;
+  const maxValue = max(visibleSites, (site) => site.maxValue) ?? 0;
+
+  if (minValue < maxValue) return { minValue, maxValue, sampleCount };
+  // Equal values are measured from zero, so a round of empty traps is drawn cold.
+  if (maxValue === 0) return { minValue: 0, maxValue: 1, sampleCount };
+  return { minValue: Math.min(0, minValue), maxValue: Math.max(0, maxValue), sampleCount };
+}
+
+/** A sample taken away from its asset keeps its own position, on a grid of `SITE_RADIUS_DEG`. */
+function getSiteAnchor(
+  { lng, lat }: Sample,
+  asset: Asset | undefined,
+): { id: string; lng: number; lat: number } {
+  const isAtAsset =
+    asset &&
+    Math.abs(lng - asset.lng) <= SITE_RADIUS_DEG &&
+    Math.abs(lat - asset.lat) <= SITE_RADIUS_DEG;
+  if (isAtAsset) return asset;
+
+  const id = `${Math.round(lng / SITE_RADIUS_DEG)},${Math.round(lat / SITE_RADIUS_DEG)}`;
+  return { id, lng, lat };
+}
