@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/shared/Chip';
+import { OptionSheet, type Option } from '@/components/shared/OptionSheet';
+import { SPACING } from '@/theme/metrics';
+
+interface OptionChipProps<Value> {
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  isHighlighted?: boolean;
+}
+
+/** Shows the current option, and opens a sheet to change it. */
+export function OptionChip<Value>({
+  isHighlighted,
+  ...sheetProps
+}: OptionChipProps<Value>): ReactNode {
+  const { title, options, value } = sheetProps;
+  const [isOpen, setIsOpen] = useState(false);
+  const label = options.find((option) => option.value === value)?.label ?? title;
+
+  return (
+    <>
+      <Chip
+        label={label}
+        aria-label={`${title}: ${label}`}
+        trailingIcon="arrow-drop-down"
+        isSelected={isHighlighted}
+        onPress={() => setIsOpen(true)}
+        style={styles.chip}
+      />
+      {isOpen && <OptionSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { gap: 0, paddingRight: SPACING.xs },
+});

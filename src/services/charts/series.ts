@@ -1,0 +1,63 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { memoize } from 'es-toolkit';
+
+import { getPeriodStart, type Period } from '@/services/charts/periods';
+import {
+  aggregateObservations,
+  type Aggregate,
+  type Observation,
+  type Statistic,
+} from '@/services/charts/statistics';
+import { groupByKey } from '@/services/tables/groupByKey';
+import { sortRows } from '@/services/tables/sortRows';
+import type { Asset } from '@/types/records';
+
+export interface TimePoint extends Aggregate {
+  startMs: number;
+}
+
+export interface AssetBar extends Aggregate {
+  asset: Asset;
+}
+
+/** Oldest first. A period without observations has no point. */
+export function buildTimeSeries(
+  observations: readonly Observation[],
+  statistic: Statistic,
+  period: Period,
+): TimePoint[] {
+  const findPeriodStart = createPeriodLookup(period);
+  const groups = groupByKey(observations, ({ sample }) => findPeriodStart(sample.takenAt));
+  const points = [...groups].map(([startMs, group]) => ({
+    startMs,
+    ...aggregateObservations(group, statistic),
+  }));
+  return sortRows(points, ({ startMs }) => startMs);
+}
+
+/** Highest first, and ties by code or name. An asset without observations has no bar. */
+export function buildAssetSeries(
+  observations: readonly Observation[],
+  statistic: Statistic,
+  assets: readonly Asset[],
+): AssetBar[] {
+  const groups = groupByKey(observations, ({ sample }) => sample.assetId);
+  const bars = sortRows(assets, ({ code, name }) => code ?? name).flatMap((asset) => {
+    const group = groups.get(asset.id);
+    return group ? { asset, ...aggregateObservations(group, statistic) } : [];
+  });
+  return sortRows(bars, ({ value }) => value, 'descending');
+}
+
+/** A UTC day overlaps at most two periods, so calendar arithmetic runs per day, not per sample. */
+function createPeriodLookup(period: Period): (timeMs: number) => number {
+  const getOverlappingStarts = memoize((utcDayIndex: number) => ({
+    earlierMs: getPeriodStart(period, utcDayIndex * millisecondsInDay),
+    laterMs: getPeriodStart(period, (utcDayIndex + 1) * millisecondsInDay - 1),
+  }));
+
+  return (timeMs) => {
+    const { earlierMs, laterMs } = getOverlappingStarts(Math.floor(timeMs / millisecondsInDay));
+    return timeMs >= laterMs ? laterMs : earlierMs;
+  };
+}

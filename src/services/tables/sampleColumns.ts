@@ -1,0 +1,95 @@
+import { NO_FIX_ACCURACY_M } from '@/constants/records';
+import { formatAccuracy } from '@/services/geo/formatPosition';
+import { formatSampleValue } from '@/services/samples/describeSample';
+import {
+  buildAuthorColumn,
+  buildIdentityColumns,
+  COORDINATE_COLUMNS,
+  estimateWidthPx,
+  getMaxLength,
+  type Column,
+  type Columns,
+  type TableSort,
+} from '@/services/tables/columns';
+import { listVisibleFields } from '@/services/tables/visibleFields';
+import type { UnitSystem } from '@/types/geo';
+import type { Asset, Sample, SampleField } from '@/types/records';
+import { formatDateTime } from '@/utils/formatDate';
+
+/** The number of samples whose values set the width of a field's column. */
+const MEASURED_SAMPLE_COUNT = 100;
+
+const TAKEN_AT_COLUMN: Column<Sample> = {
+  id: 'takenAt',
+  title: 'Taken',
+  type: 'date',
+  widthPx: 152,
+  getText: ({ takenAt }) => formatDateTime(takenAt),
+  getSortKey: ({ takenAt }) => takenAt,
+};
+
+export const DEFAULT_SAMPLE_SORT: TableSort = {
+  columnId: TAKEN_AT_COLUMN.id,
+  direction: 'descending',
+};
+
+/** Unfiltered, so the columns do not change with the filter. */
+interface SampleColumnSources {
+  assets: readonly Asset[];
+  samples: readonly Sample[];
+  fields: readonly SampleField[];
+  units: UnitSystem;
+  getMemberName: (userId: string) => string;
+}
+
+export function buildSampleColumns(sources: SampleColumnSources): Columns<Sample> {
+  const { assets, samples, fields, units, getMemberName } = sources;
+  const assetsById = new Map(assets.map((asset) => [asset.id, asset]));
+  const { labelColumn, nameColumns } = buildIdentityColumns<Sample>(assets, ({ assetId }) =>
+    assetsById.get(assetId),
+  );
+  const measuredSamples = samples.slice(0, MEASURED_SAMPLE_COUNT);
+
+  return [
+    labelColumn,
+    TAKEN_AT_COLUMN,
+    ...listVisibleFields(fields, samples).map((field) => buildFieldColumn(field, measuredSamples)),
+    ...nameColumns,
+    buildAuthorColumn('Collected by', getMemberName),
+    ...COORDINATE_COLUMNS,
+    buildAccuracyColumn(units),
+  ];
+}
+
+function buildFieldColumn(field: SampleField, measuredSamples: readonly Sample[]): Column<Sample> {
+  const subtitle = [field.unit, field.isArchived && 'archived'].filter(Boolean).join(' · ');
+  const valueTexts = measuredSamples.map(({ values }) => String(values[field.id] ?? ''));
+  // The extra character is for the sort arrow or a thousands separator.
+  const characterCount = getMaxLength([field.label, subtitle, ...field.options, ...valueTexts]) + 1;
+  const unitlessField = { ...field, unit: null };
+
+  return {
+    id: field.id,
+    title: field.label,
+    subtitle,
+    type: field.type === 'number' ? 'number' : 'text',
+    widthPx: estimateWidthPx(field.type === 'text' ? Infinity : characterCount),
+    getText: ({ values }) => formatSampleValue(unitlessField, values[field.id]),
+    getSortKey: ({ values }) => {
+      const value = values[field.id];
+      return typeof value === 'boolean' ? Number(value) : value;
+    },
+  };
+}
+
+function buildAccuracyColumn(units: UnitSystem): Column<Sample> {
+  return {
+    id: 'accuracy',
+    title: 'Accuracy',
+    type: 'text',
+    widthPx: 140,
+    getText: ({ accuracyM }) =>
+      accuracyM === NO_FIX_ACCURACY_M ? 'Asset’s position' : formatAccuracy(accuracyM, units),
+    getSortKey: ({ accuracyM }) => (accuracyM === NO_FIX_ACCURACY_M ? Infinity : accuracyM),
+  };
+}
