@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/shared/Button';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { ExportKind } from '@/services/export/exportFile';
+import { EMPTY_FILTER, type RecordFilter } from '@/services/filters/recordFilter';
+
+interface NothingToExportProps {
+  kind: ExportKind;
+  filter: RecordFilter;
+  onFilterChange: (filter: RecordFilter) => void;
+}
+
+export function NothingToExport({ kind, filter, onFilterChange }: NothingToExportProps): ReactNode {
+  const navigation = useAppNavigation();
+  const hasAssetFilter = kind !== 'shapes' && filter.assets.kind !== 'all';
+  const hasDateFilter = kind === 'samples' && filter.dateRange.kind !== 'all';
+
+  if (hasAssetFilter || hasDateFilter) {
+    return (
+      <EmptyState
+        icon="search-off"
+        title="Nothing matches"
+        message={`No ${kind} fit these filters.`}
+      >
+        <Button
+          variant="secondary"
+          label="Clear filters"
+          onPress={() => onFilterChange(EMPTY_FILTER)}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <EmptyState title={`No ${kind} yet`} message="Add some from the map, then export them here.">
+      <Button
+        variant="secondary"
+        label="Open the map"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
+      />
+    </EmptyState>
+  );
+}

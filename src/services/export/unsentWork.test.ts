@@ -1,0 +1,80 @@
+import { strFromU8, unzipSync } from 'fflate';
+
+import { buildUnsentWorkFile } from '@/services/export/unsentWork';
+import { buildPhotoInputs } from '@/services/photos/buildPhotoInputs';
+import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
+import { buildAsset, buildField, buildSample } from '@dev/testing/builders';
+import { addMember, createOwner, removeMember, type TestMember } from '@dev/testing/clients';
+
+const ASSET = buildAsset({ name: 'Weir', code: 'T-1' });
+const FIELD = buildField();
+const SAMPLE = buildSample({ assetId: ASSET.id, values: { [FIELD.id]: 7 } });
+const IMAGE = { bytes: Uint8Array.of(1, 2, 3), width: 1, height: 1 };
+
+async function createOfflineEditor() {
+  const owner = await createOwner(createMemoryServer(), { records: [ASSET, FIELD] });
+  const editor = await addMember(owner);
+  editor.device.setState({ isAirplaneMode: true });
+  return { owner, editor, project: editor.project };
+}
+
+async function revokeAccess(owner: TestMember, editor: TestMember) {
+  await removeMember(owner, editor);
+  editor.device.setState({ isAirplaneMode: false });
+  await editor.user.projects.refreshProjects();
+}
+
+it('writes the newest version of an unsent sample as a CSV', async () => {
+  const { project } = await createOfflineEditor();
+  await project.saveRecords([SAMPLE]);
+  await project.saveRecords([{ ...SAMPLE, values: { [FIELD.id]: 8 } }]);
+
+  const file = await buildUnsentWorkFile(project);
+
+  expect(strFromU8(file.bytes)).toMatch(
+    /^id,.*,Count,syncStatus,deleted\r\n.*,8,unsynced,false\r\n$/,
+  );
+});
+
+it('names the asset and the fields of a rejected sample after access is lost', async () => {
+  const { owner, editor, project } = await createOfflineEditor();
+  await project.saveRecords([SAMPLE]);
+  await revokeAccess(owner, editor);
+
+  const file = await buildUnsentWorkFile(project);
+
+  expect(strFromU8(file.bytes)).toMatch(/,Count,.*\r\n.*,T-1,Weir,.*,7,refused/);
+});
+
+it('keeps the values of a field that was rejected with the sample', async () => {
+  const owner = await createOwner(createMemoryServer(), { records: [ASSET] });
+  const admin = await addMember(owner, { role: 'admin' });
+  admin.device.setState({ isAirplaneMode: true });
+  await admin.project.saveRecords([FIELD, SAMPLE]);
+  await revokeAccess(owner, admin);
+
+  const file = await buildUnsentWorkFile(admin.project);
+
+  const texts = Object.values(unzipSync(file.bytes)).map((bytes) => strFromU8(bytes));
+  expect(texts).toContainEqual(expect.stringContaining(',7,refused'));
+});
+
+it('zips the photos with the tables after access is lost', async () => {
+  const { owner, editor, project } = await createOfflineEditor();
+  const draft = await project.photoFiles.storeImage(IMAGE);
+  await project.saveRecords(buildPhotoInputs([draft], { assetId: ASSET.id, sampleId: null }));
+  await revokeAccess(owner, editor);
+
+  const file = await buildUnsentWorkFile(project);
+
+  expect(Object.entries(unzipSync(file.bytes))).toEqual([
+    [expect.stringMatching(/_unsent-photos_\d{8}\.csv$/), expect.anything()],
+    [`photos/${draft.id}.jpg`, IMAGE.bytes],
+  ]);
+});
+
+it('rejects when everything has been sent', async () => {
+  const { project } = await createOfflineEditor();
+
+  await expect(buildUnsentWorkFile(project)).rejects.toThrow('nothing to share');
+});

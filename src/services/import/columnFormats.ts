@@ -1,0 +1,155 @@
+/** Decides how each column writes its dates and numbers, or returns a question for the user. */
+import { isNotNil, uniq } from 'es-toolkit';
+
+import type { CsvTable } from '@/services/csv/readCsv';
+import { listFilledCells } from '@/services/import/cells';
+import {
+  detectDecimalSeparator,
+  isAmbiguousNumber,
+  parseNumber,
+  type DecimalSeparator,
+} from '@/services/import/parseNumber';
+import { quoteText } from '@/services/import/parseResult';
+import {
+  combineDateAndTime,
+  parseTimestamp,
+  type DateOrder,
+} from '@/services/import/parseTimestamp';
+import { getFieldKey, type ColumnMapping, type TargetKey } from '@/services/import/targets';
+import type { SampleField } from '@/types/records';
+import { formatDate } from '@/utils/formatDate';
+
+export interface FormatAnswers {
+  dateOrder?: DateOrder;
+  decimalSeparator?: DecimalSeparator;
+}
+
+export interface FormatQuestion {
+  key: keyof FormatAnswers;
+  /** Names the row and the value. */
+  message: string;
+  options: { value: DateOrder | DecimalSeparator; label: string; description: string }[];
+}
+
+export interface ColumnFormats {
+  /** Undefined if the dates do not show their order. */
+  dateOrder?: DateOrder;
+  /** A number column whose values do not show the separator has no entry. */
+  decimalSeparators: Partial<Record<TargetKey, DecimalSeparator>>;
+  allowsCommaInCoordinates: boolean;
+  /** One for each undecided format that changes the reading of a value. */
+  questions: FormatQuestion[];
+}
+
+type FilledCell = ReturnType<typeof listFilledCells>[number];
+
+export function detectColumnFormats(
+  table: CsvTable,
+  mapping: ColumnMapping,
+  fields: readonly SampleField[],
+): ColumnFormats {
+  const listCells = (key: TargetKey) => listFilledCells(table, mapping[key]);
+  const numberFields = fields.filter(({ type }) => type === 'number');
+  const dates = detectDateOrder([...listCells('takenAt'), ...listCells('createdAt')]);
+  const numbers = detectSeparators(table, listCells, [
+    ...numberFields.map(getFieldKey),
+    'accuracyM',
+  ]);
+
+  return {
+    dateOrder: dates.order,
+    decimalSeparators: numbers.separators,
+    // In a comma-separated file, a stray decimal comma is a sign of a shifted row.
+    allowsCommaInCoordinates:
+      table.delimiter !== ',' || hasMostlyCommas([...listCells('lat'), ...listCells('lng')]),
+    questions: [dates.question, numbers.question].filter(isNotNil),
+  };
+}
+
+function detectDateOrder(cells: FilledCell[]): { order?: DateOrder; question?: FormatQuestion } {
+  const readings = cells
+    .filter(({ cell }) => !/^\d{4}/.test(cell))
+    .map((source) => ({
+      source,
+      dayFirstMs: parseTimestamp(source.cell, 'dayFirst')?.timestampMs,
+      monthFirstMs: parseTimestamp(source.cell, 'monthFirst')?.timestampMs,
+    }))
+    .filter(({ dayFirstMs, monthFirstMs }) => dayFirstMs !== monthFirstMs);
+
+  const needsDayFirst = readings.some(({ monthFirstMs }) => monthFirstMs === undefined);
+  const needsMonthFirst = readings.some(({ dayFirstMs }) => dayFirstMs === undefined);
+  if (needsDayFirst !== needsMonthFirst)
+    return { order: needsDayFirst ? 'dayFirst' : 'monthFirst' };
+
+  const example =
+    readings.find(({ dayFirstMs, monthFirstMs }) => dayFirstMs && monthFirstMs) ?? readings[0];
+  return { question: example && buildDateQuestion(example.source) };
+}
+
+function buildDateQuestion({ lineNumber, cell }: FilledCell): FormatQuestion {
+  function describeReading(order: DateOrder): string {
+    const timestamp = parseTimestamp(combineDateAndTime(cell, '12:00'), order);
+    return timestamp ? formatDate(timestamp.timestampMs) : 'Rows like this one are skipped';
+  }
+
+  return {
+    key: 'dateOrder',
+    message: `Row ${lineNumber} has the date ${quoteText(cell)}. Does the day or the month come first?`,
+    options: [
+      { value: 'dayFirst', label: 'Day first', description: describeReading('dayFirst') },
+      { value: 'monthFirst', label: 'Month first', description: describeReading('monthFirst') },
+    ],
+  };
+}
+
+function detectSeparators(
+  { delimiter }: CsvTable,
+  listCells: (key: TargetKey) => FilledCell[],
+  numberKeys: TargetKey[],
+): { separators: ColumnFormats['decimalSeparators']; question?: FormatQuestion } {
+  const defaultSeparator = delimiter === ',' ? '.' : undefined;
+  const fileCells = [...numberKeys.flatMap(listCells), ...listCells('lat')];
+  const [firstSeparator = defaultSeparator, secondSeparator] = listSeparators(fileCells);
+  const fileSeparator = secondSeparator ? undefined : firstSeparator;
+  // A mark is read as grouping thousands only if the file has a number such as 1,234.5.
+  const groupsThousands = fileCells.some(({ cell }) => /[.,]\d{3}[.,]\d/.test(cell));
+  const isUndecided = ({ cell }: FilledCell) =>
+    isAmbiguousNumber(cell) &&
+    !(fileSeparator && (groupsThousands || cell.includes(fileSeparator)));
+
+  const separators: ColumnFormats['decimalSeparators'] = {};
+  let question: FormatQuestion | undefined;
+  for (const key of numberKeys) {
+    const cells = listCells(key);
+    const columnSeparators = listSeparators(cells);
+    const undecidedCell = cells.find(isUndecided);
+
+    if (columnSeparators.length === 1) separators[key] = columnSeparators[0];
+    else if (undecidedCell) question ??= buildNumberQuestion(undecidedCell);
+    else separators[key] = fileSeparator;
+  }
+  return { separators, question };
+}
+
+function listSeparators(cells: FilledCell[]): DecimalSeparator[] {
+  return uniq(cells.map(({ cell }) => detectDecimalSeparator(cell))).filter(isNotNil);
+}
+
+function buildNumberQuestion({ lineNumber, cell }: FilledCell): FormatQuestion {
+  const buildOption = (value: DecimalSeparator) => ({
+    value,
+    label: cell.includes(value) ? 'A decimal' : 'Thousands',
+    description: String(parseNumber(cell, value)),
+  });
+
+  return {
+    key: 'decimalSeparator',
+    message: `Row ${lineNumber} has the number ${quoteText(cell)}. Is that a decimal or thousands?`,
+    options: [buildOption('.'), buildOption(',')],
+  };
+}
+
+function hasMostlyCommas(cells: FilledCell[]): boolean {
+  const countCellsWith = (mark: string) => cells.filter(({ cell }) => cell.includes(mark)).length;
+  return countCellsWith(',') > countCellsWith('.');
+}

@@ -1,0 +1,23 @@
+import { format } from 'date-fns';
+
+import { formatCoordinates } from '@/services/geo/formatPosition';
+import type { ImportProject } from '@/services/import/importProject';
+import type { InvalidRow, ValidRow } from '@/services/import/previewImport';
+import { describeSample } from '@/services/samples/describeSample';
+
+export function describeRow(
+  row: ValidRow | InvalidRow,
+  project: ImportProject,
+): { title: string; subtitle: string } {
+  if ('reasons' in row) return { title: row.title || 'Unnamed', subtitle: row.reasons.join('\n') };
+
+  const { content } = row;
+  const asset = content.collection === 'asset' ? content : project.findAssetById(content.assetId);
+  return {
+    title: [asset?.name, asset?.code].filter(Boolean).join(' · '),
+    subtitle:
+      content.collection === 'asset'
+        ? formatCoordinates(content)
+        : `${format(content.takenAt, 'd MMM yyyy, H:mm')} · ${describeSample(content, project.fields)}`,
+  };
+}
