@@ -1,7 +1,75 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
+import { RecoveryKeyField } from '@/components/account/RecoveryKeyField';
+import { ScreenIntro } from '@/components/account/ScreenIntro';
+import { Banner } from '@/components/shared/Banner';
+import { Button } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
+import { useUser } from '@/contexts/UserSessionContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useForm } from '@/hooks/useForm';
+import { useSignOut } from '@/hooks/useSignOut';
+import { RECOVERY_KEY_SCHEMA } from '@/services/validation/accountSchemas';
+import { UserError } from '@/utils/errors';
+
+const PROFILE_REFRESH_INTERVAL_MS = 10_000;
 
 export function UnlockScreen(): ReactNode {
-  return <Screen title="Unlock this phone">{null}</Screen>;
+  const { account } = useUser();
+  const navigation = useAppNavigation();
+  const { email } = useStore(account.profile.store);
+  const signOut = useSignOut();
+
+  // The scheduler is stopped while locked, so nothing else detects a reset on another device.
+  useQuery({
+    queryKey: ['profile'],
+    queryFn: () => account.refreshProfile().then(() => null),
+    refetchInterval: PROFILE_REFRESH_INTERVAL_MS,
+  });
+
+  const form = useForm({
+    initialValues: { recoveryKey: '' },
+    schema: RECOVERY_KEY_SCHEMA,
+    onSubmit: async ({ recoveryKey }) => {
+      const { isCurrentKey } = await account.addRecoveryKey(recoveryKey);
+      if (!isCurrentKey)
+        throw new UserError('That key is from before a reset. Enter your newest one.');
+    },
+  });
+
+  return (
+    <Screen
+      title="Quadrat"
+      leading="logo"
+      actions={[{ icon: 'logout', label: 'Sign out', onPress: signOut }]}
+      footer={
+        <Button
+          icon="lock-open"
+          label="Unlock"
+          onPress={form.submit}
+          isLoading={form.isSubmitting}
+        />
+      }
+    >
+      <ScreenIntro
+        icon="lock"
+        title="Unlock this phone"
+        message={`Your projects are encrypted. To open them here, enter the recovery key for ${email}.`}
+      />
+      <RecoveryKeyField form={form} />
+      <Banner
+        tone="info"
+        icon="smartphone"
+        title="Still have your other phone?"
+        message="Its Settings show your recovery key and the QR code."
+      />
+      <Button
+        variant="link"
+        label="I have lost my recovery key"
+        onPress={() => navigation.navigate('LockedResetKey')}
+      />
+    </Screen>
+  );
 }

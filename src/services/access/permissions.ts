@@ -51,6 +51,10 @@ export function hasPermission(
   return affectedRecords.every(({ createdBy }) => createdBy === membership.userId);
 }
 
+export function isManagerRole(role: Role): boolean {
+  return ROLES_BY_ACTION.manageMembers.includes(role);
+}
+
 export function isExpired({ expiresAt }: MemberAccess): boolean {
   return expiresAt !== null && parseISO(expiresAt).getTime() <= Date.now();
 }

@@ -73,9 +73,26 @@ export class AccountManager {
     }
   }
 
-  /** Signs out the user's other devices. The new key needs approval in every project. */
-  resetKey(): Promise<void> {
-    return this.publishNewKey({ isReset: true });
+  /**
+   * Returns the key that the next reset publishes. It is stored first, so a lost response cannot
+   * lock the user out, and reused until published, so failed attempts cannot evict a key in use.
+   */
+  async prepareNewKey(): Promise<AccountKey> {
+    const { adapters, accountKeys } = this.context;
+    const key =
+      accountKeys.findUnpublishedKey(this.profile.value.keys) ??
+      (await generateAccountKey(adapters.cipher));
+    await accountKeys.addKey(key);
+    return key;
+  }
+
+  /**
+   * Signs out the user's other devices. The new key needs approval in every project. Call it after
+   * the user has saved the recovery key from `prepareNewKey`.
+   */
+  async resetKey(): Promise<void> {
+    await this.publishNewKey({ isReset: true });
+    await this.isRecoveryKeySaved.setValue(true);
   }
 
   /** An earlier key's recovery key opens the projects granted to it, but does not unlock the device. */
@@ -101,16 +118,10 @@ export class AccountManager {
     throw new UserError('That recovery key does not match this account. Check it and try again.');
   }
 
-  /** The key is stored before it is sent, so a lost response cannot lock the user out. */
   private async publishNewKey({ isReset }: { isReset: boolean }): Promise<void> {
-    const { adapters, api, accountKeys } = this.context;
-    const key = await generateAccountKey(adapters.cipher);
-    await accountKeys.addKey(key);
-    await this.isRecoveryKeySaved.setValue(false);
-
-    const { publicKey, encryptedPrivateKey } = key;
+    const { publicKey, encryptedPrivateKey } = await this.prepareNewKey();
     await this.profile.setValue(
-      await api.setAccountKey({ publicKey, encryptedPrivateKey, isReset }),
+      await this.context.api.setAccountKey({ publicKey, encryptedPrivateKey, isReset }),
     );
   }
 

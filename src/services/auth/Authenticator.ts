@@ -80,6 +80,8 @@ export class Authenticator {
   async deleteAccount(user: UserSession): Promise<void> {
     await user.api.deleteAccount();
     await this.endSession(user, { isSessionRevoked: false });
+    // A sync in progress would otherwise write to storage after it is cleared.
+    await this.previousSessionStopped;
     await user.projects.removeAllProjects();
     await user.storage.clear();
     await user.accountKeys.removeAllKeys();

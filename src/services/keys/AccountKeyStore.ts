@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
 import { SECURE_KEYS } from '@/constants/storageKeys';
-import type { AccountKey } from '@/services/crypto/accountKey';
+import type { AccountKey, PublishedAccountKey } from '@/services/crypto/accountKey';
 import type { SecureStore } from '@/types/coreAdapters';
 
 /** Keeps the value under the secure store's limit of 2 KB. */
@@ -27,6 +27,12 @@ export class AccountKeyStore {
 
   findKey(publicKey: string): AccountKey | undefined {
     return this.keys.find((key) => key.publicKey === publicKey);
+  }
+
+  findUnpublishedKey(publishedKeys: readonly PublishedAccountKey[]): AccountKey | undefined {
+    return this.keys.find((key) =>
+      publishedKeys.every(({ publicKey }) => publicKey !== key.publicKey),
+    );
   }
 
   async addKey(accountKey: AccountKey): Promise<void> {

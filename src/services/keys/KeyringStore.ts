@@ -25,8 +25,9 @@ export class KeyringStore {
     return this.trustedKeyring;
   }
 
-  /** Ignores a grant that is forged or does not extend the trusted keyring. */
-  async acceptGrants({ id: projectId, grants }: Schemas['ProjectResponse']): Promise<void> {
+  /** Ignores a keyring that is forged, is not committed or does not extend the trusted one. */
+  async acceptGrants(project: Schemas['ProjectResponse']): Promise<void> {
+    const { id: projectId, keyVersion: committedVersion, grants } = project;
     const { adapters, accountKeys } = this.context;
 
     for (const { publicKey, keyVersion, ciphertext } of grants) {
@@ -36,8 +37,8 @@ export class KeyringStore {
       const [, keyring] = await attemptAsync(() =>
         openGrant(adapters.cipher, projectId, ciphertext, accountKey),
       );
-      if (!keyring || (this.trustedKeyring && !keyring.isExtensionOf(this.trustedKeyring)))
-        continue;
+      if (!keyring || keyring.version > committedVersion) continue;
+      if (this.trustedKeyring && !keyring.isExtensionOf(this.trustedKeyring)) continue;
 
       await this.storage.setValues({ [STORAGE_KEYS.keyring]: keyring.dataKeys });
       this.trustedKeyring = keyring;

@@ -1,0 +1,63 @@
+import { useOpenProject } from '@/contexts/OpenProjectContext';
+import { useOverlays, type ConfirmOptions } from '@/contexts/OverlayContext';
+import { useAction } from '@/hooks/useAction';
+import {
+  removeMembership,
+  resendInvite,
+  transferOwnership,
+} from '@/services/members/memberChanges';
+import { getMemberName } from '@/services/members/memberList';
+import type { Member } from '@/types/api';
+
+type MemberActions = Record<'resend' | 'revoke' | 'remove' | 'transfer', () => void>;
+
+/** Each action confirms if it must, and shows a toast. `onDone` follows all but `resend`. */
+export function useMemberActions(member: Member, onDone?: () => void): MemberActions {
+  const project = useOpenProject();
+  const { requestConfirmation, showToast } = useOverlays();
+  const name = getMemberName(member);
+
+  const resend = useAction(async () => {
+    await resendInvite(project, member.id);
+    showToast({ message: `Invite sent again to ${name}` });
+  });
+
+  const confirmedChange = useAction(
+    async (
+      applyChange: typeof removeMembership,
+      options: ConfirmOptions & { successMessage: string },
+    ) => {
+      if (!(await requestConfirmation({ ...options, isDestructive: true }))) return;
+
+      await applyChange(project, member.id);
+      showToast({ message: options.successMessage });
+      onDone?.();
+    },
+  );
+
+  return {
+    resend: resend.run,
+    revoke: () =>
+      confirmedChange.run(removeMembership, {
+        title: 'Revoke this invite?',
+        message: `${name} will no longer be able to join.`,
+        confirmLabel: 'Revoke',
+        successMessage: 'Invite revoked',
+      }),
+    remove: () =>
+      confirmedChange.run(removeMembership, {
+        title: `Remove ${name}?`,
+        message:
+          'The project leaves their phone and its key is renewed. What they have synced stays; anything still unsynced will be refused.',
+        confirmLabel: 'Remove',
+        successMessage: `${name} was removed`,
+      }),
+    transfer: () =>
+      confirmedChange.run(transferOwnership, {
+        title: `Make ${name} the Owner?`,
+        message: 'You become an Admin. Only the new Owner can hand the project back or delete it.',
+        confirmLabel: 'Transfer',
+        successMessage: `${name} is now the Owner`,
+      }),
+  };
+}
