@@ -10,6 +10,7 @@ import { SectionTitle } from '@/components/shared/SectionTitle';
 import { Sheet } from '@/components/shared/Sheet';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecords } from '@/hooks/useRecords';
+import { describeAsset } from '@/services/assets/describeAsset';
 import { describeSample } from '@/services/samples/describeSample';
 import { listAssetsInside } from '@/services/shapes/assetsInside';
 import { sortRows } from '@/services/tables/sortRows';
@@ -72,7 +73,7 @@ function AssetRow({ asset, onOpen }: { asset: Asset; onOpen: (asset: Asset) => v
   return (
     <ListRow
       leading={<MarkerDot color={asset.color ?? defaultColor} />}
-      title={asset.code ? `${asset.code} · ${asset.name}` : asset.name}
+      title={describeAsset(asset)}
       subtitle={
         latestSample
           ? `${formatDay(latestSample.takenAt)} · ${describeSample(latestSample, fields)}`

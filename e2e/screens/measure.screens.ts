@@ -1,0 +1,134 @@
+import { range } from 'es-toolkit';
+
+import type { LngLat } from '@/types/geo';
+import { createDemoTeam } from '@dev/demo/seedDemo';
+import { buildAsset, buildShape } from '@dev/testing/builders';
+import { addMember, createOwner, saveAndSync } from '@dev/testing/clients';
+
+import { captureScreen } from '../support/captureScreen';
+import {
+  chooseOption,
+  dragPosition,
+  openDrawingScreen,
+  tapPositions,
+  typeRadius,
+  waitForDrawingMap,
+} from '../support/drawing';
+import { test } from '../support/fixtures';
+
+const PACKHOUSE: LngLat = [145.3507, -36.4203];
+const NORTH_WEST: LngLat = [145.3499, -36.419];
+const NORTH_EAST: LngLat = [145.3517, -36.4194];
+const SOUTH_EAST: LngLat = [145.3511, -36.4215];
+const SOUTH_WEST: LngLat = [145.3493, -36.4211];
+const ZOOM = 15.8;
+const TRAPS = [
+  buildAsset({ code: 'T-014' }),
+  buildAsset({ code: 'T-020', name: 'Valley Road 4', lng: 145.3489, lat: -36.4195 }),
+];
+
+test('drawing a polygon', async ({ backend, launchProject }) => {
+  const app = await launchProject(await createOwner(backend, { records: TRAPS }));
+  await openDrawingScreen(app, PACKHOUSE, ZOOM);
+  await captureScreen(app, 'measure-empty');
+
+  await app.getButton('Map layers').click();
+  await chooseOption(app, 'Satellite');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await tapPositions(app, [NORTH_WEST, NORTH_EAST, SOUTH_EAST, SOUTH_WEST, NORTH_EAST]);
+  await captureScreen(app, 'measure-polygon');
+
+  await dragPosition(app, NORTH_EAST, [145.3486, -36.4205]);
+  await captureScreen(app, 'measure-crossing-edges');
+
+  await app.getButton('Undo').click();
+  await app.getButton('Save shape').click();
+  await captureScreen(app, 'measure-name');
+});
+
+test('drawing a circle', async ({ backend, launchProject }) => {
+  const app = await launchProject(await createOwner(backend, { records: TRAPS }));
+  await openDrawingScreen(app, PACKHOUSE, ZOOM);
+  await chooseOption(app, 'Circle');
+  await tapPositions(app, [PACKHOUSE]);
+  await captureScreen(app, 'measure-circle');
+
+  await chooseOption(app, 'Imperial');
+  await captureScreen(app, 'measure-circle-imperial');
+
+  await chooseOption(app, 'Metric');
+  await typeRadius(app, '0');
+  await captureScreen(app, 'measure-radius-error');
+});
+
+test('measuring as a Viewer without location', async ({ backend, launchProject }) => {
+  const viewer = await addMember(await createOwner(backend, { records: TRAPS }), {
+    role: 'viewer',
+  });
+  const app = await launchProject(viewer, { locationPermission: 'blocked' });
+  await openDrawingScreen(app, PACKHOUSE, ZOOM);
+  await chooseOption(app, 'Assets');
+  await tapPositions(
+    app,
+    TRAPS.map(({ lng, lat }) => [lng, lat]),
+  );
+  await captureScreen(app, 'measure-assets-viewer');
+
+  await chooseOption(app, 'Line');
+  await app.getButton('Walk the line').click();
+  await captureScreen(app, 'measure-walk-location-denied');
+});
+
+test('walking a boundary', async ({ backend, launchProject }) => {
+  const app = await launchProject(await createOwner(backend, { records: TRAPS }), { gps: null });
+  await openDrawingScreen(app, PACKHOUSE, ZOOM);
+  await app.getButton('Walk the boundary').click();
+  await app.getButton('Start walking').click();
+
+  for (const angleRad of range(40).map((index) => index / 8)) {
+    const lng = PACKHOUSE[0] + 0.0012 * Math.cos(angleRad);
+    const lat = PACKHOUSE[1] + 0.0008 * Math.sin(angleRad);
+    await app.setDeviceState({ gps: { lng, lat, accuracyM: 4 } });
+  }
+  await captureScreen(app, 'measure-walk');
+});
+
+test('saved shapes', async ({ backend, launchProject }) => {
+  const { owner } = await createDemoTeam(backend);
+  const app = await launchProject(owner);
+  await app.navigate('Shapes');
+  await app.getButton(/Outbreak zone/).waitFor();
+  await captureScreen(app, 'shapes');
+
+  await app.getButton(/Outbreak zone/).click();
+  await captureScreen(app, 'shape-detail');
+
+  await app.getText('Highest').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'shape-detail-assets');
+
+  await app.getButton('More').click();
+  await captureScreen(app, 'shape-menu');
+});
+
+test('a shape with a long name, edited and deleted', async ({ backend, launchProject }) => {
+  const name = 'Northern boundary transect from the packhouse gate to the old irrigation channel';
+  const shape = buildShape({
+    name,
+    kind: 'line',
+    coords: [NORTH_WEST, NORTH_EAST, SOUTH_EAST],
+    radiusM: null,
+  });
+  const owner = await createOwner(backend, { records: [shape] });
+  const app = await launchProject(owner);
+  await app.navigate('ShapeDetail', { shapeId: shape.id });
+  await captureScreen(app, 'shape-detail-line');
+
+  await app.getButton('Edit').click();
+  await waitForDrawingMap(app);
+  await captureScreen(app, 'measure-edit-line');
+
+  await saveAndSync(owner, [{ ...shape, deleted: true }]);
+  await app.getHeading('This shape was deleted').waitFor();
+  await app.navigate('Shapes');
+  await captureScreen(app, 'shapes-empty');
+});

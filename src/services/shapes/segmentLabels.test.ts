@@ -1,0 +1,47 @@
+import type { Drawing } from '@/services/shapes/drawing';
+import { layOutSegmentLabels } from '@/services/shapes/segmentLabels';
+import { listVisibleSegments } from '@/services/shapes/segments';
+import {
+  buildCircleDrawing,
+  buildDrawing,
+  buildHectare,
+  buildPosition,
+  METER_VIEWPORT,
+} from '@dev/testing/geometry';
+
+function listLabels(drawing: Drawing) {
+  return layOutSegmentLabels(
+    listVisibleSegments(drawing, METER_VIEWPORT),
+    METER_VIEWPORT,
+    'metric',
+  );
+}
+
+function buildEastwardLine(...offsetsM: number[]): Drawing {
+  return buildDrawing({ tool: 'line', vertices: offsetsM.map((eastM) => buildPosition(eastM, 0)) });
+}
+
+it.each([
+  [
+    'every edge of a polygon',
+    buildDrawing({ vertices: buildHectare() }),
+    Array(4).fill('100.00 m'),
+  ],
+  ['the radius of a circle', buildCircleDrawing(120), ['120.00 m']],
+  ['no segment that is short on the screen', buildEastwardLine(0, 20, 150), ['130.00 m']],
+  ['no segment that is off the screen', buildEastwardLine(0, 150, 900), ['150.00 m']],
+  ['only the first of two overlapping segments', buildEastwardLine(0, 150, 10), ['150.00 m']],
+])('labels %s', (_name, drawing, expectedTexts) => {
+  expect(listLabels(drawing).map(({ text }) => text)).toEqual(expectedTexts);
+});
+
+it.each([
+  ['counter-clockwise', buildHectare()],
+  ['clockwise', buildHectare().reverse()],
+])('puts labels outside a %s polygon', (_name, vertices) => {
+  const southEdgeY = 200;
+
+  const labelTops = listLabels(buildDrawing({ vertices })).map(({ frame }) => frame.top);
+
+  expect(Math.max(...labelTops)).toBeGreaterThan(southEdgeY);
+});
