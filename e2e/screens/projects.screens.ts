@@ -1,4 +1,4 @@
-import { seedDemo } from '@dev/demo/seedDemo';
+import { createDemoTeam, seedDemo } from '@dev/demo/seedDemo';
 import { TEST_LOGINS, TEST_PASSWORD } from '@dev/demo/testLogins';
 import {
   addMember,
@@ -62,4 +62,30 @@ test('access ended', async ({ backend, launchProject }) => {
   await removeMember(owner, editor);
   await app.getHeading('You no longer have access').waitFor();
   await captureScreen(app, 'project-access-ended');
+});
+
+test('new project', async ({ backend, launchApp }) => {
+  const app = await launchApp();
+  await app.signInAs(await createUser(backend));
+  await app.getButton('New Project').click();
+  await app.getButton('Create project').click();
+  await captureScreen(app, 'new-project');
+
+  await app.getButton(/^Count/).click();
+  await captureScreen(app, 'field-editor');
+});
+
+test('project tab and settings', async ({ backend, launchProject }) => {
+  const app = await launchProject((await createDemoTeam(backend)).owner);
+  await app.openTab('Project');
+  await captureScreen(app, 'project-tab');
+
+  await app.getButton('Project Settings').click();
+  await app.getButton(/^Notes/).click();
+  await app.getButton('Archive').click();
+  await app.getButton('Reorder').click();
+  await captureScreen(app, 'project-settings');
+
+  await app.getButton('Delete project').click();
+  await captureScreen(app, 'project-delete');
 });

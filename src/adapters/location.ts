@@ -14,6 +14,8 @@ const WATCH_OPTIONS = {
   accuracy: Accuracy.BestForNavigation,
   timeInterval: 1000,
   distanceInterval: 0,
+  // Declining Android's prompt for network location would reject the watch, although GPS works.
+  mayShowUserSettingsDialog: false,
 };
 
 export const location: LocationAdapters['location'] = {

@@ -1,6 +1,7 @@
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
 import type { ObjectSchema } from 'joi';
 import { useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
 import { getErrorMessage } from '@/services/getErrorMessage';
@@ -28,6 +29,7 @@ export interface Form<Values> {
   getTextProps: (name: FieldName<Values>) => {
     value: string;
     error?: string;
+    ref: (input: TextInput | null) => void;
     onChangeText: (text: string) => void;
   };
 }
@@ -37,6 +39,7 @@ export function useForm<Values extends FormikValues, Parsed = Values>(
 ): Form<Values> {
   const { initialValues, schema, onSubmit } = options;
   const [submitError, setSubmitError] = useState<string | null>(null);
+  const [inputs] = useState(() => new Map<string, TextInput | null>());
 
   const formik = useFormik<Values>({
     initialValues,
@@ -45,6 +48,10 @@ export function useForm<Values extends FormikValues, Parsed = Values>(
   });
   const submission = useAction(async () => {
     setSubmitError(null);
+    // Focusing scrolls the first invalid input into view.
+    const [invalidName = ''] = Object.keys(collectErrors(schema, formik.values));
+    inputs.get(invalidName)?.focus();
+
     await formik.submitForm().catch((error: unknown) => setSubmitError(getErrorMessage(error)));
   });
 
@@ -63,6 +70,7 @@ export function useForm<Values extends FormikValues, Parsed = Values>(
     getTextProps: (name) => ({
       value: String(formik.values[name]),
       error: getError(name),
+      ref: (input) => void inputs.set(name, input),
       onChangeText: (text) => setValue(name, text),
     }),
   };

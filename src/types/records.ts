@@ -42,7 +42,12 @@ export interface RecordPosition {
   accuracyM: number;
 }
 
-export interface AssetContent extends RecordPosition {
+interface Importable {
+  /** Identifies the imported row, so that a repeated import is detected after edits too. */
+  importKey?: string;
+}
+
+export interface AssetContent extends RecordPosition, Importable {
   collection: 'asset';
   name: string;
   code: string | null;
@@ -54,7 +59,7 @@ export interface AssetContent extends RecordPosition {
 
 export type SampleValue = number | string | boolean;
 
-export interface SampleContent extends RecordPosition {
+export interface SampleContent extends RecordPosition, Importable {
   collection: 'sample';
   assetId: string;
   /** Keyed by field id. A blank value has no entry. */

@@ -10,6 +10,7 @@ import { approveMemberKey } from '@/services/keys/keyManagement';
 import { KeyringStore } from '@/services/keys/KeyringStore';
 import { PhotoFiles } from '@/services/photos/PhotoFiles';
 import { PhotoUploader } from '@/services/photos/PhotoUploader';
+import { removeOrphanImages } from '@/services/photos/removeOrphanImages';
 import { summarizeRecords } from '@/services/projects/projectSummary';
 import { buildOutboxEntries } from '@/services/records/buildOutboxEntries';
 import type { RecordStore } from '@/services/records/RecordStore';
@@ -194,6 +195,7 @@ export class ProjectSession {
   private async handleSynced(): Promise<void> {
     void this.photoUploader.uploadPending();
     await this.updateSummary({ lastSyncedAt: startOfMinute(Date.now()).getTime() });
+    await removeOrphanImages(this);
     if (!this.members.value) await this.refreshMembers();
   }
 }

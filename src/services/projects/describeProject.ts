@@ -1,6 +1,7 @@
 import { toLngLat } from '@/services/geo/coordinates';
 import { formatRoundedDistance } from '@/services/geo/formatPosition';
 import { getDistanceM } from '@/services/geo/measurement';
+import type { Member } from '@/types/api';
 import type { UnitSystem } from '@/types/geo';
 import type { LocationFix } from '@/types/locationAdapters';
 import type { ProjectSummary } from '@/types/projects';
@@ -29,4 +30,13 @@ export function describeProject(
   );
   if (distanceM <= ON_SITE_DISTANCE_M) return `${assetText} · you’re here`;
   return `${assetText} · ${formatRoundedDistance(distanceM, units)} away`;
+}
+
+/** Example: `4 people · 1 invite pending`. */
+export function describeTeam(members: readonly Member[]): string {
+  const inviteCount = members.filter(({ status }) => status === 'invited').length;
+  const peopleText = formatCount(members.length - inviteCount, 'person', 'people');
+  return inviteCount > 0
+    ? `${peopleText} · ${formatCount(inviteCount, 'invite')} pending`
+    : peopleText;
 }
