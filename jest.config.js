@@ -13,7 +13,6 @@ const ES_MODULE_PACKAGES = [
   'd3-',
   'internmap',
   'ensure-string',
-  'bwip-js',
 ];
 const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 

@@ -29,6 +29,7 @@ export default defineConfig({
   webServer: process.env.E2E_APP_URL ? [] : SERVERS,
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
+    { name: 'outages', testMatch: '**/*.outages.ts' },
     { name: 'screenshots', testMatch: '**/*.screens.ts', timeout: 300_000 },
   ],
   use: {

@@ -45,7 +45,7 @@ export function createMemoryServer(): MemoryServer {
     throw new ApiError('not_found', `No route matches ${method} ${path}`);
   }
 
-  /** The app reads an error's code and not its status, so every error has status 400. */
+  /** The app reads the status only of a download, so any other error is a 400 with its code. */
   function buildResponse(...request: Parameters<typeof callRoute>): {
     status: number;
     data: unknown;
@@ -56,7 +56,10 @@ export function createMemoryServer(): MemoryServer {
       return { status: 200, data: result instanceof Uint8Array ? result : JSON.stringify(result) };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      return { status: 400, data: { code: error.code, message: error.message } };
+      return {
+        status: error.code === 'not_found' ? 404 : 400,
+        data: { code: error.code, message: error.message },
+      };
     }
   }
 

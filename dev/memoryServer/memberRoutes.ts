@@ -97,6 +97,9 @@ function buildMemberResponse(project: StoredProject, membership: StoredMembershi
     userId: account?.id ?? null,
     displayName: account?.displayName ?? null,
     status: account ? 'active' : 'invited',
+    isKeyChanged: project.grants.some(
+      (grant) => grant.userId === account?.id && grant.publicKey !== publicKey,
+    ),
     isApproved: listCurrentGrants(project).some((grant) => grant.publicKey === publicKey),
   };
 }

@@ -9,6 +9,7 @@ import { createFakeServiceAdapters } from '@dev/fakes/createFakeServiceAdapters'
 import { createFakeDevice, type FakeDevice } from '@dev/fakes/device';
 import type { Backend } from '@dev/fakes/network';
 import { createMemoryDisk, type FakeDisk } from '@dev/fakes/storage';
+import { webCryptoCipher } from '@dev/fakes/webCryptoCipher';
 import { readSignInCode } from '@dev/testing/mailbox';
 
 /** The app's real services on a fake device, without screens. It polls nothing and opens no socket. */
@@ -47,12 +48,11 @@ export async function signInClient(
   backend: Backend,
   email = generateEmail(),
   disk = createMemoryDisk(),
+  cipher = webCryptoCipher,
 ): Promise<TestClient> {
   const device = createFakeDevice();
-  const services = await createCoreServices(
-    createFakeServiceAdapters(device, disk, backend),
-    backend.apiUrl,
-  );
+  const adapters = { ...createFakeServiceAdapters(device, disk, backend), cipher };
+  const services = await createCoreServices(adapters, backend.apiUrl);
   await services.auth.requestCode(email);
   const user = await services.auth.signInWithCode(email, await readSignInCode(backend, email));
   return { ...services, backend, device, disk, email, user };
@@ -171,10 +171,10 @@ export async function saveAndSync(
   await syncMember(member);
 }
 
-/** Starts the services again from the member's disk, as after the app is killed. */
-export async function restartMember(member: TestMember): Promise<TestMember> {
-  const { backend, device, disk } = member;
-  await member.user.projects.stop();
+/** Starts the services again from the client's disk, as after the app is killed. */
+export async function restartClient(client: TestClient): Promise<TestClient> {
+  const { backend, device, disk } = client;
+  await client.user.projects.stop();
 
   const services = await createCoreServices(
     createFakeServiceAdapters(device, disk, backend),
@@ -182,8 +182,12 @@ export async function restartMember(member: TestMember): Promise<TestMember> {
   );
   const { user } = services.auth.state.getState();
   if (!user) throw new Error('The disk holds no session');
+  return { ...client, ...services, user };
+}
 
-  const project = user.projects.getProject(member.project.id);
+export async function restartMember(member: TestMember): Promise<TestMember> {
+  const client = await restartClient(member);
+  const project = client.user.projects.getProject(member.project.id);
   await project.replica.loadRecords();
-  return { ...member, ...services, user, project };
+  return { ...client, project };
 }

@@ -35,6 +35,9 @@ export async function renderApp(
   deviceState: Partial<FakeDeviceState> = {},
   disk = createMemoryDisk(),
 ): Promise<RenderedApp> {
+  // The real sync runs in the background, so its updates cannot all be wrapped in act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
   const device = createFakeDevice(deviceState);
   const adapters = {
     ...createFakeServiceAdapters(device, disk, backend),

@@ -7,3 +7,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The default of 1 s is too short for a screen that encrypts and syncs on a loaded machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });

@@ -8,6 +8,8 @@ const REQUEST_TIMEOUT_MS = 30_000;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 const STATUS_OK = 200;
 const STATUS_NO_CONTENT = 204;
+/** S3 answers 403 for a missing object if the signer may not list the bucket. */
+const MISSING_OBJECT_STATUSES = [403, 404];
 
 export interface HttpClientOptions {
   adapters: Pick<ServiceAdapters, 'sendRequest' | 'uploadFile' | 'openSocket'>;
@@ -62,8 +64,12 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
         responseType: 'arraybuffer',
         timeout: DOWNLOAD_TIMEOUT_MS,
       });
-      if (status !== STATUS_OK) throw new ApiError('not_found', `Download got status ${status}`);
-      return new Uint8Array(data as ArrayBuffer);
+      if (status === STATUS_OK) return new Uint8Array(data as ArrayBuffer);
+
+      const message = `Download got status ${status}`;
+      throw MISSING_OBJECT_STATUSES.includes(status)
+        ? new ApiError('not_found', message)
+        : new NetworkError(message);
     },
   };
 }

@@ -22,7 +22,7 @@ export function getAssetDraftName(assetId?: string): string {
   return `asset/${assetId ?? 'new'}`;
 }
 
-export function hasInput(draft: Pick<FormDraft<object>, 'changes' | 'photos'>): boolean {
+export function hasInput(draft: FormDraft<unknown>): boolean {
   return draft.photos.length > 0 || Object.keys(draft.changes).length > 0;
 }
 

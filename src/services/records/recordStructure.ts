@@ -17,6 +17,7 @@ const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 const MAX_UTC_OFFSET_MINUTES = 24 * 60;
 
 const isString: Check = (value) => typeof value === 'string';
+const isOptionalString: Check = (value) => value === undefined || isString(value);
 const isBoolean: Check = (value) => typeof value === 'boolean';
 const isNumber: Check = (value) => Number.isFinite(value);
 const isColor: Check = (value) => typeof value === 'string' && /^#[0-9A-F]{6}$/i.test(value);
@@ -54,6 +55,7 @@ const CHECKS: PropertyChecks = {
     code: allowNull(isString),
     color: allowNull(isColor),
     notes: isString,
+    importKey: isOptionalString,
     createdAt: isTimestamp,
   },
   sample: {
@@ -61,6 +63,7 @@ const CHECKS: PropertyChecks = {
     assetId: isString,
     values: (value) => isObject(value) && Object.values(value).every(isSampleValue),
     takenAt: isTimestamp,
+    importKey: isOptionalString,
     utcOffsetMinutes: allowMagnitude(MAX_UTC_OFFSET_MINUTES),
   },
   photo: {

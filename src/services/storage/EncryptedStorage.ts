@@ -16,7 +16,9 @@ export class EncryptedStorage {
     private readonly prefix: string,
   ) {}
 
-  static async open(adapters: ServiceAdapters): Promise<EncryptedStorage> {
+  static async open(
+    adapters: Pick<ServiceAdapters, 'cipher' | 'keyValueStore' | 'secureStore'>,
+  ): Promise<EncryptedStorage> {
     const { cipher, keyValueStore, secureStore } = adapters;
     const storedKey = await secureStore.getItem(SECURE_KEYS.deviceKey);
     const keyBytes = storedKey ? fromBase64(storedKey) : cipher.getRandomBytes(KEY_BYTE_COUNT);

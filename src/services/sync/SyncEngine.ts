@@ -7,9 +7,10 @@ import type { UserContext } from '@/services/auth/userContext';
 import { UnknownKeyVersionError, type Keyring } from '@/services/crypto/Keyring';
 import { pullChanges } from '@/services/sync/pullChanges';
 import { pushWrites } from '@/services/sync/pushWrites';
+import { reconcileRejectedWrites } from '@/services/sync/reconcileRejectedWrites';
 import type { Replica } from '@/services/sync/Replica';
 import { TransferLimit } from '@/services/sync/TransferLimit';
-import type { SyncProgress } from '@/types/sync';
+import type { OutboxEntry, SyncProgress } from '@/types/sync';
 import { coalesceCalls } from '@/utils/coalesceCalls';
 import { toError } from '@/utils/errors';
 
@@ -33,6 +34,7 @@ export class SyncEngine {
   isBehind = false;
 
   private readonly mutex = new Mutex();
+  private readonly reconciledEntries = new WeakSet<OutboxEntry>();
   private readonly pushLimit = new TransferLimit(MAX_BATCH_WRITE_COUNT);
   private readonly pullLimit = new TransferLimit(MAX_PAGE_RECORD_COUNT);
 
@@ -96,6 +98,7 @@ export class SyncEngine {
         onProgress: (pulledCount) => this.progress.setState({ pulledCount }),
       });
     } while (replica.outbox.getPendingWrites().length > 0);
+    await reconcileRejectedWrites(transfer, this.reconciledEntries);
     await onSynced();
     this.isBehind = false;
   }
