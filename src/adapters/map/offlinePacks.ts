@@ -78,11 +78,13 @@ async function startDownload(
 
   const northEast = [east, north];
   const southWest = [west, south];
-  return offlineManager.createPack(
+  await offlineManager.createPack(
     { name, styleURL: toStyleUrl(styleId), bounds: [northEast, southWest], minZoom, maxZoom },
     onStatus,
     onError,
   );
+  // A deletePack call made while the pack was being created found nothing to delete.
+  if (signal.aborted) await offlineManager.deletePack(name);
 }
 
 async function readStatus(name: string): Promise<PackStatus> {

@@ -8,11 +8,14 @@ import { toLngLat } from '@/services/geo/coordinates';
 import { fitCamera, type Viewport } from '@/services/geo/projection';
 import type { StoredMapState } from '@/services/map/mapOptions';
 import { toCamera } from '@/services/map/viewport';
+import type { ViewportTracker } from '@/services/map/ViewportTracker';
+import type { Unsubscribe } from '@/types/coreAdapters';
 import type { LngLat } from '@/types/geo';
 import type { MapCamera, MapHandle } from '@/types/mapAdapters';
 import { runInBackground } from '@/utils/errors';
 
 const MIN_FOLLOW_ZOOM = 15;
+const FOLLOW_SAVE_INTERVAL_MS = 15_000;
 const CLUSTER_ZOOM_STEP = 2;
 
 export interface ProjectCamera extends MapCameraControls {
@@ -34,7 +37,7 @@ export function useProjectCamera(
   const { locationTracker } = useServices();
   const { tracker, moveCamera } = useMapCamera(mapRef);
   const canFitProject = projectPositions.length > 0;
-  const [isFollowing, setIsFollowing] = useState(!canFitProject && !storedCamera.value);
+  const [isFollowing, setIsFollowing] = useState(!canFitProject);
   const wasProjectEmpty = useRef(!canFitProject);
 
   function fitProject(): void {
@@ -49,14 +52,11 @@ export function useProjectCamera(
     wasProjectEmpty.current = !canFitProject;
   });
 
-  useEffect(
-    () =>
-      tracker.settled.subscribe((viewport, previous) => {
-        if (viewport && previous && !isEqual(toCamera(viewport), toCamera(previous)))
-          runInBackground(storedCamera.setValue(toCamera(viewport)));
-      }),
-    [tracker, storedCamera],
-  );
+  // An empty project stores no camera, so it still opens fitted once it has records.
+  useEffect(() => {
+    if (canFitProject)
+      return persistCamera(tracker, storedCamera, isFollowing ? FOLLOW_SAVE_INTERVAL_MS : 0);
+  }, [tracker, storedCamera, canFitProject, isFollowing]);
 
   useFocusEffect(
     useCallback(() => {
@@ -96,4 +96,21 @@ export function useProjectCamera(
       if (isGesture && isFollowing) setIsFollowing(false);
     },
   };
+}
+
+/** Stores each settled camera, unless one was stored less than `minIntervalMs` ago. */
+function persistCamera(
+  tracker: ViewportTracker,
+  storedCamera: StoredMapState['camera'],
+  minIntervalMs: number,
+): Unsubscribe {
+  let savedAtMs = -Infinity;
+
+  return tracker.settled.subscribe((viewport, previous) => {
+    if (!viewport || !previous || isEqual(toCamera(viewport), toCamera(previous))) return;
+    if (performance.now() - savedAtMs < minIntervalMs) return;
+
+    savedAtMs = performance.now();
+    runInBackground(storedCamera.setValue(toCamera(viewport)));
+  });
 }

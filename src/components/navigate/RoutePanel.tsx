@@ -14,9 +14,13 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePreferences } from '@/hooks/usePreferences';
 import { usePermission } from '@/hooks/useProjectSummary';
 import { toLngLat } from '@/services/geo/coordinates';
-import { formatBearing, formatLength } from '@/services/geo/formatMeasurement';
+import { formatLength } from '@/services/geo/formatMeasurement';
 import { buildDirectionsUrl } from '@/services/navigate/directionsUrl';
-import { formatTravelTime, type TravelMode } from '@/services/navigate/guidance';
+import {
+  formatTravelTime,
+  formatWholeBearing,
+  type TravelMode,
+} from '@/services/navigate/guidance';
 import { SPACING } from '@/theme/metrics';
 import type { Asset } from '@/types/records';
 import { UserError } from '@/utils/errors';
@@ -47,7 +51,7 @@ export function RoutePanel({ asset, guidance }: RoutePanelProps): ReactNode {
 
   const distance = guidance ? formatLength(guidance.distanceM, units) : { value: UNKNOWN_VALUE };
   const stats = [
-    { label: 'Bearing', value: guidance ? formatBearing(guidance.bearingDeg) : UNKNOWN_VALUE },
+    { label: 'Bearing', value: guidance ? formatWholeBearing(guidance.bearingDeg) : UNKNOWN_VALUE },
     { label: 'ETA', value: guidance ? formatTravelTime(guidance.distanceM, mode) : UNKNOWN_VALUE },
   ];
 

@@ -47,6 +47,11 @@ export function formatTravelTime(distanceM: number, mode: TravelMode): string {
   return `${hours} h ${minutes} min`;
 }
 
+/** Example: `42°`. A decimal would only flicker with the GPS noise. */
+export function formatWholeBearing(bearingDeg: number): string {
+  return `${Math.round(bearingDeg) % 360}°`;
+}
+
 /** Example: `Head north-east`. */
 export function describeDirection(bearingDeg: number): string {
   return `Head ${DIRECTION_NAMES[getCompassPoint(bearingDeg)]}`;

@@ -23,6 +23,7 @@ export class OfflineAreaManager {
   readonly progress = createStore<Record<string, DownloadProgress>>(() => ({}));
 
   private readonly processQueue = coalesceCalls(() => this.downloadUnfinishedAreas());
+  private readonly cancelledAreaIds = new Set<string>();
   private activeDownload: { areaId: string; controller: AbortController } | null = null;
 
   constructor(
@@ -49,12 +50,14 @@ export class OfflineAreaManager {
   }
 
   async retryArea({ id }: OfflineArea): Promise<void> {
+    this.cancelledAreaIds.delete(id);
     await this.updateArea(id, { state: 'queued', isOverStorageLimit: false });
     runInBackground(this.processQueue());
   }
 
   /** Also cancels the area's download. Tiles are deleted first, so this works on a full disk. */
   async removeArea(area: OfflineArea): Promise<void> {
+    this.cancelledAreaIds.add(area.id);
     if (this.activeDownload?.areaId === area.id) this.activeDownload.controller.abort();
 
     await this.deletePacks(area);
@@ -62,10 +65,9 @@ export class OfflineAreaManager {
   }
 
   private async downloadUnfinishedAreas(): Promise<void> {
-    for (const { id } of this.storedAreas.value.filter(isUnfinished)) {
-      // An area can be removed while it waits for its turn.
-      const area = this.storedAreas.value.find((candidate) => candidate.id === id);
-      if (area && this.connectivity.getState().isOnline) await this.downloadArea(area);
+    for (const area of this.storedAreas.value.filter(isUnfinished)) {
+      if (!this.connectivity.getState().isOnline) return;
+      if (!this.cancelledAreaIds.has(area.id)) await this.downloadArea(area);
     }
   }
 

@@ -1,0 +1,53 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
+import { buildAsset, buildField, buildSample } from '@dev/testing/builders';
+import { createOwner } from '@dev/testing/clients';
+import { layOutMap } from '@dev/testing/mapActions';
+import { renderProject } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/screenActions';
+
+async function renderExport(counts: number[]) {
+  const field = buildField({ label: 'Fly count', unit: 'flies' });
+  const asset = buildAsset();
+  const takenAt = new Date(2026, 2, 9, 12).getTime();
+  const samples = counts.map((count) =>
+    buildSample({ assetId: asset.id, takenAt, values: { [field.id]: count } }),
+  );
+  const records = [field, asset, ...samples];
+
+  const app = await renderProject(
+    await createOwner(createMemoryServer(), { name: 'Orchards', records }),
+  );
+  await screen.findByLabelText('Project map');
+  await app.navigate('HeatmapExport');
+  await layOutMap('Heatmap preview');
+  return app;
+}
+
+it('captions the image with a title, dates, a legend and attribution', async () => {
+  await renderExport([2, 31]);
+
+  expect(screen.getByText('Fly count · Orchards')).toBeOnTheScreen();
+  expect(screen.getByText('9 Mar 2026 · 2 samples')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Legend: 2 to 31 flies')).toBeOnTheScreen();
+  expect(screen.getByText('© Mapbox © OpenStreetMap')).toBeOnTheScreen();
+});
+
+it('shares a PNG named after the project', async () => {
+  const { device } = await renderExport([2]);
+
+  await pressButton('Share PNG');
+
+  await waitFor(() =>
+    expect(device.getState().sharedFiles).toMatchObject([
+      { name: expect.stringMatching(/^orchards_heatmap_\d{8}\.png$/), mimeType: 'image/png' },
+    ]),
+  );
+});
+
+it('has nothing to share without samples', async () => {
+  await renderExport([]);
+
+  expect(screen.getByRole('button', { name: 'Share PNG' })).toBeDisabled();
+});

@@ -1,0 +1,70 @@
+import { getHeatmapScale, groupSamplesBySite, resolveHeatmapField } from '@/services/map/heatmap';
+import { buildAsset, buildField, buildSample } from '@dev/testing/builders';
+
+const trap = buildAsset();
+const buildTrapSample = (count: number) => buildSample({ assetId: trap.id, values: { count } });
+
+/** One site per value, at longitudes 0, 1, 2 and so on. */
+function buildSites(counts: number[]) {
+  const samples = counts.map((count, lng) => buildSample({ lng, lat: 0, values: { count } }));
+  return groupSamplesBySite(samples, [], 'count');
+}
+
+describe('groupSamplesBySite', () => {
+  it('weights repeated samples of an asset by their mean', () => {
+    const sites = groupSamplesBySite([2, 4, 12].map(buildTrapSample), [trap], 'count');
+
+    expect(sites).toMatchObject([{ value: 6, sampleCount: 3 }]);
+  });
+
+  it('does not count a blank value as zero', () => {
+    const samples = [buildTrapSample(8), buildSample({ assetId: trap.id, values: {} })];
+
+    expect(groupSamplesBySite(samples, [trap], 'count')).toMatchObject([{ value: 8 }]);
+  });
+
+  it('weights by the number of samples when there is no field', () => {
+    const sites = groupSamplesBySite([50, 70].map(buildTrapSample), [trap], null);
+
+    expect(sites).toMatchObject([{ value: 2 }]);
+  });
+
+  it('draws a sample taken 1 km from its asset at its own position', () => {
+    const sample = { ...buildTrapSample(1), lng: 145.3507, lat: -36.43 };
+
+    const sites = groupSamplesBySite([sample], [trap], 'count');
+
+    expect(sites).toMatchObject([{ position: [145.3507, -36.43] }]);
+  });
+});
+
+describe('getHeatmapScale', () => {
+  it.each([
+    { values: [3, 31, 7], minValue: 3, maxValue: 31 },
+    { values: [-12, -2, 4], minValue: -12, maxValue: 4 },
+    { values: [5, 5], minValue: 0, maxValue: 5 },
+    { values: [-5, -5], minValue: -5, maxValue: 0 },
+    { values: [0, 0], minValue: 0, maxValue: 1 },
+    { values: [], minValue: 0, maxValue: 1 },
+  ])('scales $values from $minValue to $maxValue', ({ values, ...expected }) => {
+    expect(getHeatmapScale(buildSites(values), null)).toMatchObject(expected);
+  });
+
+  it('ignores samples outside the visible bounds', () => {
+    const scale = getHeatmapScale(buildSites([2, 9, 400]), [-0.5, -1, 1.5, 1]);
+
+    expect(scale).toEqual({ minValue: 2, maxValue: 9, sampleCount: 2 });
+  });
+});
+
+describe('resolveHeatmapField', () => {
+  it('uses the first number field when the chosen one was removed', () => {
+    const field = buildField();
+
+    expect(resolveHeatmapField([field], 'removed-id')).toBe(field);
+  });
+
+  it('uses density when the project has no number field', () => {
+    expect(resolveHeatmapField([], undefined)).toBeNull();
+  });
+});
