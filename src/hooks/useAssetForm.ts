@@ -1,4 +1,3 @@
-import { omit } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
 import { useOpenProject } from '@/contexts/OpenProjectContext';
@@ -21,27 +20,22 @@ export interface AssetFormOptions {
   /** The asset to edit. */
   asset: Asset | undefined;
   draft: FormDraft<AssetValues>;
-  /** The scanned code or pressed position that opened the form. It replaces that of a draft. */
+  /** The scanned code or pressed position that opened the form. */
   presetValues: Partial<AssetValues>;
 }
 
 export function useAssetForm(
   options: AssetFormOptions,
 ): RecordForm<AssetValues> & { isNameSuggested: boolean } {
-  const { asset, presetValues } = options;
+  const { asset, draft, presetValues } = options;
   const { records, context } = useOpenProject();
   const { locationTracker } = useServices();
   const navigation = useAppNavigation();
-  const [draft] = useState<FormDraft<AssetValues>>(() => ({
-    ...options.draft,
-    changes: omit(options.draft.changes, Object.keys(presetValues) as (keyof AssetValues)[]),
-  }));
-  const [defaultValues] = useState((): AssetValues => {
-    if (asset) return toAssetValues(asset);
-
-    const name = suggestAssetName(records.getAssets(), context.userId);
-    return { ...EMPTY_ASSET_VALUES, name, ...presetValues };
-  });
+  const [defaultValues] = useState(() =>
+    asset
+      ? toAssetValues(asset)
+      : { ...EMPTY_ASSET_VALUES, name: suggestAssetName(records.getAssets(), context.userId) },
+  );
   const schema = useMemo(() => buildAssetSchema(records, draft.recordId), [records, draft]);
 
   async function handleSubmit(
@@ -61,7 +55,13 @@ export function useAssetForm(
     else navigation.replace('AssetDetail', { assetId: draft.recordId });
   }
 
-  const form = useRecordForm({ draft, defaultValues, schema, onSubmit: handleSubmit });
+  const form = useRecordForm({
+    draft,
+    defaultValues,
+    presetValues,
+    schema,
+    onSubmit: handleSubmit,
+  });
   const { name } = form.values;
   return { ...form, isNameSuggested: !asset && name !== '' && name === defaultValues.name };
 }

@@ -8,20 +8,20 @@ import { useAdapters } from '@/contexts/ServicesContext';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useForm, type Form } from '@/hooks/useForm';
 import { usePermission } from '@/hooks/useProjectSummary';
-import { buildPhotoInputs } from '@/services/photos/buildPhotoInputs';
 import type { PhotoDraft } from '@/services/photos/PhotoFiles';
 import { hasInput, type FormDraft } from '@/services/records/formDraft';
-import { getSampleId } from '@/services/records/recordParts';
-import type { AssetContent, RecordInput, SampleContent } from '@/types/records';
+import { buildFormWrites, type FormRecord } from '@/services/records/formWrites';
 import { runInBackground } from '@/utils/errors';
 
 /** Saves the record with the form's photos in one write, and removes the draft. */
-export type SaveRecord = (record: RecordInput<AssetContent | SampleContent>) => Promise<void>;
+export type SaveRecord = (record: FormRecord) => Promise<void>;
 
 interface RecordFormOptions<Values, Parsed> {
   draft: FormDraft<Values>;
   /** Must keep its identity. */
   defaultValues: Values;
+  /** Read once. They replace a restored draft's values, and alone are not worth a draft. */
+  presetValues?: Partial<Values>;
   schema: ObjectSchema<Parsed>;
   /** `changes` holds the parsed values whose input differs from `defaultValues`. */
   onSubmit: (changes: Partial<Parsed>, saveRecord: SaveRecord) => Promise<void>;
@@ -49,6 +49,7 @@ export function useRecordForm<Values extends FormikValues, Parsed extends Formik
   const { playHaptic } = useAdapters();
   const editedRecord = draft.isNewRecord ? undefined : project.records.findById(draft.recordId);
   const canSave = usePermission(draft.isNewRecord ? 'create' : 'edit', editedRecord);
+  const [presetValues] = useState<Partial<Values>>(options.presetValues ?? {});
   const [photos, setPhotos] = useState(draft.photos);
   const [restoredDraftAt, setRestoredDraftAt] = useState(hasInput(draft) ? draft.startedAt : null);
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
@@ -56,7 +57,7 @@ export function useRecordForm<Values extends FormikValues, Parsed extends Formik
   const isClosed = useRef(false);
 
   const form: Form<Values> = useForm({
-    initialValues: { ...defaultValues, ...draft.changes },
+    initialValues: { ...defaultValues, ...draft.changes, ...presetValues },
     schema,
     onSubmit: handleSubmit,
   });
@@ -64,8 +65,9 @@ export function useRecordForm<Values extends FormikValues, Parsed extends Formik
     () => pickBy(form.values, (value, name) => !isEqual(value, defaultValues[name])),
     [form.values, defaultValues],
   );
+  const isDirty = photos.length > 0 || !isEqual(changes, presetValues);
   // Without the permission to save, closing keeps the draft.
-  const guard = useDiscardGuard(canSave && hasInput({ changes, photos }), () => {
+  const guard = useDiscardGuard(canSave && isDirty, () => {
     removePhotoFiles();
     closeDraft();
   });
@@ -74,14 +76,14 @@ export function useRecordForm<Values extends FormikValues, Parsed extends Formik
     if (isClosed.current) return;
 
     const nextDraft = { ...draft, startedAt: restoredDraftAt ?? Date.now(), changes, photos };
-    const write = hasInput(nextDraft)
+    const write = isDirty
       ? project.drafts.saveDraft(draft.name, nextDraft)
       : project.drafts.removeDraft(draft.name);
     write.then(
       () => setHasStorageFailed(false),
       () => setHasStorageFailed(true),
     );
-  }, [project, draft, restoredDraftAt, changes, photos]);
+  }, [project, draft, restoredDraftAt, isDirty, changes, photos]);
 
   async function handleSubmit(values: Parsed): Promise<void> {
     if (isClosed.current) return;
@@ -92,10 +94,8 @@ export function useRecordForm<Values extends FormikValues, Parsed extends Formik
     );
   }
 
-  async function saveRecord(record: Parameters<SaveRecord>[0]): Promise<void> {
-    const assetId = record.collection === 'asset' ? record.id : record.assetId;
-    const photoInputs = buildPhotoInputs(photos, { assetId, sampleId: getSampleId(record) });
-    await project.saveRecords([{ ...record, deleted: false }, ...photoInputs]);
+  async function saveRecord(record: FormRecord): Promise<void> {
+    await project.saveRecords(buildFormWrites(record, photos, project.records.findById(record.id)));
 
     closeDraft();
     guard.allowLeaving();
@@ -112,7 +112,8 @@ export function useRecordForm<Values extends FormikValues, Parsed extends Formik
   }
 
   function resetForm(): void {
-    for (const name of Object.keys(changes)) form.setValue(name, defaultValues[name]);
+    const emptyValues = { ...defaultValues, ...presetValues };
+    for (const name of Object.keys(form.values)) form.setValue(name, emptyValues[name]);
     removePhotoFiles();
     setPhotos([]);
     setRestoredDraftAt(null);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ConnectionBanner } from '@/components/account/ConnectionBanner';
 import { CardList } from '@/components/history/CardList';
 import { HistoryEntryCard } from '@/components/history/HistoryEntryCard';
 import { UnavailableRecordScreen } from '@/components/history/UnavailableRecordScreen';
@@ -63,14 +64,7 @@ function RecordHistory({ record }: { record: VersionedRecord }): ReactNode {
         ListFooterComponent={
           <>
             {isLoading && <ListSkeleton rowCount={2} />}
-            {!isOnline && (
-              <Banner
-                tone="warning"
-                icon="wifi-off"
-                title="You’re offline."
-                message="Earlier versions load when you reconnect."
-              />
-            )}
+            <ConnectionBanner message="Earlier versions load when you reconnect." />
             {isOnline && error && (
               <Banner
                 tone="warning"

@@ -5,14 +5,13 @@ import { AssetSummary } from '@/components/asset/AssetSummary';
 import { CodeConflictBanner } from '@/components/asset/CodeConflictBanner';
 import { RecentSamples } from '@/components/asset/RecentSamples';
 import { TrendCard } from '@/components/asset/TrendCard';
-import { PhotoStrip } from '@/components/photo/PhotoStrip';
 import { RecordMenu } from '@/components/record/RecordMenu';
+import { SavedPhotos } from '@/components/record/SavedPhotos';
 import { UnsavedSampleBanner } from '@/components/sample/UnsavedSampleBanner';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Screen } from '@/components/shared/Screen';
-import { SectionTitle } from '@/components/shared/SectionTitle';
 import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -35,9 +34,6 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactNode {
   const canCreate = usePermission('create');
   const canEdit = usePermission('edit', asset);
   const samples = useRecords((records) => records.getAssetSamples(assetId));
-  const photos = useRecords((records) => records.getAssetPhotos(assetId)).filter(
-    ({ sampleId }) => sampleId === null,
-  );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { openPicker, pickerSheet } = usePhotoPicker(async (drafts) => {
     await project.saveRecords(buildPhotoInputs(drafts, { assetId, sampleId: null }));
@@ -80,8 +76,7 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactNode {
         )}
       </ButtonRow>
       <TrendCard samples={samples} />
-      {photos.length > 0 && <SectionTitle title="Photos" />}
-      <PhotoStrip photos={photos} />
+      <SavedPhotos title="Photos" record={asset} />
       <RecentSamples assetId={assetId} samples={samples} />
       <AppText variant="caption" color="textMuted" isCentered>
         {`Added by ${getMemberName(asset.createdBy)} ${formatRelativeDay(asset.createdAt)}`}

@@ -8,6 +8,7 @@ import { PhotoDraftField } from '@/components/photo/PhotoDraftField';
 import { DeletedRecordBanner } from '@/components/record/DeletedRecordBanner';
 import { DraftBanners } from '@/components/record/DraftBanners';
 import { FormErrorSummary } from '@/components/record/FormErrorSummary';
+import { SavedPhotos } from '@/components/record/SavedPhotos';
 import { ScanCodeSheet } from '@/components/scanner/ScanCodeSheet';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
@@ -55,7 +56,7 @@ export function AssetForm({
           label="Name"
           isRequired
           labelDetail={form.isNameSuggested ? 'Next in the series' : undefined}
-          placeholder="Trap 1"
+          placeholder="For example, Trap 1"
           autoCorrect={false}
           {...form.getTextProps('name')}
         />
@@ -92,6 +93,7 @@ export function AssetForm({
         />
         <PhotoDraftField drafts={form.photos} onChange={form.setPhotos} />
       </View>
+      {options.asset && <SavedPhotos title="Saved photos" record={options.asset} />}
       {isScanning && (
         <ScanCodeSheet
           title="Scan the tag"

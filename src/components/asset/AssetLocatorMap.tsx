@@ -4,8 +4,7 @@ import { RecordMap } from '@/components/record/RecordMap';
 import { useLocation } from '@/hooks/useLocation';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useRecords } from '@/hooks/useRecords';
-import { toLngLat } from '@/services/geo/coordinates';
-import { formatOffset } from '@/services/geo/formatPosition';
+import { describeAssetOffset } from '@/services/assets/describeAsset';
 import type { Asset } from '@/types/records';
 
 /** The asset's marker, with its code and its distance and direction from the user. */
@@ -21,9 +20,7 @@ export function AssetLocatorMap({ asset }: { asset: Asset }): ReactNode {
       label={`Map of ${asset.name}`}
       points={points}
       leadingBadge={code ? { icon: 'qr-code-2', label: code } : null}
-      trailingBadge={
-        fix && { icon: 'near-me', label: formatOffset(toLngLat(fix), [lng, lat], units) }
-      }
+      trailingBadge={fix && { icon: 'near-me', label: describeAssetOffset(fix, asset, units) }}
     />
   );
 }

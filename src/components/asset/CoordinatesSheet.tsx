@@ -24,7 +24,7 @@ export function CoordinatesSheet({
   ...formProps
 }: CoordinatesFormProps & { onClose: () => void }): ReactNode {
   return (
-    <Sheet title="Type position" onClose={onClose}>
+    <Sheet title="Type the position" onClose={onClose}>
       <CoordinatesForm {...formProps} />
     </Sheet>
   );

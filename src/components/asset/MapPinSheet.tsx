@@ -1,22 +1,21 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { BaseMap } from '@/components/map/BaseMap';
+import { LocatedMap } from '@/components/map/LocatedMap';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Sheet } from '@/components/shared/Sheet';
-import { useOpenProject } from '@/contexts/OpenProjectContext';
+import { useAssetDots } from '@/hooks/useAssetDots';
+import { useProjectPositions } from '@/hooks/useProjectPositions';
 import { toManualPosition } from '@/services/assets/assetPosition';
 import { toLngLat } from '@/services/geo/coordinates';
 import { formatCoordinates } from '@/services/geo/formatPosition';
-import { buildPointSource } from '@/services/map/pointSource';
 import { MARKER_RING_COLOR } from '@/theme/colors';
 import { MOTION_DURATION_MS, RADIUS } from '@/theme/metrics';
 import type { MapHandle } from '@/types/mapAdapters';
 import type { RecordPosition } from '@/types/records';
 
-const ASSET_RADIUS_PX = 6;
 const PIN_WIDTH_PX = 36;
 const PIN_HEIGHT_PX = 46;
 const PIN_OUTLINE = 'M18 44.5C12 35 2 28 2 18a16 16 0 0 1 32 0c0 10-10 17-16 26.5Z';
@@ -41,25 +40,18 @@ export function MapPinSheet({
 
 /** The pin stays at the centre, so a finger never covers the spot. */
 function PinPicker({ position, markerColor, onDone }: PinPickerProps): ReactNode {
-  const { records } = useOpenProject();
   const mapRef = useRef<MapHandle>(null);
   const [center, setCenter] = useState<RecordPosition | null>(null);
-  const [mapContent] = useState(() => {
-    const defaultColor = records.getDefaultMarkerColor();
-    const points = records
-      .getAssets()
-      .map(({ lat, lng, color }) => ({ lat, lng, color: color ?? defaultColor }));
-    return {
-      sources: [buildPointSource('nearby-assets', points, ASSET_RADIUS_PX)],
-      initialView: (position ? [position] : points).map(toLngLat),
-    };
-  });
+  const projectPositions = useProjectPositions();
+  const assetDots = useAssetDots();
+  const sources = useMemo(() => [assetDots], [assetDots]);
 
   return (
     <>
       <View style={styles.map}>
-        <BaseMap
-          {...mapContent}
+        <LocatedMap
+          sources={sources}
+          initialView={position ? [toLngLat(position)] : projectPositions}
           ref={mapRef}
           label="Map for picking the position"
           onPress={(press) =>

@@ -34,7 +34,7 @@ export function MarkerColorField({
           onChange={(hasOwnColor) => onChange(hasOwnColor ? (color ?? defaultColor) : null)}
         />
       </View>
-      {color !== null && <MarkerColorPicker label="Own colour" value={color} onChange={onChange} />}
+      {color !== null && <MarkerColorPicker label="Colours" value={color} onChange={onChange} />}
     </View>
   );
 }

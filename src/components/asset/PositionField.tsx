@@ -88,7 +88,7 @@ export function PositionField({ value, markerColor, onChange }: PositionFieldPro
             />
             <SourceButton
               icon="keyboard"
-              label="Type position"
+              label="Type the position"
               onPress={() => setOpenSheet('coordinates')}
             />
           </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
-import type { IconName } from '@/components/shared/Icon';
+import { Icon, type IconName } from '@/components/shared/Icon';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { TextButton } from '@/components/shared/TextButton';
@@ -91,9 +91,12 @@ function ChangeRow({ label, before, after }: PropertyChange): ReactNode {
       </AppText>
       <View style={styles.values}>
         {before ? (
-          <AppText variant="note" color="textMuted" style={styles.before}>
-            {before}
-          </AppText>
+          <View style={styles.before}>
+            <AppText variant="note" color="textMuted">
+              {before}
+            </AppText>
+            <Icon name="arrow-forward" size={14} color="textMuted" />
+          </View>
         ) : null}
         <AppText variant="label">{afterText}</AppText>
       </View>
@@ -104,7 +107,7 @@ function ChangeRow({ label, before, after }: PropertyChange): ReactNode {
 const styles = StyleSheet.create({
   changes: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
   change: { flexDirection: 'row', gap: SPACING.md },
-  label: { width: '28%' },
-  values: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  before: { textDecorationLine: 'line-through' },
+  label: { width: '26%' },
+  values: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  before: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MiniMap } from '@/components/map/MiniMap';
 import { Badge } from '@/components/shared/Badge';
 import type { IconName } from '@/components/shared/Icon';
+import { useTheme } from '@/contexts/ThemeContext';
 import { toLngLat } from '@/services/geo/coordinates';
 import type { MapPoint } from '@/services/map/pointSource';
 import { SPACING } from '@/theme/metrics';
@@ -30,8 +31,15 @@ export function RecordMap({
   leadingBadge,
   trailingBadge,
 }: RecordMapProps): ReactNode {
+  const { colors } = useTheme();
+
   return (
-    <MiniMap key={points.map(toLngLat).join()} label={label} points={points} style={styles.map}>
+    <MiniMap
+      key={points.map(toLngLat).join()}
+      label={label}
+      points={points}
+      style={[styles.map, { borderColor: colors.border }]}
+    >
       <View style={styles.badges}>
         <View style={styles.leadingBadge}>
           {leadingBadge && <Badge {...leadingBadge} tone={MAP_BADGE_TONE} />}
@@ -43,7 +51,7 @@ export function RecordMap({
 }
 
 const styles = StyleSheet.create({
-  map: { height: 140, marginTop: -SPACING.lg, marginHorizontal: -SPACING.lg },
+  map: { height: 140, marginTop: -SPACING.lg, marginHorizontal: -SPACING.lg, borderBottomWidth: 1 },
   // At the top, because Mapbox's logo and attribution must stay visible at the bottom.
   badges: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { Pressable, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { NumberKey } from '@/components/sample/NumberKey';
 import { AppText } from '@/components/shared/AppText';
@@ -14,9 +14,9 @@ import { MAX_CHROME_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { DISPLAY_FONT } from '@/theme/typography';
 import type { SampleField } from '@/types/records';
 
-const MAX_LARGE_TEXT_LENGTH = 5;
+const MAX_LARGE_TEXT_LENGTH = 4;
 const FONT_SIZES = { large: 28, small: 20 };
-const DIGIT_WIDTH_EM = 0.6 * MAX_CHROME_FONT_SCALE;
+const DIGIT_WIDTH_EM = 0.58;
 
 interface NumberFieldProps {
   ref: Ref<TextInput | null>;
@@ -38,6 +38,7 @@ export function NumberField({
 }: NumberFieldProps): ReactNode {
   const { label, unit, isInteger } = field;
   const { colors, scheme } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.link : colors.border;
@@ -85,7 +86,7 @@ export function NumberField({
             styles.input,
             { color: colors.text, fontSize, textAlign: unit ? 'right' : 'center' },
             // The input and the unit share the free space equally, which centres them as a pair.
-            { flexBasis: text.length * fontSize * DIGIT_WIDTH_EM },
+            { flexBasis: text.length * fontSize * fontScale * DIGIT_WIDTH_EM },
           ]}
         />
         {unit ? (
@@ -131,7 +132,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },

@@ -38,7 +38,7 @@ export function NumberKey({ symbol, label, onPress }: NumberKeyProps): ReactNode
 
 const styles = StyleSheet.create({
   key: {
-    width: SIZE.row,
+    width: SIZE.control,
     minHeight: SIZE.row,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { PhotoStrip } from '@/components/photo/PhotoStrip';
 import { RecordMap } from '@/components/record/RecordMap';
 import { RecordMenu } from '@/components/record/RecordMenu';
+import { SavedPhotos } from '@/components/record/SavedPhotos';
 import { UnsyncedBadge } from '@/components/record/UnsyncedBadge';
 import { StampCard } from '@/components/sample/StampCard';
 import { ValueRow } from '@/components/sample/ValueRow';
@@ -10,7 +10,6 @@ import { Button } from '@/components/shared/Button';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { Screen } from '@/components/shared/Screen';
-import { SectionTitle } from '@/components/shared/SectionTitle';
 import { NO_FIX_ACCURACY_M } from '@/constants/records';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -28,9 +27,6 @@ export function SampleDetail({ sample, asset }: { sample: Sample; asset: Asset }
   const getMemberName = useMemberName();
   const canEdit = usePermission('edit', sample);
   const fields = useRecords((records) => records.getFields());
-  const photos = useRecords((records) => records.getAssetPhotos(asset.id)).filter(
-    ({ sampleId }) => sampleId === sample.id,
-  );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openForm = () =>
     navigation.navigate('SampleForm', { assetId: asset.id, sampleId: sample.id });
@@ -54,8 +50,7 @@ export function SampleDetail({ sample, asset }: { sample: Sample; asset: Asset }
         ))}
       </ListGroup>
 
-      {photos.length > 0 && <SectionTitle title="Photos" />}
-      <PhotoStrip photos={photos} />
+      <SavedPhotos title="Photos" record={sample} />
 
       <ListGroup>
         <ListRow

@@ -5,6 +5,7 @@ import { PhotoDraftField } from '@/components/photo/PhotoDraftField';
 import { DeletedRecordBanner } from '@/components/record/DeletedRecordBanner';
 import { DraftBanners } from '@/components/record/DraftBanners';
 import { FormErrorSummary } from '@/components/record/FormErrorSummary';
+import { SavedPhotos } from '@/components/record/SavedPhotos';
 import { LiveStamp } from '@/components/sample/LiveStamp';
 import { SampledTodayBanner } from '@/components/sample/SampledTodayBanner';
 import { SampleFieldInput } from '@/components/sample/SampleFieldInput';
@@ -106,6 +107,7 @@ export function SampleForm({
         ))}
         <PhotoDraftField drafts={form.photos} onChange={form.setPhotos} />
       </View>
+      {sample && <SavedPhotos title="Saved photos" record={sample} />}
     </Screen>
   );
 }

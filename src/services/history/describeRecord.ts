@@ -22,8 +22,10 @@ export function getRecordTitle(record: DeletableRecord, records: RecordIndex): s
 /** The line below the title. Example: `Asset with 12 samples`. */
 export function getRecordDetail(record: DeletableRecord, records: RecordIndex): string {
   switch (record.collection) {
-    case 'asset':
-      return `Asset with ${formatCount(records.getAssetSamples(record.id).length, 'sample')}`;
+    case 'asset': {
+      const sampleCount = records.getAssetSamples(record.id).length;
+      return sampleCount > 0 ? `Asset with ${formatCount(sampleCount, 'sample')}` : 'Asset';
+    }
     case 'sample':
       return `${describeSample(record, records.getFields())} · ${formatDateTime(record.takenAt)}`;
     case 'photo':

@@ -1,8 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
-import { describeAssetPosition } from '@/services/assets/describeAsset';
 import { formatLength } from '@/services/geo/formatMeasurement';
-import { formatCoordinates } from '@/services/geo/formatPosition';
+import { formatAccuracy, formatCoordinates } from '@/services/geo/formatPosition';
 import type { VersionedRecord } from '@/services/history/loadVersions';
 import { formatSampleValue } from '@/services/samples/describeSample';
 import { MARKER_COLORS } from '@/theme/colors';
@@ -63,7 +62,8 @@ function listAssetProperties(asset: Asset, units: UnitSystem): Property[] {
   return [
     { label: 'Name', text: asset.name },
     { label: 'Code', text: asset.code ?? '' },
-    { label: 'Position', text: describeAssetPosition(asset, units) },
+    { label: 'Position', text: formatCoordinates(asset) },
+    { label: 'Accuracy', text: formatAccuracy(asset.accuracyM, units) },
     { label: 'Colour', text: getColorName(asset.color) },
     { label: 'Notes', text: asset.notes },
   ];
