@@ -45,6 +45,14 @@ def create_temporary_database() -> Iterator[str]:
         prepare_database(database_url)
         yield database_url
     finally:
-        with connect_to_cluster(database_url) as connection:
+        drop_database(database_url, name)
+
+
+def drop_database(database_url: str, name: str) -> None:
+    with connect_to_cluster(database_url) as connection:
+        try:
             connection.execute(SQL("DROP DATABASE IF EXISTS {} (FORCE)").format(Identifier(name)))
-            connection.execute(SQL("DROP ROLE IF EXISTS {}").format(Identifier(f"{name}_app")))
+        except psycopg.errors.InsufficientPrivilege:
+            # Only a superuser can force out an autovacuum worker, but a plain DROP cancels it.
+            connection.execute(SQL("DROP DATABASE {}").format(Identifier(name)))
+        connection.execute(SQL("DROP ROLE IF EXISTS {}").format(Identifier(f"{name}_app")))

@@ -12,7 +12,7 @@ from fastapi.responses import FileResponse
 from quadrat.clock import get_utc_now
 from quadrat.errors import ApiError, ErrorCode
 
-SIGNING_SECRET = "development-only-media-signing-secret"
+SIGNING_KEY = jwt.Key.load("development-only-media-signing-secret", "HS256")
 
 
 class DirectoryMediaStore:
@@ -24,8 +24,7 @@ class DirectoryMediaStore:
         self._base_url = base_url
 
     def put_object(self, key: str, content: BinaryIO) -> None:
-        if self.is_unavailable:
-            raise ApiError(ErrorCode.MEDIA_UNAVAILABLE, "DirectoryMediaStore.is_unavailable is set")
+        self._check_available()
 
         path = self._directory / key
         path.parent.mkdir(parents=True, exist_ok=True)
@@ -35,15 +34,16 @@ class DirectoryMediaStore:
         temporary_path.replace(path)
 
     def create_signed_url(self, key: str, lifetime: timedelta) -> str:
-        signature = jwt.encode({"key": key, "exp": get_utc_now() + lifetime}, SIGNING_SECRET)
+        signature = jwt.encode({"key": key, "exp": get_utc_now() + lifetime}, SIGNING_KEY)
         return f"{self._base_url}/dev/media?signature={signature}"
 
     def delete_objects(self, prefix: str) -> None:
+        self._check_available()
         shutil.rmtree(self._directory / prefix, ignore_errors=True)
 
     def serve_object(self, signature: str) -> Response:
         try:
-            path = self._directory / jwt.decode(signature, SIGNING_SECRET, ["HS256"])["key"]
+            path = self._directory / jwt.decode(signature, SIGNING_KEY, ["HS256"])["key"]
         except jwt.InvalidTokenError:
             return Response(status_code=HTTPStatus.FORBIDDEN)
         return FileResponse(path) if path.exists() else Response(status_code=HTTPStatus.NOT_FOUND)
@@ -52,3 +52,7 @@ class DirectoryMediaStore:
         router = APIRouter(include_in_schema=False)
         router.add_api_route("/dev/media", self.serve_object)
         return router
+
+    def _check_available(self) -> None:
+        if self.is_unavailable:
+            raise ApiError(ErrorCode.MEDIA_UNAVAILABLE, "DirectoryMediaStore.is_unavailable is set")

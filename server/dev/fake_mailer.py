@@ -17,7 +17,7 @@ class FakeMailer:
         self.is_unavailable = False
         self._messages: list[MailMessage] = []
 
-    def send_mail(self, recipient: str, subject: str, body: str) -> None:
+    async def send_mail(self, recipient: str, subject: str, body: str) -> None:
         if self.is_unavailable:
             raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "FakeMailer.is_unavailable is set")
         self._messages.append(MailMessage(recipient, subject, body))

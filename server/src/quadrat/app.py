@@ -2,6 +2,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
+from anyio import CapacityLimiter
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
@@ -18,7 +19,7 @@ from quadrat.live.hub import NoticeHub
 from quadrat.mail import Mailer, SmtpMailer
 from quadrat.members import router as members
 from quadrat.photos import router as photos
-from quadrat.photos.media_store import MediaStore, S3MediaStore
+from quadrat.photos.media_store import MAX_CONCURRENT_UPLOAD_COUNT, MediaStore, S3MediaStore
 from quadrat.projects import router as projects
 from quadrat.records import router as records
 from quadrat.settings import S3Settings, Settings, SmtpSettings
@@ -36,6 +37,7 @@ def create_app(settings: Settings, mailer: Mailer, media_store: MediaStore) -> F
         connection_slots=asyncio.Semaphore(settings.database_pool_size),
         mailer=mailer,
         media_store=media_store,
+        upload_limiter=CapacityLimiter(MAX_CONCURRENT_UPLOAD_COUNT),
         notice_hub=NoticeHub(settings.database_url),
     )
     return app

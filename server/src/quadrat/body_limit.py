@@ -9,6 +9,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from quadrat.photos.schemas import MAX_PHOTO_BYTES
 
 MAX_BODY_BYTES = 8 * 1024 * 1024
+MAX_SIGN_IN_BODY_BYTES = 16 * 1024
 MULTIPART_OVERHEAD_BYTES = 4 * 1024
 
 
@@ -21,8 +22,7 @@ class BodyLimitMiddleware:
             await self._app(scope, receive, send)
             return
 
-        is_photo = scope["path"].endswith("/photos")
-        max_bytes = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES if is_photo else MAX_BODY_BYTES
+        max_bytes = get_body_limit(scope["path"])
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 
@@ -35,6 +35,12 @@ class BodyLimitMiddleware:
             return message
 
         await self._app(scope, receive_within_limit, send)
+
+
+def get_body_limit(path: str) -> int:
+    if path.endswith("/photos"):
+        return MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
+    return MAX_SIGN_IN_BODY_BYTES if "/auth/" in path else MAX_BODY_BYTES
 
 
 def check_body_size(byte_count: int, max_bytes: int) -> None:

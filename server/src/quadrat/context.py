@@ -4,6 +4,7 @@ import asyncio
 from dataclasses import dataclass
 from typing import Annotated
 
+from anyio import CapacityLimiter
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy import Engine
@@ -23,6 +24,8 @@ class AppContext:
     connection_slots: asyncio.Semaphore
     mailer: Mailer
     media_store: MediaStore
+    # Uploads have their own threads, so a slow media store cannot starve the other routes.
+    upload_limiter: CapacityLimiter
     notice_hub: NoticeHub
 
 

@@ -11,6 +11,16 @@ from sqlmodel import Session, create_engine
 from quadrat.settings import Settings
 
 CONNECT_TIMEOUT_S = 5
+SCHEDULED_JOB_CONNECTION_COUNT = 2
+
+SESSION_SETTINGS = {
+    # The policies inflate cost estimates enough to trigger JIT compilation of fast queries.
+    "jit": "off",
+    "timezone": "UTC",
+    # A host that fails during a transaction must not hold a project's lock indefinitely.
+    "idle_in_transaction_session_timeout": "60s",
+    "lock_timeout": "30s",
+}
 
 SET_CALLER = text(
     "SELECT set_config('role', app_role, true), set_config('app.user_id', :user_id, true) "
@@ -31,13 +41,12 @@ def create_database_engine(settings: Settings) -> Engine:
     return create_engine(
         settings.database_url,
         pool_size=settings.database_pool_size,
-        max_overflow=0,
+        max_overflow=SCHEDULED_JOB_CONNECTION_COUNT,
         pool_pre_ping=True,
         hide_parameters=True,
-        # The policies inflate cost estimates enough to trigger JIT compilation of fast queries.
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_S,
-            "options": "-c jit=off -c timezone=UTC",
+            "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
         },
     )
 

@@ -1,13 +1,15 @@
 """The error catalogue, and the conversion of exceptions to responses."""
 
 import logging
+import traceback
 from enum import StrEnum, auto
 from http import HTTPStatus
 
-from fastapi import FastAPI, Request
+import psycopg
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError, OperationalError
 from starlette.exceptions import HTTPException
 
 from quadrat.schemas import ApiModel
@@ -81,26 +83,46 @@ def build_error_response(code: ErrorCode, message: str) -> JSONResponse:
     return JSONResponse(body.model_dump(mode="json"), STATUS_BY_CODE[code])
 
 
+def describe_database_error(error: BaseException | None) -> str:
+    """Omit PostgreSQL's message, detail and context, each of which can quote a value."""
+    description = type(error).__name__
+    if isinstance(error, psycopg.Error) and error.sqlstate:
+        return f"{description} (SQLSTATE {error.sqlstate}, constraint {error.diag.constraint_name})"
+    # Without a SQLSTATE, it is a connection error from libpq.
+    if isinstance(error, psycopg.OperationalError):
+        return f"{description}: {error}"
+    return description
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
-    def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
         if STATUS_BY_CODE[error.code] == HTTPStatus.SERVICE_UNAVAILABLE:
             logger.error("%s: %s", error.code, error)
         return build_error_response(error.code, str(error))
 
     @app.exception_handler(HTTPException)
-    def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
         code = CODE_BY_FRAMEWORK_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         body = ErrorResponse(code=code, message=error.detail)
         return JSONResponse(body.model_dump(mode="json"), error.status_code, error.headers)
 
-    @app.exception_handler(OperationalError)
-    def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:
-        logger.error("PostgreSQL operation failed: %s", error.orig)
-        return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, "PostgreSQL is unavailable")
+    # Handles every database error: uvicorn would log an unhandled one with its full text.
+    @app.exception_handler(DBAPIError)
+    async def handle_database_error(_request: Request, error: DBAPIError) -> Response:
+        description = describe_database_error(error.orig)
+        if isinstance(error, OperationalError) or error.connection_invalidated:
+            logger.error("PostgreSQL is unavailable: %s", description)
+            return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, "PostgreSQL is unavailable")
+
+        stack = "".join(traceback.format_tb(error.__traceback__))
+        logger.error("Statement failed: %s\n%s", description, stack)
+        return Response(status_code=HTTPStatus.INTERNAL_SERVER_ERROR)
 
     @app.exception_handler(RequestValidationError)
-    def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+    async def handle_validation_error(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
         # The input value is omitted because it can be a password or a sign-in code.
         first_error = error.errors()[0]
         field_path = ".".join(str(part) for part in first_error["loc"])

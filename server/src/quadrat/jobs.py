@@ -1,5 +1,6 @@
 """Scheduled clean-up. Every worker runs every job, so each one is idempotent."""
 
+import logging
 from datetime import timedelta
 
 from apscheduler.schedulers.background import BackgroundScheduler
@@ -10,9 +11,12 @@ from quadrat.auth.caller import SESSION_LIFETIME
 from quadrat.auth.models import DeviceSession, RateLimit, SignInCode
 from quadrat.clock import get_utc_now
 from quadrat.database import begin_system_transaction
+from quadrat.errors import ApiError
 from quadrat.photos.media_store import MediaStore
 from quadrat.photos.service import build_project_prefix
 from quadrat.projects.models import Project
+
+logger = logging.getLogger(__name__)
 
 DELETED_PROJECT_RETENTION = timedelta(days=30)
 
@@ -29,15 +33,24 @@ def delete_expired_rows(engine: Engine) -> None:
 
 def purge_deleted_projects(engine: Engine, media_store: MediaStore) -> None:
     cutoff = get_utc_now() - DELETED_PROJECT_RETENTION
-    query = select(Project).where(col(Project.deleted_at) < cutoff)
     with begin_system_transaction(engine) as session:
-        for project in session.exec(query.with_for_update(skip_locked=True)).all():
-            media_store.delete_objects(build_project_prefix(project.id))
-            session.delete(project)
+        project_ids = session.exec(select(Project.id).where(col(Project.deleted_at) < cutoff)).all()
+
+    for project_id in project_ids:
+        # The row is deleted last, so the next run retries a project whose photos remain.
+        try:
+            media_store.delete_objects(build_project_prefix(project_id))
+        except ApiError as error:
+            logger.error("Project %s was not purged: %s", project_id, error)
+            continue
+
+        with begin_system_transaction(engine) as session:
+            session.exec(delete(Project).where(col(Project.id) == project_id))
 
 
 def create_scheduler(engine: Engine, media_store: MediaStore) -> BackgroundScheduler:
-    scheduler = BackgroundScheduler(timezone="UTC")
+    # By default, APScheduler skips a job that starts more than 1 s late.
+    scheduler = BackgroundScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     scheduler.add_job(delete_expired_rows, "cron", minute=10, args=[engine])
     scheduler.add_job(purge_deleted_projects, "cron", minute=20, args=[engine, media_store])
     return scheduler

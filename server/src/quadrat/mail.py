@@ -8,11 +8,9 @@ import aiosmtplib
 from quadrat.errors import ApiError, ErrorCode
 from quadrat.settings import SmtpSettings
 
-SMTP_TIMEOUT_S = 10
-
 
 class Mailer(Protocol):
-    def send_mail(self, recipient: str, subject: str, body: str) -> None:
+    async def send_mail(self, recipient: str, subject: str, body: str) -> None:
         """Send a plain-text message, or raise ApiError with MAIL_UNAVAILABLE."""
 
 
@@ -20,7 +18,18 @@ class SmtpMailer:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
 
-    def send_mail(self, recipient: str, subject: str, body: str) -> None:
+    async def send_mail(self, recipient: str, subject: str, body: str) -> None:
+        try:
+            # aiosmtplib's own timeout applies to each command, not to the whole delivery.
+            async with asyncio.timeout(self._settings.timeout_s):
+                await self._deliver_message(recipient, subject, body)
+        # ValueError: the address is valid, but cannot be written in a header or a command.
+        except (aiosmtplib.SMTPException, OSError, ValueError) as error:
+            # The server's reply is omitted because it can quote the message.
+            reason = f"SMTP delivery failed with {type(error).__name__}"
+            raise ApiError(ErrorCode.MAIL_UNAVAILABLE, reason) from error
+
+    async def _deliver_message(self, recipient: str, subject: str, body: str) -> None:
         settings = self._settings
         message = EmailMessage()
         message["From"] = settings.sender
@@ -30,18 +39,14 @@ class SmtpMailer:
         message["Message-ID"] = make_msgid(domain=settings.host)
         message.set_content(body)
 
-        delivery = aiosmtplib.send(
+        await aiosmtplib.send(
             message,
+            # Not taken from the To header, whose parser decodes "=?...?=" into another address.
+            recipients=[recipient],
             hostname=settings.host,
             port=settings.port,
             username=settings.username,
             password=settings.password.get_secret_value() if settings.password else None,
             use_tls=settings.security == "tls",
             start_tls=settings.security == "starttls",
-            timeout=SMTP_TIMEOUT_S,
         )
-        try:
-            asyncio.run(delivery)
-        except (aiosmtplib.SMTPException, OSError) as error:
-            reason = f"SMTP delivery failed with {type(error).__name__}"
-            raise ApiError(ErrorCode.MAIL_UNAVAILABLE, reason) from error

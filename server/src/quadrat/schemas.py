@@ -14,4 +14,9 @@ KeyVersion = Annotated[int, Field(ge=1, le=100_000)]
 
 
 class ApiModel(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        hide_input_in_errors=True,
+    )

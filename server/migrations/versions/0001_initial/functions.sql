@@ -9,6 +9,11 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
     SELECT email FROM account WHERE id = get_caller_id()
 $$;
 
+CREATE FUNCTION get_caller_name() RETURNS text
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+    SELECT coalesce(display_name, email) FROM account WHERE id = get_caller_id()
+$$;
+
 -- The projects in which the caller has `capability`. Every policy is built on this function.
 CREATE FUNCTION list_project_ids(capability text) RETURNS SETOF uuid
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -107,12 +112,15 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
     WHERE project_id IN (SELECT list_project_ids('read')) AND user_id IS NOT NULL
 $$;
 
--- Serialises a project's writes, membership changes and key changes. A non-member locks nothing.
+-- Serialises a project's writes, membership changes and key changes.
+-- A caller who is neither a member nor invited locks nothing.
 CREATE FUNCTION lock_project(target_project_id uuid) RETURNS void
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
     PERFORM FROM project_counter
-    WHERE project_id = target_project_id AND project_id = ANY (ARRAY(SELECT list_project_ids('read')))
+    WHERE project_id = target_project_id AND EXISTS (
+        SELECT FROM membership m JOIN account a USING (email)
+        WHERE m.project_id = target_project_id AND a.id = get_caller_id())
     FOR UPDATE;
 END
 $$;
@@ -151,6 +159,8 @@ LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
         access_version = CASE WHEN asset_scope = 'all' AND sample_scope = 'all'
             THEN access_version ELSE gen_random_uuid() END
     WHERE project_id = target_project_id AND user_id = new_owner_id;
+    DELETE FROM asset_assignment a USING membership m
+    WHERE m.id = a.membership_id AND m.project_id = target_project_id AND m.user_id = new_owner_id;
     UPDATE project SET owner_id = new_owner_id WHERE id = target_project_id;
 $$;
 
@@ -158,12 +168,16 @@ CREATE FUNCTION accept_invite(invite_id uuid) RETURNS void
 LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
     UPDATE membership SET user_id = get_caller_id(), status = 'active', added_at = now()
     WHERE id = invite_id AND status = 'invited' AND email = get_caller_email()
+        AND (expires_at IS NULL OR expires_at > now())
 $$;
 
+-- The key is prefixed with the caller's id, so a user cannot exhaust the limit of another.
 CREATE FUNCTION increment_rate_limit(limit_key text) RETURNS integer
 LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-    DELETE FROM rate_limit WHERE key = limit_key AND expires_at <= now();
-    INSERT INTO rate_limit AS r VALUES (limit_key, 1, now() + interval '1 hour')
-    ON CONFLICT (key) DO UPDATE SET request_count = r.request_count + 1
-    RETURNING request_count;
+    INSERT INTO rate_limit AS r
+    VALUES (concat(get_caller_id(), ':', limit_key), 1, now() + interval '1 hour')
+    ON CONFLICT (key) DO UPDATE SET
+        request_count = CASE WHEN r.expires_at > now() THEN r.request_count + 1 ELSE 1 END,
+        expires_at = CASE WHEN r.expires_at > now() THEN r.expires_at ELSE excluded.expires_at END
+    RETURNING request_count
 $$;

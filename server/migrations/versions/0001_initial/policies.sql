@@ -3,7 +3,7 @@
 REVOKE EXECUTE ON ALL FUNCTIONS IN SCHEMA public FROM PUBLIC;
 GRANT EXECUTE ON ALL FUNCTIONS IN SCHEMA public TO {app_role};
 
--- Only sign-in and the scheduled jobs, which run as the login role, use these two tables.
+-- The role has no privilege on these two tables. Sign-in and the jobs run as the login role.
 ALTER TABLE sign_in_code ENABLE ROW LEVEL SECURITY;
 ALTER TABLE rate_limit ENABLE ROW LEVEL SECURITY;
 
@@ -82,16 +82,16 @@ CREATE POLICY manager_all ON asset_assignment USING (
     membership_id IN (
         SELECT id FROM membership WHERE project_id = ANY (ARRAY(SELECT list_project_ids('manage')))));
 
--- The role has no UPDATE or DELETE privilege, and cannot set created_at.
-ALTER TABLE access_event ENABLE ROW LEVEL SECURITY;
-GRANT SELECT,
-    INSERT (project_id, action, actor_id, actor_name, subject_name, access, assigned_asset_count)
+-- The role has no UPDATE or DELETE privilege, and cannot set the actor or created_at.
+ALTER TABLE access_event ENABLE ROW LEVEL SECURITY,
+    ALTER actor_id SET DEFAULT get_caller_id(),
+    ALTER actor_name SET DEFAULT get_caller_name();
+GRANT SELECT, INSERT (project_id, action, subject_name, access, assigned_asset_count)
     ON access_event TO {app_role};
 CREATE POLICY manager_read ON access_event FOR SELECT USING (
     project_id = ANY (ARRAY(SELECT list_project_ids('manage'))));
 CREATE POLICY actor_append ON access_event FOR INSERT WITH CHECK (
-    actor_id = get_caller_id()
-    AND CASE WHEN action IN ('invite_accepted', 'invite_declined', 'key_reset', 'left')
+    CASE WHEN action IN ('invite_accepted', 'invite_declined', 'key_reset', 'left')
         THEN project_id IN (SELECT m.project_id FROM membership m WHERE m.email = get_caller_email())
         ELSE project_id = ANY (ARRAY(SELECT list_project_ids('manage')))
     END);
@@ -143,5 +143,11 @@ CREATE POLICY writer_append ON record_revision FOR INSERT WITH CHECK (
     END
     AND (project_id = ANY (ARRAY(SELECT list_project_ids('edit_all')))
         OR created_by = (SELECT get_caller_id()))
-    AND (project_id, collection, created_by) = (
-        SELECT r.project_id, r.collection, r.created_by FROM record r WHERE r.id = record_revision.id));
+    AND (
+        SELECT (r.project_id, r.collection, r.created_by)
+                = (record_revision.project_id, record_revision.collection, record_revision.created_by)
+            -- A revision by another user must be a copy of the current version.
+            AND (record_revision.updated_by = get_caller_id()
+                OR (r.updated_by, r.write_id, r.ciphertext)
+                    = (record_revision.updated_by, record_revision.write_id, record_revision.ciphertext))
+        FROM record r WHERE r.id = record_revision.id));

@@ -126,6 +126,7 @@ CREATE TABLE record (
     ciphertext text NOT NULL,
     -- Deferrable, so that one batch can swap two codes.
     CONSTRAINT record_unique_code UNIQUE (project_id, code_hash) DEFERRABLE INITIALLY DEFERRED,
+    CONSTRAINT settings_are_not_deleted CHECK (NOT deleted OR collection NOT IN ('project', 'sample_field')),
     -- The scope policies read asset_id and sample_id, so a record cannot omit them.
     CONSTRAINT record_parents CHECK (
         CASE collection

@@ -12,7 +12,7 @@ from quadrat.errors import ApiError, ErrorCode
 from quadrat.keys.models import AccountKey
 from quadrat.keys.schemas import AccountKeyResponse
 from quadrat.live.notices import publish_access_notice
-from quadrat.members.access import list_own_memberships, lock_project
+from quadrat.members.access import list_own_memberships, lock_own_memberships
 from quadrat.members.access_log import record_access_event
 from quadrat.members.schemas import AccessAction, Role
 
@@ -34,13 +34,14 @@ def build_account_response(session: Session, account: Account) -> AccountRespons
 
 
 def set_display_name(caller: Caller, display_name: str) -> None:
-    account = caller.get_account()
+    account = caller.lock_account()
     account.display_name = display_name
     notify_own_projects(caller)
 
 
 def set_password(caller: Caller, password: str) -> None:
     password_hash = PASSWORD_CONTEXT.hash(password)
+    caller.lock_account()
     caller.session.merge(AccountPassword(user_id=caller.user_id, password_hash=password_hash))
 
 
@@ -60,17 +61,15 @@ def revoke_device_session(caller: Caller, device_session_id: UUID) -> None:
 
 
 def delete_account(caller: Caller) -> None:
-    # Locked first, so that ownership cannot be transferred to the caller after the check.
-    for project_id in sorted(own.project_id for own in list_own_memberships(caller)):
-        lock_project(caller, project_id)
-
-    memberships = list_own_memberships(caller)
+    # The locks prevent the caller from becoming an Owner after the check.
+    account = caller.lock_account()
+    memberships = lock_own_memberships(caller)
     if any(membership.role == Role.OWNER for membership in memberships):
         raise ApiError(ErrorCode.OWNS_PROJECTS, "account owns projects; transfer or delete them")
 
     for membership in memberships:
         record_access_event(caller, membership.project_id, AccessAction.LEFT)
-    caller.session.delete(caller.get_account())
+    caller.session.delete(account)
 
 
 def notify_own_projects(caller: Caller) -> None:

@@ -26,7 +26,17 @@ class Caller:
     device_session_id: UUID
 
     def get_account(self) -> Account:
-        return self.session.get_one(Account, self.user_id)
+        return require_account(self.session.get(Account, self.user_id))
+
+    def lock_account(self) -> Account:
+        """Block the account's deletion until commit. Call it before locking any project."""
+        return require_account(self.session.get(Account, self.user_id, with_for_update=True))
+
+
+def require_account(account: Account | None) -> Account:
+    if account is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "account was deleted during the request")
+    return account
 
 
 @contextmanager
@@ -40,5 +50,7 @@ def authenticate_caller(engine: Engine, claims: TokenClaims) -> Iterator[Caller]
         if now - device_session.last_used_at > LAST_USE_RESOLUTION:
             is_current = col(DeviceSession.id) == device_session.id
             session.exec(update(DeviceSession).where(is_current).values(last_used_at=now))
+            # Releases the row lock, which could deadlock with the locks that the request takes.
+            session.commit()
 
         yield Caller(session, claims.user_id, claims.device_session_id)

@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Path, Request
 
 from quadrat.auth import accounts, sign_in
+from quadrat.auth.rate_limit import enforce_hourly_limit
 from quadrat.auth.schemas import (
     AccountResponse,
     AccountUpdateRequest,
@@ -17,22 +18,23 @@ from quadrat.auth.schemas import (
 )
 from quadrat.context import ContextDep
 from quadrat.dependencies import CallerDep, SystemSessionDep
+from quadrat.transactions import run_as_system
 
 router = APIRouter(tags=["auth"])
 
 
-def limit_client_address(request: Request, session: SystemSessionDep, context: ContextDep) -> None:
+async def limit_client_address(request: Request, context: ContextDep) -> None:
     address = request.client.host if request.client else "unix-socket"
     max_count = context.settings.hourly_sign_in_limit_per_address
-    sign_in.count_attempt(session, f"address:{address}", max_count)
+    await run_as_system(context, enforce_hourly_limit, f"address:{address}", max_count)
 
 
 ADDRESS_LIMIT = [Depends(limit_client_address)]
 
 
 @router.post("/auth/code", status_code=HTTPStatus.NO_CONTENT, dependencies=ADDRESS_LIMIT)
-def request_code(body: CodeRequest, session: SystemSessionDep, context: ContextDep) -> None:
-    sign_in.send_code(session, context, body.email)
+async def request_code(body: CodeRequest, context: ContextDep) -> None:
+    await sign_in.send_code(context, body.email)
 
 
 @router.post("/auth/verify", dependencies=ADDRESS_LIMIT)

@@ -4,6 +4,7 @@ import hmac
 import secrets
 from datetime import timedelta
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, select
 
 from quadrat.auth.accounts import PASSWORD_CONTEXT, build_account_response
@@ -15,32 +16,34 @@ from quadrat.clock import get_utc_now
 from quadrat.context import AppContext
 from quadrat.errors import ApiError, ErrorCode
 from quadrat.settings import Settings
+from quadrat.transactions import run_as_system
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_CODE_ATTEMPT_COUNT = 5
 
 
-def count_attempt(session: Session, key: str, max_count: int) -> None:
-    """Commit at once, so that the attempt counts even if the request then fails."""
-    enforce_hourly_limit(session, key, max_count)
-    session.commit()
-
-
-def send_code(session: Session, context: AppContext, email: str) -> None:
-    enforce_hourly_limit(session, f"code:{email}", context.settings.hourly_sign_in_limit_per_email)
-
-    code = f"{secrets.randbelow(1_000_000):06}"
-    code_hash = hash_code(email, code, context.settings)
-    expires_at = get_utc_now() + CODE_LIFETIME
-    session.merge(SignInCode(email=email, code_hash=code_hash, expires_at=expires_at))
-    session.flush()
-
-    context.mailer.send_mail(
+async def send_code(context: AppContext, email: str) -> None:
+    code = await run_as_system(context, create_code, context.settings, email)
+    await context.mailer.send_mail(
         email,
         "Your Quadrat sign-in code",
         f"Your sign-in code is {code}\n\n"
         "It works once, for 10 minutes. If you did not ask for it, you can ignore this email.",
     )
+
+
+def create_code(session: Session, settings: Settings, email: str) -> str:
+    enforce_hourly_limit(session, f"code:{email}", settings.hourly_sign_in_limit_per_email)
+
+    code = f"{secrets.randbelow(1_000_000):06}"
+    values = {
+        "code_hash": hash_code(email, code, settings),
+        "attempt_count": 0,
+        "expires_at": get_utc_now() + CODE_LIFETIME,
+    }
+    statement = insert(SignInCode).values(email=email, **values)
+    session.exec(statement.on_conflict_do_update(index_elements=["email"], set_=values))
+    return code
 
 
 def verify_code(session: Session, settings: Settings, request: VerifyRequest) -> SignInResponse:
@@ -67,7 +70,10 @@ def verify_code(session: Session, settings: Settings, request: VerifyRequest) ->
 
 
 def verify_password(session: Session, settings: Settings, request: LoginRequest) -> SignInResponse:
-    count_attempt(session, f"password:{request.email}", settings.hourly_sign_in_limit_per_email)
+    max_count = settings.hourly_sign_in_limit_per_email
+    enforce_hourly_limit(session, f"password:{request.email}", max_count)
+    # The attempt counts even if the request then fails.
+    session.commit()
 
     account = find_account(session, request.email)
     password = session.get(AccountPassword, account.id) if account else None

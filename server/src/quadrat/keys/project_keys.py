@@ -1,7 +1,9 @@
 """Grants of a project's keyring. The server stores them and cannot read them."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, func, select
 
 from quadrat.auth.caller import Caller
@@ -9,10 +11,10 @@ from quadrat.auth.models import Account
 from quadrat.errors import ApiError, ErrorCode
 from quadrat.keys.models import KeyGrant, ProjectKeyState
 from quadrat.keys.schemas import GrantRequest, MemberKey, ProjectKeysRequest, ProjectKeysResponse
-from quadrat.members.access import MANAGER_ROLES, lock_membership, require_membership
+from quadrat.members.access import MANAGER_ROLES, lock_membership
 from quadrat.members.access_log import record_access_event
 from quadrat.members.models import Membership
-from quadrat.members.schemas import AccessAction
+from quadrat.members.schemas import AccessAction, Role
 
 # (user_id, public_key)
 KeyHolder = tuple[UUID, str]
@@ -38,8 +40,14 @@ def list_granted_keys(session: Session, state: ProjectKeyState) -> set[KeyHolder
     return {(user_id, public_key) for user_id, public_key in rows}
 
 
+def list_grants(session: Session, project_id: UUID, user_id: UUID) -> Sequence[KeyGrant]:
+    query = select(KeyGrant).where(KeyGrant.project_id == project_id, KeyGrant.user_id == user_id)
+    return session.exec(query).all()
+
+
 def get_project_keys(caller: Caller, project_id: UUID) -> ProjectKeysResponse:
-    require_membership(caller, project_id, MANAGER_ROLES)
+    # The lock makes the revision, the members and the grants consistent with each other.
+    lock_membership(caller, project_id, MANAGER_ROLES)
     state = caller.session.get_one(ProjectKeyState, project_id)
     member_keys = list_member_keys(caller.session, project_id)
     return ProjectKeysResponse(
@@ -52,7 +60,11 @@ def get_project_keys(caller: Caller, project_id: UUID) -> ProjectKeysResponse:
 def update_project_keys(caller: Caller, project_id: UUID, request: ProjectKeysRequest) -> None:
     """Approve keys or, when `key_version` increases, rotate."""
     session = caller.session
-    lock_membership(caller, project_id, MANAGER_ROLES)
+    membership = lock_membership(caller, project_id, MANAGER_ROLES)
+    # Without the keyring, an update could only replace the project's keys with unusable ones.
+    if membership.role != Role.OWNER and not list_grants(session, project_id, caller.user_id):
+        raise ApiError(ErrorCode.FORBIDDEN, "an Admin who was never approved cannot change keys")
+
     state = session.get_one(ProjectKeyState, project_id)
     if request.expected_revision != state.revision or request.key_version < state.key_version:
         message = f"revision is {state.revision} and keyVersion is {state.key_version}"
@@ -83,6 +95,12 @@ def store_grants(
         if (grant.user_id, grant.public_key) not in member_keys:
             message = f"grant for user {grant.user_id} is not for an active member's current key"
             raise ApiError(ErrorCode.KEY_REVISION_CONFLICT, message)
-        session.merge(
-            KeyGrant(project_id=project_id, key_version=key_version, **grant.model_dump())
-        )
+
+    # One row per holder: an upsert cannot change the same row twice.
+    rows = {(grant.user_id, grant.public_key): grant.model_dump() for grant in grants}
+    statement = insert(KeyGrant).values(project_id=project_id, key_version=key_version)
+    upsert = statement.on_conflict_do_update(
+        index_elements=["project_id", "user_id", "public_key"],
+        set_={"key_version": key_version, "ciphertext": statement.excluded.ciphertext},
+    )
+    session.connection().execute(upsert, list(rows.values()))

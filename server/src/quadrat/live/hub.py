@@ -8,8 +8,10 @@ from contextlib import contextmanager
 from uuid import UUID
 
 import psycopg
+from pydantic import ValidationError
 
 from quadrat.database import CONNECT_TIMEOUT_S
+from quadrat.errors import describe_database_error
 from quadrat.live.notices import CHANNEL, Notice
 
 logger = logging.getLogger(__name__)
@@ -45,8 +47,8 @@ class NoticeHub:
         while True:
             try:
                 await self._forward_notices()
-            except psycopg.Error as error:
-                logger.warning("LISTEN connection failed: %s", error)
+            except (psycopg.Error, ValidationError) as error:
+                logger.warning("LISTEN connection failed: %s", describe_database_error(error))
 
             self.is_listening = False
             for queues in self._queues.values():

@@ -1,22 +1,27 @@
 """The live socket. It sends `{"type": "records" | "access" | "heartbeat"}` and never any data."""
 
 import asyncio
+import logging
+import time
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.security.utils import get_authorization_scheme_param
 from fastapi.websockets import WebSocketState
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError
 
 from quadrat.auth.tokens import decode_token
 from quadrat.context import AppContext, ContextDep
 from quadrat.dependencies import ProjectId
-from quadrat.errors import ApiError
+from quadrat.errors import ApiError, describe_database_error
 from quadrat.live.hub import NoticeQueue
-from quadrat.live.subscription import Subscription, get_idle_timeout_s
+from quadrat.live.subscription import Subscription, limit_to_expiry
 from quadrat.members.models import Membership
 
+logger = logging.getLogger(__name__)
 router = APIRouter()
+
+HEARTBEAT_INTERVAL_S = 20
 
 
 @router.websocket("/projects/{projectId}/live")
@@ -26,7 +31,8 @@ async def stream_notices(websocket: WebSocket, project_id: ProjectId, context: C
         close_code = status.WS_1012_SERVICE_RESTART
     except ApiError:
         close_code = status.WS_1008_POLICY_VIOLATION
-    except OperationalError:
+    except DBAPIError as error:
+        logger.error("Live socket query failed: %s", describe_database_error(error.orig))
         close_code = status.WS_1013_TRY_AGAIN_LATER
     except WebSocketDisconnect:
         return
@@ -54,12 +60,16 @@ async def serve_socket(websocket: WebSocket, project_id: ProjectId, context: App
 async def send_notices(
     websocket: WebSocket, subscription: Subscription, membership: Membership, queue: NoticeQueue
 ) -> None:
+    # A deadline, not an idle timeout: notices that the member may not see must not postpone it.
+    heartbeat_deadline_s = time.monotonic() + HEARTBEAT_INTERVAL_S
     while True:
+        timeout_s = limit_to_expiry(heartbeat_deadline_s - time.monotonic(), membership)
         try:
-            notice = await asyncio.wait_for(queue.get(), get_idle_timeout_s(membership))
+            notice = await asyncio.wait_for(queue.get(), timeout_s)
         except TimeoutError:
             membership = await subscription.load_membership()
             await websocket.send_json({"type": "heartbeat"})
+            heartbeat_deadline_s = time.monotonic() + HEARTBEAT_INTERVAL_S
             continue
 
         if notice is None:

@@ -39,6 +39,15 @@ def require_membership(
 
 def lock_project(caller: Caller, project_id: UUID) -> None:
     caller.session.exec(select(func.lock_project(project_id)))
+    # Rows that were loaded before the lock may have changed during the wait.
+    caller.session.expire_all()
+
+
+def lock_own_memberships(caller: Caller) -> Sequence[Membership]:
+    # A fixed order prevents a deadlock between two users who share several projects.
+    for project_id in sorted(own.project_id for own in list_own_memberships(caller)):
+        lock_project(caller, project_id)
+    return list_own_memberships(caller)
 
 
 def lock_membership(

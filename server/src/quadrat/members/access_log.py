@@ -25,11 +25,7 @@ def record_access_event(
 ) -> None:
     """Append to the access log, and notify the project's sockets when the transaction commits."""
     statement = insert(AccessEvent).values(
-        project_id=project_id,
-        action=action,
-        actor_id=caller.user_id,
-        actor_name=caller.get_account().get_name(),
-        subject_name=subject_name,
+        project_id=project_id, action=action, subject_name=subject_name
     )
     if access:
         statement = statement.values(

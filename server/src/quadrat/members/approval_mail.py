@@ -33,13 +33,13 @@ class ApprovalNotifier:
         for recipient in recipients:
             self._background_tasks.add_task(self._send_request, recipient, member_name)
 
-    def _send_request(self, recipient: str, member_name: str) -> None:
+    async def _send_request(self, recipient: str, member_name: str) -> None:
         body = (
             f"{member_name} is waiting for approval in one of your Quadrat projects.\n\n"
             "Open the project's Members screen, compare safety numbers and tap Approve."
         )
         try:
-            self._mailer.send_mail(recipient, "A teammate is waiting for approval", body)
+            await self._mailer.send_mail(recipient, "A teammate is waiting for approval", body)
         except ApiError as error:
             # The app shows the same request as a banner, so the email is not retried.
             logger.error("Approval email was not sent: %s", error)

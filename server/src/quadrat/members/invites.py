@@ -1,33 +1,62 @@
-from collections.abc import Sequence
+"""Sending invites.
+
+No transaction is open while the email is sent. The checks and the rate limit commit before it, and
+the invite is stored after it, so a failed delivery leaves no invite.
+"""
+
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import select
 
 from quadrat.auth.caller import Caller
+from quadrat.auth.models import Account
 from quadrat.auth.rate_limit import enforce_hourly_limit
+from quadrat.auth.tokens import TokenClaims
 from quadrat.clock import get_utc_now
 from quadrat.context import AppContext
 from quadrat.errors import ApiError, ErrorCode
-from quadrat.members.access import MANAGER_ROLES, lock_membership, require_membership
+from quadrat.members.access import MANAGER_ROLES, lock_membership
 from quadrat.members.access_log import record_access_event
-from quadrat.members.approval_mail import ApprovalNotifier
 from quadrat.members.models import Membership
 from quadrat.members.schemas import AccessAction, InviteRequest, MembershipStatus
-from quadrat.members.service import get_non_owner, replace_assignments
+from quadrat.members.service import get_non_owner, replace_assignments, resolve_asset_ids
+from quadrat.transactions import run_as_user
 
 MAX_MEMBER_COUNT = 500
 
 
-def invite_member(
-    caller: Caller, context: AppContext, project_id: UUID, request: InviteRequest
+async def invite_member(
+    context: AppContext, claims: TokenClaims, project_id: UUID, request: InviteRequest
 ) -> None:
-    # The email is sent before the lock is taken, so a slow SMTP server cannot block a push.
-    require_membership(caller, project_id, MANAGER_ROLES)
-    check_invitable(caller, project_id, request.email)
-    send_invite_mail(caller, context, request.email)
+    await run_as_user(context, claims, check_invite, project_id, request)
+    await send_invite_mail(context, claims, request.email)
+    await run_as_user(context, claims, store_invite, project_id, request)
 
+
+async def resend_invite(
+    context: AppContext, claims: TokenClaims, project_id: UUID, invite_id: UUID
+) -> None:
+    invite = await run_as_user(context, claims, lock_pending_invite, project_id, invite_id)
+    await send_invite_mail(context, claims, invite.email)
+    await run_as_user(context, claims, record_resend, project_id, invite_id)
+
+
+def check_invite(caller: Caller, project_id: UUID, request: InviteRequest) -> set[UUID]:
+    """Return the assets to assign, or raise ApiError if the invite cannot be stored."""
     lock_membership(caller, project_id, MANAGER_ROLES)
-    check_invitable(caller, project_id, request.email)
+
+    query = select(Membership.email).where(Membership.project_id == project_id)
+    member_emails = caller.session.exec(query).all()
+    if request.email in member_emails:
+        raise ApiError(ErrorCode.ALREADY_MEMBER, "email: already a member or invited")
+    if len(member_emails) >= MAX_MEMBER_COUNT:
+        raise ApiError(ErrorCode.MEMBER_LIMIT_REACHED, f"project has {MAX_MEMBER_COUNT} members")
+
+    return resolve_asset_ids(caller.session, project_id, request)
+
+
+def store_invite(caller: Caller, project_id: UUID, request: InviteRequest) -> None:
+    asset_ids = check_invite(caller, project_id, request)
     invite = Membership(
         **request.model_dump(exclude={"asset_ids"}),
         project_id=project_id,
@@ -36,67 +65,35 @@ def invite_member(
     )
     caller.session.add(invite)
     caller.session.flush()
-    replace_assignments(caller.session, invite, request)
+    replace_assignments(caller.session, invite.id, asset_ids)
     record_access_event(caller, project_id, AccessAction.INVITED, request.email, request)
 
 
-def resend_invite(caller: Caller, context: AppContext, project_id: UUID, invite_id: UUID) -> None:
-    require_membership(caller, project_id, MANAGER_ROLES)
+def lock_pending_invite(caller: Caller, project_id: UUID, invite_id: UUID) -> Membership:
+    lock_membership(caller, project_id, MANAGER_ROLES)
     invite = get_non_owner(caller.session, project_id, invite_id)
     if invite.status != MembershipStatus.INVITED:
         raise ApiError(ErrorCode.ALREADY_MEMBER, f"invite {invite_id} is already accepted")
+    return invite
 
+
+def record_resend(caller: Caller, project_id: UUID, invite_id: UUID) -> None:
+    invite = lock_pending_invite(caller, project_id, invite_id)
     invite.added_at = get_utc_now()
     record_access_event(caller, project_id, AccessAction.INVITE_RESENT, invite.email)
-    send_invite_mail(caller, context, invite.email)
 
 
-def list_received_invites(caller: Caller) -> Sequence[Membership]:
-    query = select(Membership).where(
-        Membership.email == caller.get_account().email,
-        Membership.status == MembershipStatus.INVITED,
-        col(Membership.expires_at).is_(None) | (col(Membership.expires_at) > func.now()),
-    )
-    return caller.session.exec(query.order_by(col(Membership.added_at))).all()
-
-
-def accept_invite(caller: Caller, invite_id: UUID, notifier: ApprovalNotifier) -> None:
-    project_id = get_received_invite(caller, invite_id).project_id
-    record_access_event(caller, project_id, AccessAction.INVITE_ACCEPTED)
-    caller.session.exec(select(func.accept_invite(invite_id)))
-    notifier.request_approval(caller, project_id)
-
-
-def decline_invite(caller: Caller, invite_id: UUID) -> None:
-    invite = get_received_invite(caller, invite_id)
-    record_access_event(caller, invite.project_id, AccessAction.INVITE_DECLINED)
-    caller.session.delete(invite)
-
-
-def get_received_invite(caller: Caller, invite_id: UUID) -> Membership:
-    for invite in list_received_invites(caller):
-        if invite.id == invite_id:
-            return invite
-    raise ApiError(ErrorCode.NOT_FOUND, f"invite {invite_id} does not exist")
-
-
-def check_invitable(caller: Caller, project_id: UUID, email: str) -> None:
-    query = select(Membership.email).where(Membership.project_id == project_id)
-    member_emails = caller.session.exec(query).all()
-    if email in member_emails:
-        raise ApiError(ErrorCode.ALREADY_MEMBER, "email: already a member or invited")
-    if len(member_emails) >= MAX_MEMBER_COUNT:
-        raise ApiError(ErrorCode.MEMBER_LIMIT_REACHED, f"project has {MAX_MEMBER_COUNT} members")
-
-
-def send_invite_mail(caller: Caller, context: AppContext, email: str) -> None:
-    max_count = context.settings.hourly_invite_limit
-    enforce_hourly_limit(caller.session, f"invite:{caller.user_id}", max_count)
-
-    inviter = caller.get_account()
-    context.mailer.send_mail(
+async def send_invite_mail(context: AppContext, claims: TokenClaims, email: str) -> None:
+    inviter = await run_as_user(context, claims, count_invite, context.settings.hourly_invite_limit)
+    await context.mailer.send_mail(
         email,
         "You have been invited to a Quadrat project",
         f"{inviter.get_name()} ({inviter.email}) has invited you to a project in Quadrat.\n\n"
         "Open the Quadrat app and sign in with this email address to join.",
     )
+
+
+def count_invite(caller: Caller, max_count: int) -> Account:
+    """Count one email against the caller's hourly limit, and return the caller's account."""
+    enforce_hourly_limit(caller.session, "invite", max_count)
+    return caller.get_account()

@@ -5,8 +5,8 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query
 
 from quadrat.context import ContextDep
-from quadrat.dependencies import CallerDep, ProjectId
-from quadrat.members import access_log, invites, service
+from quadrat.dependencies import CallerDep, ClaimsDep, ProjectId
+from quadrat.members import access_log, invites, received_invites, service
 from quadrat.members.approval_mail import ApprovalNotifierDep
 from quadrat.members.schemas import (
     AccessEventResponse,
@@ -28,10 +28,10 @@ def list_members(project_id: ProjectId, caller: CallerDep) -> MemberListResponse
 
 
 @router.post("/projects/{projectId}/members", status_code=HTTPStatus.NO_CONTENT)
-def invite_member(
-    project_id: ProjectId, body: InviteRequest, caller: CallerDep, context: ContextDep
+async def invite_member(
+    project_id: ProjectId, body: InviteRequest, claims: ClaimsDep, context: ContextDep
 ) -> None:
-    invites.invite_member(caller, context, project_id, body)
+    await invites.invite_member(context, claims, project_id, body)
 
 
 @router.put("/projects/{projectId}/members/{membershipId}", status_code=HTTPStatus.NO_CONTENT)
@@ -49,10 +49,10 @@ def remove_member(project_id: ProjectId, membership_id: MembershipId, caller: Ca
 @router.post(
     "/projects/{projectId}/members/{membershipId}/resend", status_code=HTTPStatus.NO_CONTENT
 )
-def resend_invite(
-    project_id: ProjectId, membership_id: MembershipId, caller: CallerDep, context: ContextDep
+async def resend_invite(
+    project_id: ProjectId, membership_id: MembershipId, claims: ClaimsDep, context: ContextDep
 ) -> None:
-    invites.resend_invite(caller, context, project_id, membership_id)
+    await invites.resend_invite(context, claims, project_id, membership_id)
 
 
 @router.post("/projects/{projectId}/transfer", status_code=HTTPStatus.NO_CONTENT)
@@ -74,9 +74,9 @@ def list_access_events(
 def accept_invite(
     membership_id: MembershipId, caller: CallerDep, notifier: ApprovalNotifierDep
 ) -> None:
-    invites.accept_invite(caller, membership_id, notifier)
+    received_invites.accept_invite(caller, membership_id, notifier)
 
 
 @router.post("/invites/{membershipId}/decline", status_code=HTTPStatus.NO_CONTENT)
 def decline_invite(membership_id: MembershipId, caller: CallerDep) -> None:
-    invites.decline_invite(caller, membership_id)
+    received_invites.decline_invite(caller, membership_id)

@@ -102,6 +102,9 @@ class MemberResponse(MemberAccess):
     asset_ids: list[UUID] = Field(description="Empty unless the caller manages or is this member.")
     public_key: str | None
     is_approved: bool = Field(description="True if publicKey has a grant of the newest data key.")
+    is_key_changed: bool = Field(
+        description="True if an earlier key of this member has a grant that the caller may read."
+    )
 
 
 class FormerMemberResponse(ApiModel):

@@ -10,6 +10,7 @@ from quadrat.auth.caller import Caller
 from quadrat.auth.models import Account
 from quadrat.database import build_uuid_array
 from quadrat.errors import ApiError, ErrorCode
+from quadrat.keys.models import KeyGrant
 from quadrat.members.access import MANAGER_ROLES, lock_membership, require_membership
 from quadrat.members.access_log import record_access_event
 from quadrat.members.models import AssetAssignment, Membership
@@ -34,6 +35,7 @@ def list_members(caller: Caller, project_id: UUID) -> MemberListResponse:
     accounts = load_contributors(session, project_id)
     asset_ids = load_assignments(session, [membership.id for membership in memberships])
     approved_user_ids = set(session.exec(select(func.list_approved_user_ids(project_id))))
+    changed_key_user_ids = list_changed_key_user_ids(session, project_id)
 
     members = []
     for membership in memberships:
@@ -45,6 +47,7 @@ def list_members(caller: Caller, project_id: UUID) -> MemberListResponse:
                 public_key=account.public_key if account else None,
                 asset_ids=list(asset_ids[membership.id]),
                 is_approved=membership.user_id in approved_user_ids,
+                is_key_changed=membership.user_id in changed_key_user_ids,
             )
         )
 
@@ -66,7 +69,8 @@ def update_member(
     name = get_member_name(session, member)
     record_access_event(caller, project_id, AccessAction.ACCESS_CHANGED, name, request)
     previous_asset_ids = load_assignments(session, [member.id])[member.id]
-    asset_ids = replace_assignments(session, member, request)
+    asset_ids = resolve_asset_ids(session, project_id, request)
+    replace_assignments(session, member.id, asset_ids)
 
     previous_view = (member.asset_scope, member.sample_scope, previous_asset_ids)
     if previous_view != (request.asset_scope, request.sample_scope, asset_ids):
@@ -110,7 +114,8 @@ def get_non_owner(session: Session, project_id: UUID, membership_id: UUID) -> Me
 
 
 def get_member_name(session: Session, member: Membership) -> str:
-    return session.get_one(Account, member.user_id).get_name() if member.user_id else member.email
+    account = session.get(Account, member.user_id) if member.user_id else None
+    return account.get_name() if account else member.email
 
 
 def load_contributors(session: Session, project_id: UUID) -> dict[UUID, Account]:
@@ -118,6 +123,15 @@ def load_contributors(session: Session, project_id: UUID) -> dict[UUID, Account]
     user_ids = select(contributors.c.user_id).where(contributors.c.project_id == project_id)
     accounts = session.exec(select(Account).where(col(Account.id).in_(user_ids)))
     return {account.id: account for account in accounts}
+
+
+def list_changed_key_user_ids(session: Session, project_id: UUID) -> set[UUID]:
+    query = (
+        select(KeyGrant.user_id)
+        .join(Account, col(Account.id) == KeyGrant.user_id)
+        .where(KeyGrant.project_id == project_id, KeyGrant.public_key != Account.public_key)
+    )
+    return set(session.exec(query))
 
 
 def load_assignments(session: Session, membership_ids: list[UUID]) -> defaultdict[UUID, set[UUID]]:
@@ -130,22 +144,26 @@ def load_assignments(session: Session, membership_ids: list[UUID]) -> defaultdic
     return asset_ids
 
 
-def replace_assignments(
-    session: Session, member: Membership, request: MemberAccessRequest
+def resolve_asset_ids(
+    session: Session, project_id: UUID, request: MemberAccessRequest
 ) -> set[UUID]:
-    session.exec(delete(AssetAssignment).where(col(AssetAssignment.membership_id) == member.id))
+    """Return the assets to assign, or raise ApiError if one is not an asset of the project."""
     if request.asset_scope == AssetScope.ALL:
         return set()
 
-    assets = select(literal(member.id), col(Record.id)).where(
-        Record.project_id == member.project_id,
+    query = select(Record.id).where(
+        Record.project_id == project_id,
         Record.collection == Collection.ASSET,
         col(Record.id) == any_(build_uuid_array(request.asset_ids)),
     )
-    statement = insert(AssetAssignment).from_select(["membership_id", "asset_id"], assets)
-    asset_ids = set(session.scalars(statement.returning(col(AssetAssignment.asset_id))))
-
+    asset_ids = set(session.exec(query))
     if unknown_ids := set(request.asset_ids) - asset_ids:
         message = f"assetIds: {min(unknown_ids)} is not an asset of this project"
         raise ApiError(ErrorCode.INVALID_REQUEST, message)
     return asset_ids
+
+
+def replace_assignments(session: Session, membership_id: UUID, asset_ids: set[UUID]) -> None:
+    session.exec(delete(AssetAssignment).where(col(AssetAssignment.membership_id) == membership_id))
+    rows = select(literal(membership_id), func.unnest(build_uuid_array(asset_ids)))
+    session.exec(insert(AssetAssignment).from_select(["membership_id", "asset_id"], rows))

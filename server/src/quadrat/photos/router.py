@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Form, Path, UploadFile
 
 from quadrat.context import ContextDep
-from quadrat.dependencies import CallerDep
+from quadrat.dependencies import CallerDep, ClaimsDep
 from quadrat.errors import ApiError, ErrorCode
 from quadrat.photos import service
 from quadrat.photos.schemas import MAX_PHOTO_BYTES, PhotoUrlResponse
@@ -14,16 +14,16 @@ router = APIRouter(tags=["photos"])
 
 
 @router.post("/photos", status_code=HTTPStatus.NO_CONTENT)
-def upload_photo(
+async def upload_photo(
     photo_id: Annotated[UUID, Form(alias="photoId")],
     file: UploadFile,
-    caller: CallerDep,
+    claims: ClaimsDep,
     context: ContextDep,
 ) -> None:
     """Store the encrypted image of a photo record that the caller has already pushed."""
     if file.size and file.size > MAX_PHOTO_BYTES:
         raise ApiError(ErrorCode.REQUEST_TOO_LARGE, f"file exceeds {MAX_PHOTO_BYTES} bytes")
-    service.store_photo(caller, context.media_store, photo_id, file.file)
+    await service.store_photo(context, claims, photo_id, file.file)
 
 
 @router.get("/photos/{photoId}/url")

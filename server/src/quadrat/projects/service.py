@@ -1,17 +1,17 @@
 from uuid import UUID
 
-from sqlmodel import Session, col, func, select
+from sqlmodel import col, func, select
 
 from quadrat.auth.caller import Caller
 from quadrat.errors import ApiError, ErrorCode
-from quadrat.keys.models import KeyGrant, ProjectKeyState
-from quadrat.keys.project_keys import list_granted_keys, list_member_keys, store_grants
+from quadrat.keys.models import ProjectKeyState
+from quadrat.keys.project_keys import list_granted_keys, list_grants, list_member_keys, store_grants
 from quadrat.keys.schemas import GrantResponse
 from quadrat.live.notices import publish_access_notice
 from quadrat.members.access import MANAGER_ROLES, lock_membership
 from quadrat.members.access_log import record_access_event
-from quadrat.members.invites import list_received_invites
 from quadrat.members.models import Membership
+from quadrat.members.received_invites import list_received_invites
 from quadrat.members.schemas import (
     AccessAction,
     OwnMembershipResponse,
@@ -28,6 +28,7 @@ from quadrat.records.schemas import Collection, WriteStatus
 
 def create_project(caller: Caller, request: ProjectCreateRequest) -> None:
     session = caller.session
+    caller.lock_account()
     is_created = session.exec(select(func.create_project(request.id, request.approved_keys))).one()
     if not is_created:
         raise ApiError(ErrorCode.PROJECT_EXISTS, f"project {request.id} already exists")
@@ -57,7 +58,7 @@ def list_projects(caller: Caller) -> ProjectsResponse:
         .order_by(col(Membership.added_at))
     ).all()
     return ProjectsResponse(
-        projects=[build_project_response(session, *row) for row in rows],
+        projects=[build_project_response(caller, *row) for row in rows],
         invites=[
             ReceivedInviteResponse.model_validate(row) for row in list_received_invites(caller)
         ],
@@ -66,14 +67,11 @@ def list_projects(caller: Caller) -> ProjectsResponse:
 
 
 def build_project_response(
-    session: Session, membership: Membership, key_state: ProjectKeyState, record: Record
+    caller: Caller, membership: Membership, key_state: ProjectKeyState, record: Record
 ) -> ProjectResponse:
+    session = caller.session
     project_id = membership.project_id
-    grants = session.exec(
-        select(KeyGrant).where(
-            KeyGrant.project_id == project_id, KeyGrant.user_id == membership.user_id
-        )
-    ).all()
+    grants = list_grants(session, project_id, caller.user_id)
 
     is_manager = membership.role in MANAGER_ROLES
     member_keys = list_member_keys(session, project_id) if is_manager else set()

@@ -10,7 +10,7 @@ from quadrat.clock import get_utc_now
 from quadrat.members.access import MANAGER_ROLES
 from quadrat.members.models import Membership
 from quadrat.members.schemas import AssetScope, AuthorScope
-from quadrat.records.batch_state import BatchState, RecordVersion
+from quadrat.records.batch_state import BatchState, RecordHeader, RecordVersion
 from quadrat.records.schemas import (
     Collection,
     WriteOperation,
@@ -18,11 +18,9 @@ from quadrat.records.schemas import (
     WriteResult,
     WriteStatus,
 )
+from quadrat.records.write_rules import SETTINGS_COLLECTIONS, has_valid_content, has_valid_ids
 
 MAX_SAMPLE_FIELD_COUNT = 100
-MAX_RECORD_BYTES = 256 * 1024
-MAX_RECORD_BASE64_LENGTH = (MAX_RECORD_BYTES + 2) // 3 * 4
-SETTINGS_COLLECTIONS = (Collection.PROJECT, Collection.SAMPLE_FIELD)
 
 
 class BatchPlan:
@@ -42,7 +40,18 @@ class BatchPlan:
         self._state = state
         self._received_at = get_utc_now()
 
-    def add_write(self, write: WriteRequest) -> WriteResult:
+    def add_writes(self, writes: list[WriteRequest]) -> list[WriteResult]:
+        results = [self._add_write(write) for write in writes]
+
+        # A later write may have released the code, as when two assets swap codes.
+        for write, result in zip(writes, results, strict=True):
+            if result.status == WriteStatus.DUPLICATE_CODE:
+                version = self._find_planned_version(write.record_id)
+                if version and version.write_id == write.write_id:
+                    result.status = self._claim_code(version, write.code_hash)
+        return results
+
+    def _add_write(self, write: WriteRequest) -> WriteResult:
         status = self._decide_write(write)
         asset = self._find_record(write.asset_id)
         is_live_sample = write.collection == Collection.SAMPLE and write.op != WriteOperation.DELETE
@@ -65,16 +74,20 @@ class BatchPlan:
         version = self._build_version(write, current)
         if current and (write.updated_at, write.write_id) < (current.updated_at, current.write_id):
             version.is_superseded = True
-            self._add_revision(version)
+            self.revisions.append(version)
+            self._state.revisions[version.id, version.write_id] = True
             return WriteStatus.SUPERSEDED
 
         self._replace_version(current, version)
         return self._claim_code(version, write.code_hash)
 
-    def _find_record(self, record_id: UUID | None) -> RecordVersion | None:
+    def _find_record(self, record_id: UUID | None) -> RecordHeader | None:
         return self._state.records.get(record_id) if record_id else None
 
-    def _get_replay_status(self, write: WriteRequest, current: RecordVersion) -> WriteStatus | None:
+    def _find_planned_version(self, record_id: UUID) -> RecordVersion | None:
+        return self.inserts.get(record_id) or self.updates.get(record_id)
+
+    def _get_replay_status(self, write: WriteRequest, current: RecordHeader) -> WriteStatus | None:
         if write.write_id == current.write_id:
             has_lost_code = write.code_hash and not current.code_hash and not current.deleted
             return WriteStatus.DUPLICATE_CODE if has_lost_code else WriteStatus.APPLIED
@@ -84,13 +97,8 @@ class BatchPlan:
             return None
         return WriteStatus.SUPERSEDED if is_superseded else WriteStatus.APPLIED
 
-    def _is_valid(self, write: WriteRequest, current: RecordVersion | None) -> bool:
-        if len(write.ciphertext) > MAX_RECORD_BASE64_LENGTH:
-            return False
-        if write.code_hash and write.collection != Collection.ASSET:
-            return False
-        # A field is archived, and a project is deleted through its own route.
-        if write.op == WriteOperation.DELETE and write.collection in SETTINGS_COLLECTIONS:
+    def _is_valid(self, write: WriteRequest, current: RecordHeader | None) -> bool:
+        if not has_valid_content(write, current):
             return False
         if current:
             identity = (current.collection, current.asset_id, current.sample_id)
@@ -112,7 +120,7 @@ class BatchPlan:
             write.asset_id,
         )
 
-    def _is_permitted(self, write: WriteRequest, current: RecordVersion | None) -> bool:
+    def _is_permitted(self, write: WriteRequest, current: RecordHeader | None) -> bool:
         if not self._state.hidden_ids.isdisjoint(
             (write.record_id, write.asset_id, write.sample_id)
         ):
@@ -135,7 +143,7 @@ class BatchPlan:
             return False
         return current.created_by == self._user_id
 
-    def _build_version(self, write: WriteRequest, current: RecordVersion | None) -> RecordVersion:
+    def _build_version(self, write: WriteRequest, current: RecordHeader | None) -> RecordVersion:
         return RecordVersion(
             id=write.record_id,
             project_id=self._project_id,
@@ -154,28 +162,28 @@ class BatchPlan:
             ciphertext=write.ciphertext,
         )
 
-    def _add_revision(self, version: RecordVersion) -> None:
-        self.revisions.append(version)
-        self._state.revisions[version.id, version.write_id] = version.is_superseded
-
-    def _replace_version(self, current: RecordVersion | None, version: RecordVersion) -> None:
+    def _replace_version(self, current: RecordHeader | None, version: RecordVersion) -> None:
         self.change_seq += 1
         version.change_seq = self.change_seq
         self._state.records[version.id] = version
+
+        # A stored version is not added here: the database copies it to record_revision.
+        if current and (planned_version := self._find_planned_version(version.id)):
+            self.revisions.append(planned_version)
 
         is_insert = current is None or version.id in self.inserts
         rows = self.inserts if is_insert else self.updates
         rows[version.id] = version
 
         if current:
-            self._add_revision(current)
+            self._state.revisions[current.id, current.write_id] = False
             if current.code_hash:
                 self._state.used_code_hashes.discard(current.code_hash)
         elif version.collection == Collection.SAMPLE_FIELD:
             self._state.field_count += 1
 
     def _claim_code(self, version: RecordVersion, code_hash: str | None) -> WriteStatus:
-        if code_hash is None or version.deleted:
+        if code_hash is None or version.deleted or version.code_hash:
             return WriteStatus.APPLIED
         if code_hash in self._state.used_code_hashes:
             return WriteStatus.DUPLICATE_CODE
@@ -183,18 +191,3 @@ class BatchPlan:
         version.code_hash = code_hash
         self._state.used_code_hashes.add(code_hash)
         return WriteStatus.APPLIED
-
-
-def has_valid_ids(write: WriteRequest, project_id: UUID) -> bool:
-    has_no_parent = write.asset_id is None and write.sample_id is None
-    match write.collection:
-        case Collection.PROJECT:
-            return has_no_parent and write.record_id == project_id
-        case Collection.SAMPLE_FIELD | Collection.SHAPE:
-            return has_no_parent
-        case Collection.ASSET:
-            return write.asset_id == write.record_id and write.sample_id is None
-        case Collection.SAMPLE:
-            return write.asset_id is not None and write.sample_id == write.record_id
-        case Collection.PHOTO:
-            return write.asset_id is not None

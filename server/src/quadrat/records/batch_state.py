@@ -1,6 +1,6 @@
 """Loads everything that deciding a write batch needs, in a fixed number of queries."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, fields
 from datetime import datetime
 from uuid import UUID
 
@@ -13,8 +13,8 @@ from quadrat.records.schemas import Collection, WriteOperation, WriteRequest
 
 
 @dataclass(slots=True)
-class RecordVersion:
-    """A row of record or record_revision. Table models are too slow to construct in bulk."""
+class RecordHeader:
+    """The columns that deciding a write needs. A batch's stored ciphertext can total 1 GB."""
 
     id: UUID
     project_id: UUID
@@ -22,21 +22,30 @@ class RecordVersion:
     asset_id: UUID | None
     sample_id: UUID | None
     created_by: UUID
-    updated_by: UUID
     updated_at: int
-    received_at: datetime
     deleted: bool
-    key_version: int
     code_hash: str | None
     write_id: UUID
+
+
+@dataclass(slots=True)
+class RecordVersion(RecordHeader):
+    """A row of record or record_revision. Table models are too slow to construct in bulk."""
+
+    updated_by: UUID
+    received_at: datetime
+    key_version: int
     change_seq: int
     ciphertext: str
     is_superseded: bool = False
 
 
+HEADER_COLUMNS = [getattr(Record, column.name) for column in fields(RecordHeader)]
+
+
 @dataclass
 class BatchState:
-    records: dict[UUID, RecordVersion] = field(default_factory=dict)
+    records: dict[UUID, RecordHeader] = field(default_factory=dict)
     # Ids that exist outside the caller's scope, or in another project.
     hidden_ids: set[UUID] = field(default_factory=set)
     # is_superseded, by (record id, write id).
@@ -89,10 +98,10 @@ def count_live_records(session: Session, project_id: UUID, collection: Collectio
 
 def load_records(
     session: Session, project_id: UUID, record_ids: set[UUID]
-) -> dict[UUID, RecordVersion]:
-    query = select(Record).where(col(Record.id) == any_(build_uuid_array(record_ids)))
-    rows = session.connection().execute(query).mappings()
-    return {row["id"]: RecordVersion(**row) for row in rows if row["project_id"] == project_id}
+) -> dict[UUID, RecordHeader]:
+    query = select(*HEADER_COLUMNS).where(col(Record.id) == any_(build_uuid_array(record_ids)))
+    headers = (RecordHeader(*row) for row in session.connection().execute(query))
+    return {header.id: header for header in headers if header.project_id == project_id}
 
 
 def load_revisions(session: Session, writes: list[WriteRequest]) -> dict[tuple[UUID, UUID], bool]:

@@ -28,6 +28,9 @@ INSERT_REVISIONS = text("""
     INSERT INTO record_revision
     SELECT * FROM json_populate_recordset(NULL::record_revision, CAST(:rows AS json))
 """)
+COPY_TO_REVISIONS = text("""
+    INSERT INTO record_revision SELECT *, false AS is_superseded FROM record WHERE id = ANY (:ids)
+""")
 UPDATE_RECORDS = text("""
     UPDATE record
     SET updated_by = v.updated_by, updated_at = v.updated_at, received_at = v.received_at,
@@ -57,7 +60,7 @@ def push_writes(caller: Caller, project_id: UUID, writes: list[WriteRequest]) ->
 
     state = load_batch_state(session, project_id, writes)
     plan = BatchPlan(membership, caller.user_id, state, change_seq)
-    results = [plan.add_write(write) for write in writes]
+    results = plan.add_writes(writes)
     store_plan(session, membership, plan)
 
     if plan.change_seq > change_seq:
@@ -80,6 +83,9 @@ def store_plan(session: Session, membership: Membership, plan: BatchPlan) -> Non
             row.id for row in inserts if row.collection == Collection.ASSET
         )
         session.exec(select(func.assign_new_assets(membership.project_id, asset_ids)))
+
+    if plan.updates:
+        session.connection().execute(COPY_TO_REVISIONS, {"ids": list(plan.updates)})
 
     write_rows(session, INSERT_RECORDS, inserts)
     write_rows(session, UPDATE_RECORDS, list(plan.updates.values()))
