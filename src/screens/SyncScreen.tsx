@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
-import { AllSyncedState } from '@/components/sync/AllSyncedState';
 import { NoticeSheet } from '@/components/sync/NoticeSheet';
 import { RejectedWriteSheet } from '@/components/sync/RejectedWriteSheet';
 import { SyncList } from '@/components/sync/SyncList';
@@ -28,9 +27,9 @@ export function SyncScreen(): ReactNode {
   if (selectedKey !== null && !selectedItem) setSelectedKey(null);
   const closeSheet = () => setSelectedKey(null);
 
+  const failedPhotos = report.attentionItems.filter(({ kind }) => kind === 'failedPhoto');
   const canRetryAll =
-    rejectedWrites.canRetry &&
-    report.attentionItems.some(({ kind }) => kind === 'rejected' || kind === 'failedPhoto');
+    rejectedWrites.canRetry && (report.rejectedItemCount > 0 || failedPhotos.length > 1);
   const discardAllAction = {
     icon: 'delete-sweep',
     label: 'Discard all refused work',
@@ -57,7 +56,7 @@ export function SyncScreen(): ReactNode {
     >
       <SyncList
         report={report}
-        emptyState={<AllSyncedState canSync={canSync} />}
+        isSyncing={syncNow.isRunning}
         onShowDetails={setSelectedKey}
         onRetryAll={canRetryAll ? rejectedWrites.retryWrites : undefined}
         onSyncNow={canSync ? syncNow.run : undefined}

@@ -1,4 +1,4 @@
-import { toSVG } from 'bwip-js/generic';
+import bwipjs from 'bwip-js/browser';
 import { useMemo, type ReactNode } from 'react';
 
 const MAX_CAPTION_LENGTH = 10;
@@ -12,7 +12,7 @@ export function PrintedTag({
   isInsideFrame: boolean;
 }): ReactNode {
   const symbolUri = useMemo(
-    () => `data:image/svg+xml,${encodeURIComponent(toSVG({ bcid: 'datamatrix', text }))}`,
+    () => `data:image/svg+xml,${encodeURIComponent(bwipjs.toSVG({ bcid: 'datamatrix', text }))}`,
     [text],
   );
 

@@ -37,7 +37,7 @@ export function PhotoCaption({
           tone={upload.tone}
           icon={upload.icon}
           title={`${upload.label}.`}
-          message="It is saved on this phone."
+          message="Saved on this phone."
           action={upload.canRetry ? { label: 'Retry', onPress: retryUpload.run } : undefined}
         />
       )}

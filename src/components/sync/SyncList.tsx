@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '@/components/shared/Button';
 import { SectionTitle } from '@/components/shared/SectionTitle';
+import { AllSyncedState } from '@/components/sync/AllSyncedState';
 import { SyncItemRow } from '@/components/sync/SyncItemRow';
 import { SyncStateBanner } from '@/components/sync/SyncStateBanner';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -12,20 +14,20 @@ import { formatNumber } from '@/utils/formatNumber';
 
 interface SyncListProps {
   report: SyncReport;
-  emptyState: ReactElement;
   onShowDetails: (key: string) => void;
   /** An omitted handler hides its button. */
   onRetryAll?: () => void;
   onSyncNow?: () => void;
+  isSyncing: boolean;
 }
 
 /** Virtualised, because an import can queue 5,000 rows. */
 export function SyncList({
   report,
-  emptyState,
   onShowDetails,
   onRetryAll,
   onSyncNow,
+  isSyncing,
 }: SyncListProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -41,6 +43,17 @@ export function SyncList({
       action: onSyncNow && { label: 'Sync now', onPress: onSyncNow },
     },
   ].filter(({ data }) => data.length > 0);
+  const syncButton = onSyncNow && (
+    <Button
+      variant="secondary"
+      icon="sync"
+      label="Sync now"
+      isLoading={isSyncing}
+      onPress={onSyncNow}
+    />
+  );
+  const hasOnlyAttentionItems =
+    report.attentionItems.length > 0 && report.waitingItems.length === 0;
 
   return (
     <SectionList
@@ -49,7 +62,11 @@ export function SyncList({
       windowSize={7}
       contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + insets.bottom }]}
       ListHeaderComponent={<SyncStateBanner hasRejectedWrites={report.rejectedItemCount > 0} />}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={
+        <AllSyncedState canSync={Boolean(onSyncNow)}>{syncButton}</AllSyncedState>
+      }
+      ListFooterComponent={hasOnlyAttentionItems ? syncButton : null}
+      ListFooterComponentStyle={styles.footer}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
           <SectionTitle
@@ -75,8 +92,9 @@ export function SyncList({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: SPACING.lg },
+  content: { flexGrow: 1, paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
   sectionHeader: { paddingVertical: SPACING.md },
+  footer: { marginTop: SPACING.lg },
   row: { borderWidth: 1, borderTopWidth: 0 },
   firstRow: {
     borderTopWidth: 1,

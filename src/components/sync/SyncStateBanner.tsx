@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/shared/Banner';
@@ -6,9 +7,45 @@ import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePermission, useProjectName, useProjectSummary } from '@/hooks/useProjectSummary';
 import { getErrorMessage } from '@/services/getErrorMessage';
+import { SPACING } from '@/theme/metrics';
 
-/** Says why work is not syncing, if it is not. */
+type BannerProps = ComponentProps<typeof Banner>;
+
+const OFFLINE_BANNER: BannerProps = {
+  tone: 'warning',
+  icon: 'wifi-off',
+  title: 'You’re offline.',
+  message: 'Everything is saved on this phone and will upload when you reconnect.',
+};
+
+const AWAITING_APPROVAL_BANNER: BannerProps = {
+  tone: 'info',
+  icon: 'hourglass-empty',
+  title: 'Waiting for approval.',
+  message: 'Your work is saved on this phone and will upload once an Owner or Admin approves you.',
+};
+
+const DEMOTED_BANNER: BannerProps = {
+  tone: 'warning',
+  icon: 'visibility',
+  title: 'You are now a Viewer.',
+  message:
+    'Your refused work is kept on this phone. You can retry it if you become an Editor again.',
+};
+
+/** Says why work is not syncing. It renders nothing while sync works. */
 export function SyncStateBanner({ hasRejectedWrites }: { hasRejectedWrites: boolean }): ReactNode {
+  const bannerProps = useBannerProps(hasRejectedWrites);
+  if (!bannerProps) return null;
+
+  return (
+    <View style={styles.banner}>
+      <Banner {...bannerProps} />
+    </View>
+  );
+}
+
+function useBannerProps(hasRejectedWrites: boolean): BannerProps | null {
   const projectName = useProjectName();
   const { status } = useProjectSummary();
   const canCreate = usePermission('create');
@@ -16,54 +53,23 @@ export function SyncStateBanner({ hasRejectedWrites }: { hasRejectedWrites: bool
   const error = useStore(useOpenProject().sync.progress, (progress) => progress.error);
 
   if (status === 'accessLost') {
-    return (
-      <Banner
-        tone="danger"
-        icon="lock"
-        title={`You no longer have access to ${projectName}.`}
-        message="Your unsent work is kept on this phone. Share it now, or retry if your access returns."
-      />
-    );
+    return {
+      tone: 'danger',
+      icon: 'lock',
+      title: `You no longer have access to ${projectName}.`,
+      message:
+        'Your unsent work is kept on this phone. Share it now, or retry if your access returns.',
+    };
   }
-  if (!isOnline) {
-    return (
-      <Banner
-        tone="warning"
-        icon="wifi-off"
-        title="You’re offline."
-        message="Everything is saved on this phone and will upload when you reconnect."
-      />
-    );
-  }
-  if (status === 'awaitingApproval') {
-    return (
-      <Banner
-        tone="info"
-        icon="hourglass-empty"
-        title="Waiting for approval."
-        message="Your work is saved on this phone and will upload once an Owner or Admin approves you."
-      />
-    );
-  }
+  if (!isOnline) return OFFLINE_BANNER;
+  if (status === 'awaitingApproval') return AWAITING_APPROVAL_BANNER;
   if (error) {
-    return (
-      <Banner
-        tone="danger"
-        icon="sync-problem"
-        title="Could not sync."
-        message={`${getErrorMessage(error)} Your work is safe on this phone.`}
-      />
-    );
+    const message = `${getErrorMessage(error)} Your work is safe on this phone.`;
+    return { tone: 'danger', icon: 'sync-problem', title: 'Could not sync.', message };
   }
-  if (hasRejectedWrites && !canCreate) {
-    return (
-      <Banner
-        tone="warning"
-        icon="visibility"
-        title="You are now a Viewer."
-        message="Your refused work is kept on this phone. You can retry it if you become an Editor again."
-      />
-    );
-  }
-  return null;
+  return hasRejectedWrites && !canCreate ? DEMOTED_BANNER : null;
 }
+
+const styles = StyleSheet.create({
+  banner: { marginTop: SPACING.md },
+});

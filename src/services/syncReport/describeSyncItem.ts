@@ -91,7 +91,8 @@ function summarizeGroup(group: WriteGroup, records: RecordIndex): string {
   const values = record.collection === 'sample' && describeSample(record, records.getFields());
   const photos = photoCount > 0 ? `with ${formatCount(photoCount, 'photo')}` : '';
   const time = isToday(queuedAt) ? format(queuedAt, 'H:mm') : formatDateTime(queuedAt);
-  return joinParts([values, values ? photos : upperFirst(photos), time]);
+  if (values) return joinParts([values, photos, time]);
+  return joinParts([upperFirst(photos) || 'Saved', time]);
 }
 
 function joinParts(parts: (string | false | undefined)[]): string {

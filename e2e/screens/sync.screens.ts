@@ -1,0 +1,83 @@
+import { range } from 'es-toolkit';
+
+import { buildAsset, buildField, buildSample } from '@dev/testing/builders';
+import { addMember, createOwner, removeMember, saveAndSync } from '@dev/testing/clients';
+
+import { saveRecords, takePhoto } from '../support/capture';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+const LONG_NAME =
+  'Lower orchard block beside the irrigation channel, third row from the north gate';
+
+function buildTrapRecords() {
+  const field = buildField({ label: 'Fly count', unit: 'flies' });
+  const asset = buildAsset({ name: 'Packhouse east', code: 'T-014' });
+  return { field, asset, sample: buildSample({ assetId: asset.id, values: { [field.id]: 7 } }) };
+}
+
+test('sync', async ({ backend, launchProject }) => {
+  const { field, asset, sample } = buildTrapRecords();
+  const owner = await createOwner(backend, { records: [field, asset] });
+  const app = await launchProject(owner);
+  await app.navigate('Sync');
+  await captureScreen(app, 'sync-all-synced');
+
+  await app.page.route('**/photos', (route) => route.abort());
+  await saveRecords(app, owner.project.id, [buildAsset({ name: 'River bend', code: 'T-014' })]);
+  await app.navigate('AssetDetail', { assetId: asset.id });
+  await takePhoto(app);
+  await app.getButton('Photo 1, Upload failed').click();
+  await captureScreen(app, 'photo-viewer-upload-failed');
+
+  await app.setDeviceState({ isAirplaneMode: true });
+  await saveRecords(app, owner.project.id, [sample, buildAsset({ name: 'Cherry Lane 4' })]);
+  await app.navigate('Sync');
+  await captureScreen(app, 'sync-offline');
+});
+
+test('sync of 5,000 writes with the server unreachable', async ({ backend, launchProject }) => {
+  const owner = await createOwner(backend);
+  const app = await launchProject(owner);
+  await app.navigate('Sync');
+  await app.page.route('**/writes', (route) => route.abort());
+  await saveRecords(
+    app,
+    owner.project.id,
+    range(5_000).map((index) => buildAsset({ name: `Trap ${index + 1}` })),
+  );
+  await app.getText('Could not sync.').first().waitFor();
+  await captureScreen(app, 'sync-server-error');
+});
+
+test('sync notice', async ({ backend, launchProject }) => {
+  const { field, asset, sample } = buildTrapRecords();
+  const owner = await createOwner(backend, { records: [field, asset] });
+  const app = await launchProject(await addMember(owner));
+  await app.setDeviceState({ isAirplaneMode: true });
+  await saveRecords(app, owner.project.id, [sample]);
+  await saveAndSync(owner, [{ ...asset, deleted: true }]);
+  await app.setDeviceState({ isAirplaneMode: false });
+  await app.getButton('Check sync').click();
+  await app.getButton(/^Sample/).click();
+  await captureScreen(app, 'sync-notice');
+});
+
+test('sync after access is lost', async ({ backend, launchProject }) => {
+  const { field, asset, sample } = buildTrapRecords();
+  const owner = await createOwner(backend, { records: [field, asset] });
+  const editor = await addMember(owner);
+  const app = await launchProject(editor);
+  await app.setDeviceState({ isAirplaneMode: true });
+  await saveRecords(app, owner.project.id, [
+    sample,
+    buildAsset({ name: LONG_NAME, code: 'T-131' }),
+  ]);
+  await removeMember(owner, editor);
+  await app.setDeviceState({ isAirplaneMode: false });
+  await app.getHeading('Needs your attention · 2').waitFor();
+  await captureScreen(app, 'sync-access-lost');
+
+  await app.getButton(/^New asset/).click();
+  await captureScreen(app, 'sync-rejected-write');
+});

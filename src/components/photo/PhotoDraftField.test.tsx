@@ -1,0 +1,61 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import type { FakeDeviceState } from '@dev/fakes/device';
+import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
+import { createOwner } from '@dev/testing/clients';
+import { renderProject } from '@dev/testing/renderApp';
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function renderCaptureSheet(deviceState: Partial<FakeDeviceState> = {}) {
+  const app = await renderProject(await createOwner(createMemoryServer()), deviceState);
+  await app.navigate('AssetForm', {});
+  await pressButton('Add photo');
+  return app;
+}
+
+it('adds a photo from the camera while offline', async () => {
+  await renderCaptureSheet({ isAirplaneMode: true });
+
+  await pressButton('Take photo');
+
+  expect(await screen.findByRole('button', { name: 'Photo 1', busy: false })).toBeOnTheScreen();
+});
+
+it('adds several photos from the library without camera access', async () => {
+  await renderCaptureSheet({ cameraPermission: 'blocked' });
+
+  await pressButton('Choose from library');
+
+  expect(await screen.findByRole('button', { name: 'Photo 2', busy: false })).toBeOnTheScreen();
+});
+
+it('releases the camera after a photo', async () => {
+  const { device } = await renderCaptureSheet();
+
+  await pressButton('Take photo');
+
+  await screen.findByRole('button', { name: 'Photo 1', busy: false });
+  expect(device.getState().systemCalls).toContain('camera:stop');
+});
+
+it('deletes the file of a removed photo', async () => {
+  const { project } = await renderCaptureSheet();
+  await pressButton('Take photo');
+  await pressButton('Photo 1');
+
+  await pressButton('Remove photo');
+
+  await waitFor(() => expect(project.photoFiles.unsentIds.getState().size).toBe(0));
+});
+
+it('shows a storage failure', async () => {
+  const { setDeviceState } = await renderCaptureSheet();
+  await setDeviceState({ isStorageFull: true });
+
+  await pressButton('Take photo');
+
+  expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
+});
