@@ -8,11 +8,12 @@ import { renderProject } from '@dev/testing/renderApp';
 const field = buildField({ label: 'Fly count', unit: 'flies' });
 const trap2 = buildAsset({ code: 'T-2', name: 'Weir north', lng: 145, lat: -36 });
 const trap10 = buildAsset({ code: 'T-10', name: 'Mill Road', lng: 146, lat: -36 });
+const circle = buildShape({ name: 'Outbreak zone', coords: [[145, -36]] });
 const RECORDS = [
   field,
   trap10,
   trap2,
-  buildShape({ name: 'Outbreak zone', coords: [[145, -36]] }),
+  circle,
   buildSample({ assetId: trap2.id, takenAt: Date.UTC(2020, 5, 1), values: { [field.id]: 12 } }),
   buildSample({ assetId: trap10.id, takenAt: Date.UTC(2020, 5, 8), values: { [field.id]: 3 } }),
 ];
@@ -120,6 +121,14 @@ describe('filtering', () => {
     await pressControl('button', 'Show all samples');
 
     expect(listRowCodes()).toEqual(['T-10', 'T-2']);
+  });
+
+  it('shows the assets inside the shape in the shapeId parameter', async () => {
+    const app = await renderTable('Samples');
+
+    await app.navigate('Tabs', { screen: 'Tables', params: { shapeId: circle.id } });
+
+    expect(screen.getByRole('button', { name: /Last sampled: / })).toHaveAccessibleName(/^T-2,/);
   });
 
   it('shows the samples of the asset in the assetId parameter', async () => {

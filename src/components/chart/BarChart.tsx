@@ -16,7 +16,8 @@ import { SPACING } from '@/theme/metrics';
 import { formatNumber } from '@/utils/formatNumber';
 
 const PAGE_SIZE = 8;
-const OVERVIEW_HEIGHT_PX = 72;
+const OVERVIEW_HEIGHT_PX = 76;
+const UNDERLINE_HEIGHT_PX = 4;
 const MIN_PAGE_MARKER_WIDTH_PX = 6;
 
 interface BarChartProps {
@@ -73,6 +74,8 @@ function BarPager({ bars, metric, widthPx, pageIndex, onPageChange }: BarPagerPr
   const endIndex = Math.min(startIndex + PAGE_SIZE, bars.length);
   const barWidthPx = widthPx / bars.length;
   const markerWidthPx = Math.max((endIndex - startIndex) * barWidthPx, MIN_PAGE_MARKER_WIDTH_PX);
+  const markerX = Math.min(startIndex * barWidthPx, widthPx - markerWidthPx);
+  const marker = { x: markerX, width: markerWidthPx, rx: 2 };
   const rankText = `${formatNumber(startIndex + 1)}–${formatNumber(endIndex)}`;
 
   return (
@@ -83,16 +86,18 @@ function BarPager({ bars, metric, widthPx, pageIndex, onPageChange }: BarPagerPr
         heightPx={OVERVIEW_HEIGHT_PX}
         onTouch={(x) => onPageChange(Math.floor(x / barWidthPx / PAGE_SIZE))}
       >
+        <Rect {...marker} height={OVERVIEW_HEIGHT_PX} fill={colors.chart} fillOpacity={0.22} />
         <Rect
-          x={Math.min(startIndex * barWidthPx, widthPx - markerWidthPx)}
-          width={markerWidthPx}
-          height={OVERVIEW_HEIGHT_PX}
-          rx={3}
+          {...marker}
+          y={OVERVIEW_HEIGHT_PX - UNDERLINE_HEIGHT_PX}
+          height={UNDERLINE_HEIGHT_PX}
           fill={colors.accent}
-          fillOpacity={0.35}
         />
         <Path
-          d={buildOverviewPath(bars, { widthPx, heightPx: OVERVIEW_HEIGHT_PX })}
+          d={buildOverviewPath(bars, {
+            widthPx,
+            heightPx: OVERVIEW_HEIGHT_PX - UNDERLINE_HEIGHT_PX,
+          })}
           fill={colors.chart}
         />
       </ChartCanvas>

@@ -6,7 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import { useTheme } from '@/contexts/ThemeContext';
 import { MAX_CHROME_FONT_SCALE, SPACING } from '@/theme/metrics';
 
-const POINT_GAP_PX = 14;
+const POINT_GAP_PX = 10;
 
 interface ChartTooltipProps {
   title: string;
@@ -19,7 +19,9 @@ interface ChartTooltipProps {
 export function ChartTooltip({ title, text, point, chartWidthPx }: ChartTooltipProps): ReactNode {
   const { colors } = useTheme();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const left = clamp(point.x - width / 2, 0, chartWidthPx - width);
+  const isInRightHalf = point.x > chartWidthPx / 2;
+  const offsetPx = isInRightHalf ? -POINT_GAP_PX - width : POINT_GAP_PX;
+  const left = clamp(point.x + offsetPx, 0, chartWidthPx - width);
   const topIfAbove = point.y - POINT_GAP_PX - height;
   const top = topIfAbove >= -POINT_GAP_PX ? topIfAbove : point.y + POINT_GAP_PX;
 

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/shared/Chip';
 import { OptionSheet, type Option } from '@/components/shared/OptionSheet';
-import { SPACING } from '@/theme/metrics';
 
 interface OptionChipProps<Value> {
   title: string;
@@ -38,5 +37,5 @@ export function OptionChip<Value>({
 }
 
 const styles = StyleSheet.create({
-  chip: { gap: 0, paddingRight: SPACING.xs },
+  chip: { gap: 2, paddingRight: 6 },
 });

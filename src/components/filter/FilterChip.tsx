@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/shared/Chip';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE } from '@/theme/metrics';
 
 interface FilterChipProps {
   /** For screen readers, such as `date`. */
@@ -45,7 +45,7 @@ export function FilterChip({
 const styles = StyleSheet.create({
   frame: { flexShrink: 1, minWidth: 2 * SIZE.touchTarget },
   activeChip: { paddingRight: 34 },
-  inactiveChip: { paddingRight: SPACING.sm },
+  inactiveChip: { gap: 2, paddingRight: 6 },
   clear: {
     position: 'absolute',
     top: 0,

@@ -18,7 +18,7 @@ export function EmptyTable({ view }: { view: TableView }): ReactNode {
       {hasRecords ? (
         <NoMatchesState
           kind={kind}
-          message={query ? 'Check the code or name, or widen the filters.' : 'Try wider filters.'}
+          message={query ? 'Try another code, name or filter.' : 'Try wider filters.'}
           onClear={() => view.updateCriteria({ filter: EMPTY_FILTER, query: '' })}
         />
       ) : (

@@ -10,7 +10,7 @@ import { CELL_INSET_PX, getCellStyle } from '@/components/table/cellStyle';
 import { FixedCell } from '@/components/table/FixedCell';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { TableLayout } from '@/services/tables/layOutColumns';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 
 const BLANK_CELL_TEXT = '–';
 
@@ -48,7 +48,7 @@ function UnmemoizedTableRow<Row>(props: TableRowProps<Row>): ReactNode {
       style={[styles.row, { backgroundColor: colors[background], borderColor: colors.border }]}
     >
       <FixedCell scrollX={scrollX} widthPx={layout.fixedFrame.widthPx} background={background}>
-        <View style={styles.title}>
+        <View style={[styles.title, { height: layout.rowHeightPx }]}>
           {isSelectable && (
             <Icon
               name={isSelected ? 'check-box' : 'check-box-outline-blank'}
@@ -66,7 +66,7 @@ function UnmemoizedTableRow<Row>(props: TableRowProps<Row>): ReactNode {
           key={frame.column.id}
           variant={frame.column.type === 'number' ? 'label' : 'note'}
           color={frame.column.type === 'date' || text === '' ? 'textMuted' : 'text'}
-          numberOfLines={1}
+          numberOfLines={frame.column.type === 'number' ? 1 : 2}
           style={[getCellStyle(frame), frame.column.type === 'number' && styles.number]}
         >
           {text || BLANK_CELL_TEXT}
@@ -82,7 +82,6 @@ export const TableRow = memo(UnmemoizedTableRow) as typeof UnmemoizedTableRow;
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
   title: {
-    minHeight: SIZE.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -97,6 +97,6 @@ export function TableToolbar({ view, selection }: TableToolbarProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  toolbar: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.md },
   count: { marginRight: -SPACING.xs },
 });

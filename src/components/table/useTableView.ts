@@ -4,8 +4,10 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useFilteredRecords } from '@/hooks/useFilteredRecords';
 import type { TabParamList } from '@/navigation/paramLists';
 import {
+  ALL_ASSETS,
   EMPTY_FILTER,
   filterSamplesByAsset,
+  type AssetFilter,
   type RecordFilter,
 } from '@/services/filters/recordFilter';
 import { searchAssets } from '@/services/filters/searchAssets';
@@ -27,15 +29,17 @@ export interface TableView {
   samples: readonly Sample[];
 }
 
-/** The state of the Tables screen. Each navigation with an `assetId` shows that asset's samples. */
+/** The state of the Tables screen. A navigation with `assetId` or `shapeId` replaces it. */
 export function useTableView(): TableView {
   const { params } = useRoute<RouteProp<TabParamList, 'Tables'>>();
   const [appliedParams, setAppliedParams] = useState(params);
-  const [criteria, setCriteria] = useState(() => buildInitialCriteria(params?.assetId));
+  const [criteria, setCriteria] = useState(
+    () => buildRouteCriteria(params) ?? buildCriteria('assets', ALL_ASSETS),
+  );
 
   if (params !== appliedParams) {
     setAppliedParams(params);
-    if (params?.assetId) setCriteria(buildInitialCriteria(params.assetId));
+    setCriteria(buildRouteCriteria(params) ?? criteria);
   }
 
   const filtered = useFilteredRecords(criteria.filter);
@@ -58,12 +62,13 @@ export function useTableView(): TableView {
   };
 }
 
-function buildInitialCriteria(assetId: string | undefined): TableCriteria {
-  if (!assetId) return { kind: 'assets', filter: EMPTY_FILTER, query: '' };
+function buildRouteCriteria(params: TabParamList['Tables']): TableCriteria | null {
+  if (params?.assetId)
+    return buildCriteria('samples', { kind: 'selected', assetIds: [params.assetId] });
+  if (params?.shapeId) return buildCriteria('assets', { kind: 'shape', shapeId: params.shapeId });
+  return null;
+}
 
-  const filter: RecordFilter = {
-    ...EMPTY_FILTER,
-    assets: { kind: 'selected', assetIds: [assetId] },
-  };
-  return { kind: 'samples', filter, query: '' };
+function buildCriteria(kind: TableKind, assets: AssetFilter): TableCriteria {
+  return { kind, filter: { ...EMPTY_FILTER, assets }, query: '' };
 }

@@ -33,7 +33,7 @@ export function buildAssetColumns(sources: AssetColumnSources): Columns<Asset> {
       id: 'lastSampled',
       title: 'Last sampled',
       type: 'date',
-      widthPx: 124,
+      widthPx: 116,
       getText: ({ id }) => {
         const latestSample = latestSamples.get(id);
         return latestSample ? formatDay(latestSample.takenAt) : 'Never';
@@ -45,7 +45,7 @@ export function buildAssetColumns(sources: AssetColumnSources): Columns<Asset> {
       id: 'sampleCount',
       title: 'Samples',
       type: 'number',
-      widthPx: 96,
+      widthPx: 88,
       getText: (asset) => formatNumber(countSamples(asset)),
       getSortKey: countSamples,
     },

@@ -1,4 +1,4 @@
-import { clamp, memoize } from 'es-toolkit';
+import { clamp, meanBy, memoize } from 'es-toolkit';
 
 import { sortRows, type SortDirection, type SortKey } from '@/services/tables/sortRows';
 import type { Asset, RecordPosition } from '@/types/records';
@@ -83,7 +83,7 @@ export function buildIdentityColumns<Row>(
   const nameColumn = buildTextColumn<Row>({
     id: 'name',
     title: 'Name',
-    widthPx: estimateWidthPx(getMaxLength(assets.map(({ name }) => name))),
+    widthPx: estimateWidthPx(meanBy(assets, ({ name }) => name.length)),
     getText: (row) => findAsset(row)?.name ?? '',
   });
 

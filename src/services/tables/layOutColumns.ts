@@ -2,6 +2,8 @@ import type { Column, Columns } from '@/services/tables/columns';
 
 const MAX_FIXED_WIDTH_FRACTION = 0.42;
 const OVERSCAN_PAGE_COUNT = 1;
+/** Fits two lines of text at a font scale of 1. */
+const MIN_ROW_HEIGHT_PX = 48;
 
 export interface ColumnFrame<Row> {
   column: Column<Row>;
@@ -14,6 +16,7 @@ export interface TableLayout<Row> {
   /** Only the columns in or near the viewport. */
   scrollingFrames: readonly ColumnFrame<Row>[];
   totalWidthPx: number;
+  rowHeightPx: number;
 }
 
 interface Viewport {
@@ -49,5 +52,6 @@ export function layOutColumns<Row>(
       ({ leftPx, widthPx }) => leftPx < endPx && leftPx + widthPx > startPx,
     ),
     totalWidthPx: Math.max(rightEdgePx, viewportWidthPx),
+    rowHeightPx: Math.round(MIN_ROW_HEIGHT_PX * Math.max(fontScale, 1)),
   };
 }

@@ -1,3 +1,5 @@
+import { format } from 'date-fns';
+
 import { NO_FIX_ACCURACY_M } from '@/constants/records';
 import { formatAccuracy } from '@/services/geo/formatPosition';
 import { formatSampleValue } from '@/services/samples/describeSample';
@@ -14,7 +16,7 @@ import {
 import { listVisibleFields } from '@/services/tables/visibleFields';
 import type { UnitSystem } from '@/types/geo';
 import type { Asset, Sample, SampleField } from '@/types/records';
-import { formatDateTime } from '@/utils/formatDate';
+import { formatDay } from '@/utils/formatDate';
 
 /** The number of samples whose values set the width of a field's column. */
 const MEASURED_SAMPLE_COUNT = 100;
@@ -23,8 +25,9 @@ const TAKEN_AT_COLUMN: Column<Sample> = {
   id: 'takenAt',
   title: 'Taken',
   type: 'date',
-  widthPx: 152,
-  getText: ({ takenAt }) => formatDateTime(takenAt),
+  widthPx: 104,
+  // Two lines leave room for the first field on a narrow phone.
+  getText: ({ takenAt }) => `${formatDay(takenAt)}\n${format(takenAt, 'H:mm')}`,
   getSortKey: ({ takenAt }) => takenAt,
 };
 
