@@ -1,5 +1,3 @@
-import { signInLocked } from 'e2e/support/signInLocked';
-
 import { resetKeyOnNewDevice } from '@dev/testing/accessClients';
 import { buildAsset } from '@dev/testing/builders';
 import {

@@ -9,9 +9,12 @@ import {
 import { getMemberName } from '@/services/members/memberList';
 import type { Member } from '@/types/api';
 
-type MemberActions = Record<'resend' | 'revoke' | 'remove' | 'transfer', () => void>;
+type MemberActions = Record<
+  'resendInvite' | 'revokeInvite' | 'removeMember' | 'transferOwnership',
+  () => void
+>;
 
-/** Each action confirms if it must, and shows a toast. `onDone` follows all but `resend`. */
+/** Each action confirms if it must, and shows a toast. `onDone` follows all but `resendInvite`. */
 export function useMemberActions(member: Member, onDone?: () => void): MemberActions {
   const project = useOpenProject();
   const { requestConfirmation, showToast } = useOverlays();
@@ -36,15 +39,15 @@ export function useMemberActions(member: Member, onDone?: () => void): MemberAct
   );
 
   return {
-    resend: resend.run,
-    revoke: () =>
+    resendInvite: resend.run,
+    revokeInvite: () =>
       confirmedChange.run(removeMembership, {
         title: 'Revoke this invite?',
         message: `${name} will no longer be able to join.`,
         confirmLabel: 'Revoke',
         successMessage: 'Invite revoked',
       }),
-    remove: () =>
+    removeMember: () =>
       confirmedChange.run(removeMembership, {
         title: `Remove ${name}?`,
         message:
@@ -52,7 +55,7 @@ export function useMemberActions(member: Member, onDone?: () => void): MemberAct
         confirmLabel: 'Remove',
         successMessage: `${name} was removed`,
       }),
-    transfer: () =>
+    transferOwnership: () =>
       confirmedChange.run(transferOwnership, {
         title: `Make ${name} the Owner?`,
         message: 'You become an Admin. Only the new Owner can hand the project back or delete it.',

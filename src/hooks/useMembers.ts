@@ -9,7 +9,7 @@ interface MembersResult {
   /** Null until the list has been fetched once on this device. */
   groups: MemberGroups | null;
   error: Error | null;
-  retry: () => void;
+  refetchMembers: () => void;
 }
 
 /** Returns the open project's stored members, live, and fetches them again on mount. */
@@ -22,5 +22,5 @@ export function useMembers(): MembersResult {
   });
 
   const groups = useMemo(() => list && groupMembers(list.members), [list]);
-  return { groups, error, retry: () => void refetch() };
+  return { groups, error, refetchMembers: () => void refetch() };
 }

@@ -46,9 +46,6 @@ function InviteForm(): ReactNode {
     navigation.goBack();
   }
 
-  // The email field can be scrolled out of view when the pinned button is pressed.
-  const footerError = form.submitError ?? (form.getError('email') && 'Check the email address.');
-
   return (
     <Screen
       title={TITLE}
@@ -56,7 +53,7 @@ function InviteForm(): ReactNode {
       leading="close"
       footer={
         <>
-          <FieldMessage error={footerError} />
+          <FieldMessage error={form.submitError ?? undefined} />
           <Button
             icon="send"
             label="Send invite"

@@ -25,14 +25,14 @@ export function MembersScreen(): ReactNode {
   const { membership } = useProjectSummary();
   const canManage = usePermission('manageMembers');
   const isOnline = useIsOnline();
-  const { groups, error, retry } = useMembers();
+  const { groups, error, refetchMembers } = useMembers();
   const refresh = useAction(useOpenProject().refreshMembers);
 
   if (!groups) {
     return (
       <Screen title="Members" subtitle={projectName}>
         {error ? (
-          <ErrorState title="Could not load the team" error={error} onRetry={retry} />
+          <ErrorState title="Could not load the team" error={error} onRetry={refetchMembers} />
         ) : (
           <ListSkeleton rowCount={4} />
         )}
@@ -56,7 +56,7 @@ export function MembersScreen(): ReactNode {
         )
       }
     >
-      <ConnectionBanner message="Changes to the team need a connection." />
+      <ConnectionBanner message="Changes need a connection." />
       <LimitedViewBanner />
       <MemberSections groups={groups} />
       <ListGroup>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { queueOffline } from '@dev/testing/accessClients';
@@ -67,6 +67,18 @@ it('copies the recovery key', async () => {
   await pressButton('Copy');
 
   expect(app.device.getState().systemCalls).toContain(`copyText:${getRecoveryKey(client)}`);
+});
+
+it('leaves an Owner’s project open after a key reset on an unlocked device', async () => {
+  await renderSettings(await createOwner(createMemoryServer(), { records: [buildAsset()] }));
+  await pressButton(/^Recovery key/);
+  await pressButton(/^Reset your key/);
+  await pressButton('Continue');
+  await userEvent.press(await screen.findByRole('checkbox'));
+
+  await pressButton('Reset my key');
+
+  expect(await screen.findByText(/^1 asset/)).toBeOnTheScreen();
 });
 
 it('signs out another device', async () => {

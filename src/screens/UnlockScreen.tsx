@@ -1,6 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { RecoveryKeyField } from '@/components/account/RecoveryKeyField';
 import { ScreenIntro } from '@/components/account/ScreenIntro';
@@ -10,34 +8,28 @@ import { Screen } from '@/components/shared/Screen';
 import { useUser } from '@/contexts/UserSessionContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useForm } from '@/hooks/useForm';
+import { useProfile } from '@/hooks/useProfile';
 import { useSignOut } from '@/hooks/useSignOut';
 import { RECOVERY_KEY_SCHEMA } from '@/services/validation/accountSchemas';
 import { UserError } from '@/utils/errors';
 
-const PROFILE_REFRESH_INTERVAL_MS = 10_000;
-
 export function UnlockScreen(): ReactNode {
   const { account } = useUser();
   const navigation = useAppNavigation();
-  const { email } = useStore(account.profile.store);
+  const { email } = useProfile();
   const signOut = useSignOut();
-
-  // The scheduler is stopped while locked, so nothing else detects a reset on another device.
-  useQuery({
-    queryKey: ['profile'],
-    queryFn: () => account.refreshProfile().then(() => null),
-    refetchInterval: PROFILE_REFRESH_INTERVAL_MS,
-  });
 
   const form = useForm({
     initialValues: { recoveryKey: '' },
     schema: RECOVERY_KEY_SCHEMA,
-    onSubmit: async ({ recoveryKey }) => {
-      const { isCurrentKey } = await account.addRecoveryKey(recoveryKey);
-      if (!isCurrentKey)
-        throw new UserError('That key is from before a reset. Enter your newest one.');
-    },
+    onSubmit: ({ recoveryKey }) => handleRecoveryKey(recoveryKey),
   });
+
+  async function handleRecoveryKey(recoveryKey: string): Promise<void> {
+    const { isCurrentKey } = await account.addRecoveryKey(recoveryKey);
+    if (!isCurrentKey)
+      throw new UserError('That key is from before a reset. Enter your newest one.');
+  }
 
   return (
     <Screen
@@ -58,7 +50,7 @@ export function UnlockScreen(): ReactNode {
         title="Unlock this phone"
         message={`Your projects are encrypted. To open them here, enter the recovery key for ${email}.`}
       />
-      <RecoveryKeyField form={form} />
+      <RecoveryKeyField form={form} onScan={handleRecoveryKey} />
       <Banner
         tone="info"
         icon="smartphone"

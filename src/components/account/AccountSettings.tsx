@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { DisplayNameForm } from '@/components/account/DisplayNameForm';
 import { EarlierKeyRow } from '@/components/account/EarlierKeyRow';
@@ -10,14 +9,14 @@ import { AppText } from '@/components/shared/AppText';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { SectionTitle } from '@/components/shared/SectionTitle';
-import { useUser } from '@/contexts/UserSessionContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useProfile } from '@/hooks/useProfile';
 import { useSignOut } from '@/hooks/useSignOut';
 
 /** The sections of Settings that need a signed-in user. */
 export function AccountSettings(): ReactNode {
   const navigation = useAppNavigation();
-  const profile = useStore(useUser().account.profile.store);
+  const profile = useProfile();
   const signOut = useSignOut();
 
   return (

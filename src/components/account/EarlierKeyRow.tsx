@@ -27,27 +27,29 @@ function EarlierKeyForm({ onAdded }: { onAdded: () => void }): ReactNode {
   const form = useForm({
     initialValues: { recoveryKey: '' },
     schema: RECOVERY_KEY_SCHEMA,
-    onSubmit: async ({ recoveryKey }) => {
-      const { isCurrentKey } = await account.addRecoveryKey(recoveryKey);
-      if (isCurrentKey)
-        throw new UserError('That is your current key. Enter the one from before the reset.');
-
-      await projects.refreshProjects();
-      const isAnyWaiting = projects
-        .listProjects()
-        .some(({ summary }) => summary.value.status === 'awaitingApproval');
-      showToast({
-        message: isAnyWaiting
-          ? 'Key added. Projects that it cannot open still need approval.'
-          : 'Key added. Your projects are open.',
-      });
-      onAdded();
-    },
+    onSubmit: ({ recoveryKey }) => handleRecoveryKey(recoveryKey),
   });
+
+  async function handleRecoveryKey(recoveryKey: string): Promise<void> {
+    const { isCurrentKey } = await account.addRecoveryKey(recoveryKey);
+    if (isCurrentKey)
+      throw new UserError('That is your current key. Enter the one from before the reset.');
+
+    await projects.refreshProjects();
+    const isAnyWaiting = projects
+      .listProjects()
+      .some(({ summary }) => summary.value.status === 'awaitingApproval');
+    showToast({
+      message: isAnyWaiting
+        ? 'Key added. Projects that it cannot open still need approval.'
+        : 'Key added. Your projects are open.',
+    });
+    onAdded();
+  }
 
   return (
     <>
-      <RecoveryKeyField form={form} />
+      <RecoveryKeyField form={form} onScan={handleRecoveryKey} />
       <Button label="Add key" onPress={form.submit} isLoading={form.isSubmitting} />
     </>
   );

@@ -12,9 +12,7 @@ export function KeyFingerprint({
   label: string;
   publicKey: string;
 }): ReactNode {
-  return (
-    <KeyText label={label} groups={getKeyFingerprint(publicKey).split(' ')} groupsPerLine={3} />
-  );
+  return <KeyText label={label} groups={getKeyFingerprint(publicKey).split(' ')} />;
 }
 
 /** Uses the key on this device, never the server's copy, so a substituted key shows as a mismatch. */

@@ -6,16 +6,17 @@ import { AppText } from '@/components/shared/AppText';
 import { useTheme } from '@/contexts/ThemeContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
+const LINE_COUNT = 2;
+
 interface KeyTextProps {
   label: string;
   groups: readonly string[];
-  groupsPerLine: number;
 }
 
 /** Shows a fingerprint or a recovery key in short groups, to be read aloud or copied by hand. */
-export function KeyText({ label, groups, groupsPerLine }: KeyTextProps): ReactNode {
+export function KeyText({ label, groups }: KeyTextProps): ReactNode {
   const { colors } = useTheme();
-  const lines = chunk(groups, groupsPerLine).map((line) => line.join('  '));
+  const lines = chunk(groups, Math.ceil(groups.length / LINE_COUNT)).map((line) => line.join('  '));
   const spelledText = groups.map((group) => [...group].join(' ')).join(', ');
 
   return (
@@ -42,5 +43,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  characters: { lineHeight: 28, letterSpacing: 1 },
+  characters: { lineHeight: 28 },
 });

@@ -26,7 +26,7 @@ export function RecoveryKeyCard({
   return (
     <Card>
       {hasQrCode && <QrCode label="Recovery key as a QR code" text={recoveryKey} />}
-      <KeyText label="Your recovery key" groups={recoveryKey.split('-')} groupsPerLine={3} />
+      <KeyText label="Your recovery key" groups={recoveryKey.split('-')} />
       <Button variant="secondary" icon="content-copy" label="Copy" onPress={copy.run} />
     </Card>
   );

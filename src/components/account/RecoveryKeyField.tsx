@@ -3,16 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { ScanCodeSheet } from '@/components/scanner/ScanCodeSheet';
 import { Button } from '@/components/shared/Button';
 import { TextField } from '@/components/shared/TextField';
+import { useAction } from '@/hooks/useAction';
 import type { Form } from '@/hooks/useForm';
 
-/** Takes a typed or scanned recovery key. A scan submits `form`. */
-export function RecoveryKeyField({ form }: { form: Form<{ recoveryKey: string }> }): ReactNode {
-  const [isScanning, setIsScanning] = useState(false);
+interface RecoveryKeyFieldProps {
+  form: Form<{ recoveryKey: string }>;
+  onScan: (recoveryKey: string) => Promise<void>;
+}
 
-  function handleScan(text: string): void {
-    form.setValue('recoveryKey', text);
-    form.submit();
-  }
+export function RecoveryKeyField({ form, onScan }: RecoveryKeyFieldProps): ReactNode {
+  const [isScanning, setIsScanning] = useState(false);
+  const scan = useAction(onScan);
 
   return (
     <>
@@ -30,12 +31,13 @@ export function RecoveryKeyField({ form }: { form: Form<{ recoveryKey: string }>
         variant="secondary"
         icon="qr-code-scanner"
         label="Scan the QR code"
+        isLoading={scan.isRunning}
         onPress={() => setIsScanning(true)}
       />
       {isScanning && (
         <ScanCodeSheet
           title="Scan your recovery key"
-          onScan={handleScan}
+          onScan={scan.run}
           onClose={() => setIsScanning(false)}
         />
       )}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { KeyFingerprint } from '@/components/account/KeyFingerprint';
 import { Avatar } from '@/components/member/Avatar';
-import { RoleBadge } from '@/components/project/RoleBadge';
 import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
@@ -12,7 +11,11 @@ import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useRecords } from '@/hooks/useRecords';
+import { ROLE_LABELS } from '@/services/access/permissions';
+import { describeAccess } from '@/services/members/describeAccess';
 import { getMemberName, getShortName } from '@/services/members/memberList';
+import { countAssignedAssets } from '@/services/members/visibleRecords';
 import { SPACING } from '@/theme/metrics';
 import type { Member, MemberKey } from '@/types/api';
 
@@ -20,6 +23,7 @@ export function ApprovalCard({ member }: { member: Member & MemberKey }): ReactN
   const project = useOpenProject();
   const isOnline = useIsOnline();
   const { showToast } = useOverlays();
+  const assignedCount = useRecords((records) => countAssignedAssets(records, member.assetIds));
   const { userId, publicKey } = member;
   const name = getMemberName(member);
   const shortName = getShortName(member);
@@ -38,8 +42,10 @@ export function ApprovalCard({ member }: { member: Member & MemberKey }): ReactN
           <AppText variant="caption" color="textMuted">
             {member.email}
           </AppText>
+          <AppText variant="caption" color="textMuted">
+            {ROLE_LABELS[member.role]} · {describeAccess(member, assignedCount)}
+          </AppText>
         </View>
-        <RoleBadge role={member.role} />
       </View>
       {member.isKeyChanged && (
         <Banner

@@ -17,14 +17,14 @@ import type { Role } from '@/types/api';
 /** Lists who can approve this user. If nobody can, it says how to get back in. */
 export function ApproverList(): ReactNode {
   const { membership } = useProjectSummary();
-  const { groups, error, retry } = useMembers();
+  const { groups, error, refetchMembers } = useMembers();
 
   if (!groups && error)
     return (
       <Banner
         tone="warning"
         message={getErrorMessage(error)}
-        action={{ label: 'Retry', onPress: retry }}
+        action={{ label: 'Retry', onPress: refetchMembers }}
       />
     );
   if (!groups) return <ListSkeleton rowCount={1} />;

@@ -36,7 +36,7 @@ export function InviteRow({ invite }: { invite: Member }): ReactNode {
           title={invite.email}
           onClose={() => setIsMenuOpen(false)}
           actions={[
-            { icon: 'send', title: 'Resend invite', isDisabled, onPress: actions.resend },
+            { icon: 'send', title: 'Resend invite', isDisabled, onPress: actions.resendInvite },
             {
               icon: 'tune',
               title: 'Change role and access',
@@ -47,7 +47,7 @@ export function InviteRow({ invite }: { invite: Member }): ReactNode {
               tone: 'danger',
               title: 'Revoke invite',
               isDisabled,
-              onPress: actions.revoke,
+              onPress: actions.revokeInvite,
             },
           ]}
         />

@@ -18,7 +18,7 @@ export function LeaveProjectRow(): ReactNode {
     const isConfirmed = await requestConfirmation({
       title: 'Leave this project?',
       message:
-        'It is removed from your phone, and what you collected stays with the team. To come back you need a new invite.',
+        'It is removed from your phone, and what you have synced stays with the team. To come back you need a new invite.',
       confirmLabel: 'Leave',
       isDestructive: true,
     });

@@ -75,14 +75,14 @@ export function MemberAccessForm({ member }: { member: Member }): ReactNode {
                 title: 'Transfer ownership',
                 subtitle: member.isApproved ? 'You become an Admin' : 'Approve them first',
                 isDisabled: isDisabled || !member.isApproved,
-                onPress: actions.transfer,
+                onPress: actions.transferOwnership,
               },
             {
               icon: 'person-remove',
               tone: 'danger',
               title: isInvite ? 'Revoke invite' : 'Remove from project',
               isDisabled,
-              onPress: isInvite ? actions.revoke : actions.remove,
+              onPress: isInvite ? actions.revokeInvite : actions.removeMember,
             },
           ]}
         />

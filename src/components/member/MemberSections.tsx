@@ -34,7 +34,7 @@ export function MemberSections({ groups }: { groups: MemberGroups }): ReactNode 
       </ListGroup>
       {!canManage && (
         <AppText variant="caption" color="textMuted">
-          Only the Owner and Admins can invite people or change access.
+          Only the Owner and Admins can change the team.
         </AppText>
       )}
 

@@ -66,6 +66,17 @@ describe('a reset', () => {
     expect(getRecoveryKey(client)).toBe(recoveryKey);
   });
 
+  it('takes effect at the next profile refresh if its response was lost', async () => {
+    const client = await createUser(createMemoryServer());
+    const { publicKey, encryptedPrivateKey, recoveryKey } =
+      await client.user.account.prepareNewKey();
+    await client.user.api.setAccountKey({ publicKey, encryptedPrivateKey, isReset: true });
+
+    await client.user.account.refreshProfile();
+
+    expect(getRecoveryKey(client)).toBe(recoveryKey);
+  });
+
   it('signs out the other devices', async () => {
     const owner = await createOwner(createMemoryServer());
 

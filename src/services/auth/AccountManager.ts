@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hasErrorCode } from '@/api/errors';
@@ -19,6 +20,7 @@ type AccountContext = Pick<UserContext, 'adapters' | 'api' | 'storage' | 'accoun
 export class AccountManager {
   /** Null while this device is locked: it lacks the private half of the account's current key. */
   readonly currentKey: StoreApi<AccountKey | null> = createStore<AccountKey | null>(() => null);
+  private readonly profileMutex = new Mutex();
 
   private constructor(
     private readonly context: AccountContext,
@@ -50,15 +52,15 @@ export class AccountManager {
   }
 
   async refreshProfile(): Promise<void> {
-    await this.profile.setValue(await this.context.api.getAccount());
+    await this.updateProfile(() => this.context.api.getAccount());
   }
 
   async setDisplayName(displayName: string): Promise<void> {
-    await this.profile.setValue(await this.context.api.setDisplayName(displayName));
+    await this.updateProfile(() => this.context.api.setDisplayName(displayName));
   }
 
   async setPassword(password: string): Promise<void> {
-    await this.profile.setValue(await this.context.api.setPassword(password));
+    await this.updateProfile(() => this.context.api.setPassword(password));
   }
 
   async createKeyIfMissing(): Promise<void> {
@@ -120,9 +122,14 @@ export class AccountManager {
 
   private async publishNewKey({ isReset }: { isReset: boolean }): Promise<void> {
     const { publicKey, encryptedPrivateKey } = await this.prepareNewKey();
-    await this.profile.setValue(
-      await this.context.api.setAccountKey({ publicKey, encryptedPrivateKey, isReset }),
+    await this.updateProfile(() =>
+      this.context.api.setAccountKey({ publicKey, encryptedPrivateKey, isReset }),
     );
+  }
+
+  /** Requests run one at a time, so a slow refresh cannot overwrite the result of a later reset. */
+  private updateProfile(sendRequest: () => Promise<Account>): Promise<void> {
+    return this.profileMutex.runExclusive(async () => this.profile.setValue(await sendRequest()));
   }
 
   private publishCurrentKey(): void {
