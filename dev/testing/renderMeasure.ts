@@ -50,12 +50,11 @@ export function drawHectare(): Promise<void> {
 /** Touches the centre of a handle, moves by `offset` and releases. */
 export async function dragHandle(name: string, offset: ScreenPoint): Promise<void> {
   const target = screen.getByRole('button', { name });
-  const touch = { locationX: 24, locationY: 24, pageX: 0, pageY: 0, touches: [{}] };
+  const touch = { identifier: 1, locationX: 24, locationY: 24, pageX: 0, pageY: 0 };
+  const movedTouch = { ...touch, pageX: offset.x, pageY: offset.y };
 
   fireEvent(target, 'responderGrant', { nativeEvent: touch });
-  fireEvent(target, 'responderMove', {
-    nativeEvent: { ...touch, pageX: offset.x, pageY: offset.y },
-  });
+  fireEvent(target, 'responderMove', { nativeEvent: { touches: [movedTouch] } });
   await fireEventAsync(target, 'responderRelease');
 }
 

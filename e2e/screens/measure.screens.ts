@@ -2,9 +2,12 @@ import { range } from 'es-toolkit';
 
 import type { LngLat } from '@/types/geo';
 import { createDemoTeam } from '@dev/demo/seedDemo';
-import { buildAsset, buildShape } from '@dev/testing/builders';
-import { addMember, createOwner, saveAndSync } from '@dev/testing/clients';
+import type { Backend } from '@dev/fakes/network';
+import { buildShape } from '@dev/testing/builders';
+import { addMember, createOwner, saveAndSync, type TestMember } from '@dev/testing/clients';
+import { buildAssetAt } from '@dev/testing/geometry';
 
+import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import {
   chooseOption,
@@ -21,20 +24,29 @@ const NORTH_WEST: LngLat = [145.3499, -36.419];
 const NORTH_EAST: LngLat = [145.3517, -36.4194];
 const SOUTH_EAST: LngLat = [145.3511, -36.4215];
 const SOUTH_WEST: LngLat = [145.3493, -36.4211];
-const ZOOM = 15.8;
-const TRAPS = [
-  buildAsset({ code: 'T-014' }),
-  buildAsset({ code: 'T-020', name: 'Valley Road 4', lng: 145.3489, lat: -36.4195 }),
-];
+const VALLEY_ROAD: LngLat = [145.3494, -36.4198];
+const ZOOM = 15.5;
+
+function createTrapOwner(backend: Backend): Promise<TestMember> {
+  const records = [
+    buildAssetAt(PACKHOUSE, { code: 'T-014' }),
+    buildAssetAt(VALLEY_ROAD, { code: 'T-020', name: 'Valley Road 4' }),
+  ];
+  return createOwner(backend, { records });
+}
+
+function closeSheet({ page }: AppPage): Promise<void> {
+  return page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+}
 
 test('drawing a polygon', async ({ backend, launchProject }) => {
-  const app = await launchProject(await createOwner(backend, { records: TRAPS }));
+  const app = await launchProject(await createTrapOwner(backend));
   await openDrawingScreen(app, PACKHOUSE, ZOOM);
   await captureScreen(app, 'measure-empty');
 
   await app.getButton('Map layers').click();
   await chooseOption(app, 'Satellite');
-  await app.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await closeSheet(app);
   await tapPositions(app, [NORTH_WEST, NORTH_EAST, SOUTH_EAST, SOUTH_WEST, NORTH_EAST]);
   await captureScreen(app, 'measure-polygon');
 
@@ -47,7 +59,7 @@ test('drawing a polygon', async ({ backend, launchProject }) => {
 });
 
 test('drawing a circle', async ({ backend, launchProject }) => {
-  const app = await launchProject(await createOwner(backend, { records: TRAPS }));
+  const app = await launchProject(await createTrapOwner(backend));
   await openDrawingScreen(app, PACKHOUSE, ZOOM);
   await chooseOption(app, 'Circle');
   await tapPositions(app, [PACKHOUSE]);
@@ -62,16 +74,13 @@ test('drawing a circle', async ({ backend, launchProject }) => {
 });
 
 test('measuring as a Viewer without location', async ({ backend, launchProject }) => {
-  const viewer = await addMember(await createOwner(backend, { records: TRAPS }), {
+  const viewer = await addMember(await createTrapOwner(backend), {
     role: 'viewer',
   });
   const app = await launchProject(viewer, { locationPermission: 'blocked' });
   await openDrawingScreen(app, PACKHOUSE, ZOOM);
   await chooseOption(app, 'Assets');
-  await tapPositions(
-    app,
-    TRAPS.map(({ lng, lat }) => [lng, lat]),
-  );
+  await tapPositions(app, [PACKHOUSE, VALLEY_ROAD]);
   await captureScreen(app, 'measure-assets-viewer');
 
   await chooseOption(app, 'Line');
@@ -80,7 +89,7 @@ test('measuring as a Viewer without location', async ({ backend, launchProject }
 });
 
 test('walking a boundary', async ({ backend, launchProject }) => {
-  const app = await launchProject(await createOwner(backend, { records: TRAPS }), { gps: null });
+  const app = await launchProject(await createTrapOwner(backend), { gps: null });
   await openDrawingScreen(app, PACKHOUSE, ZOOM);
   await app.getButton('Walk the boundary').click();
   await app.getButton('Start walking').click();
@@ -106,6 +115,10 @@ test('saved shapes', async ({ backend, launchProject }) => {
   await app.getText('Highest').scrollIntoViewIfNeeded();
   await captureScreen(app, 'shape-detail-assets');
 
+  await app.getButton('See all').click();
+  await captureScreen(app, 'shape-all-assets');
+
+  await closeSheet(app);
   await app.getButton('More').click();
   await captureScreen(app, 'shape-menu');
 });

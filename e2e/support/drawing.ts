@@ -1,7 +1,7 @@
 import type { LngLat } from '@/types/geo';
 
 import type { AppPage } from './AppPage';
-import { getPagePoint } from './map';
+import { getPagePoint, tapPosition } from './map';
 
 /** Opens Draw and measure with a north-up camera on `center`. */
 export async function openDrawingScreen(app: AppPage, center: LngLat, zoom: number): Promise<void> {
@@ -18,10 +18,7 @@ export function chooseOption({ page }: AppPage, name: string): Promise<void> {
 }
 
 export async function tapPositions(app: AppPage, positions: readonly LngLat[]): Promise<void> {
-  for (const position of positions) {
-    const { x, y } = await getPagePoint(app, position);
-    await app.page.mouse.click(x, y);
-  }
+  for (const position of positions) await tapPosition(app, position);
 }
 
 export async function dragPosition(app: AppPage, from: LngLat, to: LngLat): Promise<void> {

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import { memo, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent, type NativeTouchEvent } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Viewport } from '@/services/geo/projection';
@@ -39,6 +39,7 @@ export const DrawingHandles = memo(function DrawingHandles({
   // A touch is lost if its view unmounts, so the targets are frozen during a gesture.
   const [frozenHandles, setFrozenHandles] = useState<Handle[] | null>(null);
   const gesture = useRef<HandleGesture | null>(null);
+  const touchId = useRef<string | null>(null);
 
   function createGesture(handle: Handle, startPoint: ScreenPoint): HandleGesture | null {
     return viewport && new HandleGesture({ editor, handle, startPoint, viewport, snapTargets });
@@ -50,13 +51,17 @@ export const DrawingHandles = memo(function DrawingHandles({
       x: target.point.x - TARGET_RADIUS_PX + event.nativeEvent.locationX,
       y: target.point.y - TARGET_RADIUS_PX + event.nativeEvent.locationY,
     });
-    gesture.current = createGesture(nearestHandle ?? target, getPagePoint(event));
+    gesture.current = createGesture(nearestHandle ?? target, getPagePoint(event.nativeEvent));
+    touchId.current = event.nativeEvent.identifier;
     setFrozenHandles(handles);
   }
 
   function handleMove(event: GestureResponderEvent): void {
     // The responder also receives the moves of a second finger, which must not move the handle.
-    if (event.nativeEvent.touches.length === 1) gesture.current?.movePointer(getPagePoint(event));
+    const touch = event.nativeEvent.touches.find(
+      ({ identifier }) => identifier === touchId.current,
+    );
+    if (touch) gesture.current?.movePointer(getPagePoint(touch));
   }
 
   function handleRelease(): void {
@@ -97,8 +102,8 @@ function getGridCell({ point }: Handle): string {
   return `${Math.floor(point.x / TARGET_RADIUS_PX)},${Math.floor(point.y / TARGET_RADIUS_PX)}`;
 }
 
-function getPagePoint({ nativeEvent }: GestureResponderEvent): ScreenPoint {
-  return { x: nativeEvent.pageX, y: nativeEvent.pageY };
+function getPagePoint({ pageX, pageY }: NativeTouchEvent): ScreenPoint {
+  return { x: pageX, y: pageY };
 }
 
 const styles = StyleSheet.create({

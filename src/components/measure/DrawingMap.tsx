@@ -5,19 +5,22 @@ import { BaseMap, type BaseMapProps } from '@/components/map/BaseMap';
 import { MAP_PANEL_OVERLAP_PX } from '@/components/map/MapPanel';
 import { DrawingHandles } from '@/components/measure/DrawingHandles';
 import { SegmentOverlay } from '@/components/measure/SegmentOverlay';
-import { useAssetPointSource } from '@/hooks/useAssetPointSource';
+import { useAssetDots } from '@/hooks/useAssetDots';
 import type { DrawingCamera } from '@/hooks/useDrawingCamera';
 import { useLocation } from '@/hooks/useLocation';
 import { useRecords } from '@/hooks/useRecords';
 import type { Segment } from '@/services/geo/coordinates';
 import { buildUserLocationSource } from '@/services/map/userLocationSource';
 import { applyMapPress } from '@/services/shapes/addPosition';
+import { usesVertices } from '@/services/shapes/drawing';
 import type { DrawingEditor } from '@/services/shapes/DrawingEditor';
-import { buildDrawingSource } from '@/services/shapes/drawingSource';
+import { buildHandleSource, buildOutlineSource } from '@/services/shapes/drawingSource';
 import { buildShapeSource } from '@/services/shapes/shapeSource';
 import { listSnapTargets } from '@/services/shapes/snapping';
 import type { UnitSystem } from '@/types/geo';
 import type { MapHandle, MapPress } from '@/types/mapAdapters';
+
+const MARKER_RADIUS_PX = 6;
 
 interface DrawingMapProps extends Pick<BaseMapProps, 'initialView'> {
   ref: Ref<MapHandle>;
@@ -46,20 +49,24 @@ export function DrawingMap({ ref, ...props }: DrawingMapProps): ReactNode {
   const snapTargets = useMemo(() => listSnapTargets(assets, otherShapes), [assets, otherShapes]);
 
   const shapeSource = useMemo(() => buildShapeSource(otherShapes), [otherShapes]);
-  const assetSource = useAssetPointSource();
+  const assetSource = useAssetDots(MARKER_RADIUS_PX);
   const locationSource = useMemo(() => buildUserLocationSource(fix), [fix]);
   // `crossingEdges` is throttled, so during a drag it would lag behind the outline.
-  const drawingSource = useMemo(
-    () => buildDrawingSource(preview ?? drawing, selectedIndex, preview ? [] : crossingEdges),
-    [preview, drawing, selectedIndex, crossingEdges],
+  const outlineSource = useMemo(
+    () => (preview ? buildOutlineSource(preview) : buildOutlineSource(drawing, crossingEdges)),
+    [preview, drawing, crossingEdges],
+  );
+  const handleSource = useMemo(
+    () => buildHandleSource(preview ?? drawing, selectedIndex),
+    [preview, drawing, selectedIndex],
   );
   const sources = useMemo(
-    () => [shapeSource, assetSource, locationSource, drawingSource],
-    [shapeSource, assetSource, locationSource, drawingSource],
+    () => [shapeSource, outlineSource, assetSource, locationSource, handleSource],
+    [shapeSource, outlineSource, assetSource, locationSource, handleSource],
   );
 
   function handlePress(press: MapPress): void {
-    const viewport = camera.findViewport();
+    const viewport = camera.tracker.live.getState();
     if (!viewport || !isEditable) return;
 
     editor.commitDrawing(applyMapPress(editor.drawing, press, { viewport, units, snapTargets }));
@@ -76,10 +83,15 @@ export function DrawingMap({ ref, ...props }: DrawingMapProps): ReactNode {
         // A second finger on the map must not pan it during a drag.
         isInteractive={preview === null}
         onPress={handlePress}
-        onViewportChange={camera.handleViewportChange}
+        onViewportChange={camera.tracker.setViewport}
       />
       {camera.idleViewport && (
-        <SegmentOverlay drawing={preview ?? drawing} viewport={camera.idleViewport} units={units} />
+        <SegmentOverlay
+          hasMidpoints={isEditable && usesVertices(drawing.tool)}
+          drawing={preview ?? drawing}
+          viewport={camera.idleViewport}
+          units={units}
+        />
       )}
       <DrawingHandles
         editor={editor}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MapPanel } from '@/components/map/MapPanel';
@@ -13,6 +13,7 @@ import { Banner } from '@/components/shared/Banner';
 import { MAX_SHAPE_VERTEX_COUNT } from '@/constants/limits';
 import type { BoundaryWalk } from '@/hooks/useBoundaryWalk';
 import type { DrawingCamera } from '@/hooks/useDrawingCamera';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { getPerimeterStat } from '@/services/shapes/describeShape';
 import { getGeometry, setCircleRadius } from '@/services/shapes/drawing';
 import type { DrawingEditor } from '@/services/shapes/DrawingEditor';
@@ -21,7 +22,6 @@ import { SPACING } from '@/theme/metrics';
 import type { UnitSystem } from '@/types/geo';
 import { formatNumber } from '@/utils/formatNumber';
 
-const MIN_REGULAR_WIDTH_PX = 370;
 const VERTEX_LIMIT_MESSAGE = `A shape can have up to ${formatNumber(MAX_SHAPE_VERTEX_COUNT)} points. Save this one and start another.`;
 
 interface DrawingPanelProps {
@@ -40,8 +40,7 @@ export function DrawingPanel(props: DrawingPanelProps): ReactNode {
   const { editor, camera, walk, geometry, isNewShape, units, onUnitsChange, actions } = props;
   const tool = useStore(editor.store, ({ drawing }) => drawing.tool);
   const isOverVertexLimit = useStore(editor.store, (state) => state.isOverVertexLimit);
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_REGULAR_WIDTH_PX;
+  const isCompact = useIsCompactWidth();
 
   function handleRadiusChange(radiusM: number): void {
     editor.commitDrawing(setCircleRadius(editor.drawing, radiusM));

@@ -13,6 +13,7 @@ import { useDrawingCamera } from '@/hooks/useDrawingCamera';
 import { useDrawingDraft, type DrawingDraftOptions } from '@/hooks/useDrawingDraft';
 import { useDrawingEditor } from '@/hooks/useDrawingEditor';
 import { usePreferences } from '@/hooks/usePreferences';
+import { useProjectPositions } from '@/hooks/useProjectPositions';
 import { useRecords } from '@/hooks/useRecords';
 import { toLngLat } from '@/services/geo/coordinates';
 import { getDrawingHint } from '@/services/shapes/describeDrawing';
@@ -38,6 +39,7 @@ export function DrawingWorkspace({
 }: DrawingWorkspaceProps): ReactNode {
   const { locationTracker } = useServices();
   const assets = useRecords((records) => records.getAssets());
+  const projectPositions = useProjectPositions();
   const [units, setUnits] = useState(usePreferences().units);
   const mapRef = useRef<MapHandle>(null);
   const camera = useDrawingCamera(mapRef);
@@ -55,8 +57,15 @@ export function DrawingWorkspace({
     if (geometry.coords.length > 0) return camera.getFittedCamera(geometry);
 
     const fix = locationTracker.findFreshFix();
-    return originCamera ?? (assets.length === 0 && fix ? [fix] : assets).map(toLngLat);
+    return (
+      originCamera ?? (projectPositions.length === 0 && fix ? [toLngLat(fix)] : projectPositions)
+    );
   });
+
+  function getSubtitle(): string {
+    if (walk.isRecording) return 'Pause to adjust points';
+    return isRestored ? 'Your unfinished drawing is back' : hint;
+  }
 
   // A restored drawing can be far from the area that the user came to measure.
   function handleClear(): void {
@@ -64,12 +73,7 @@ export function DrawingWorkspace({
   }
 
   return (
-    <Screen
-      title={title}
-      subtitle={isRestored ? 'Your unfinished drawing is back' : hint}
-      leading="close"
-      isScrollable={false}
-    >
+    <Screen title={title} subtitle={getSubtitle()} leading="close" isScrollable={false}>
       <View style={styles.mapArea}>
         <DrawingMap
           {...sharedProps}

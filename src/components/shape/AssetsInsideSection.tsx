@@ -18,7 +18,7 @@ import type { Asset, Shape } from '@/types/records';
 import { formatDay } from '@/utils/formatDate';
 import { formatNumber } from '@/utils/formatNumber';
 
-const PREVIEW_ROW_COUNT = 8;
+const PREVIEW_ROW_COUNT = 5;
 
 export function AssetsInsideSection({ shape }: { shape: Shape }): ReactNode {
   const navigation = useAppNavigation();

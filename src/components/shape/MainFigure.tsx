@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
 import { Readout } from '@/components/shared/Readout';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { describeShapeError, formatMainFigure, type Stat } from '@/services/shapes/describeShape';
 import type { Tool } from '@/services/shapes/drawing';
 import type { ShapeError, ShapeMeasurement } from '@/services/shapes/measureShape';
@@ -26,6 +27,8 @@ interface MainFigureProps {
 
 /** The area or length, or the reason why there is none. */
 export function MainFigure({ tool, measurement, units, detail }: MainFigureProps): ReactNode {
+  const isCompact = useIsCompactWidth();
+
   return (
     <View style={styles.figure}>
       {measurement.figures ? (
@@ -41,7 +44,7 @@ export function MainFigure({ tool, measurement, units, detail }: MainFigureProps
               >{`${detail.label} ${detail.value}`}</AppText>
             )}
           </View>
-          <Readout {...formatMainFigure(measurement.figures, units)} />
+          <Readout isCompact={isCompact} {...formatMainFigure(measurement.figures, units)} />
         </>
       ) : (
         <ErrorBanner error={measurement.error} tool={tool} />

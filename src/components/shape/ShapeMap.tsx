@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BaseMap } from '@/components/map/BaseMap';
 import { Card } from '@/components/shared/Card';
-import { useAssetPointSource } from '@/hooks/useAssetPointSource';
+import { useAssetDots } from '@/hooks/useAssetDots';
 import { fitCameraToShape } from '@/services/shapes/shapeCamera';
 import { buildShapeSource } from '@/services/shapes/shapeSource';
 import { SPACING } from '@/theme/metrics';
@@ -14,7 +14,7 @@ const HEIGHT_PX = 200;
 /** A static map of one shape among the project's assets. */
 export function ShapeMap({ shape }: { shape: Shape }): ReactNode {
   const width = useWindowDimensions().width - 2 * SPACING.lg;
-  const assetSource = useAssetPointSource();
+  const assetSource = useAssetDots();
   const sources = useMemo(() => [buildShapeSource([shape]), assetSource], [shape, assetSource]);
   const camera = useMemo(
     () => fitCameraToShape(shape, { width, height: HEIGHT_PX }),

@@ -45,7 +45,7 @@ export function createContainmentTest(coords: readonly LngLat[]): (position: Lng
 
   return (position) => {
     const point = projectToPlane(position);
-    if (!point || point.x < tree.minX - BOUNDARY_TOLERANCE_M) return false;
+    if (!point || point.x < tree.bounds.minX - BOUNDARY_TOLERANCE_M) return false;
 
     const edges = searchBoxTree(tree, {
       minX: point.x - BOUNDARY_TOLERANCE_M,

@@ -63,20 +63,26 @@ export function listShapeStats(geometry: ShapeGeometry, units: UnitSystem): Stat
   const { kind, coords, radiusM } = geometry;
   if (kind === 'line')
     return [getPointCountStat(geometry), getBearingStat(geometry, 'Bearing, start to end')];
-  if (kind === 'polygon') return [getPerimeterStat(geometry, units), getPointCountStat(geometry)];
+
+  const perimeterStat = getPerimeterStat(geometry, units, formatFullLength);
+  if (kind === 'polygon') return [perimeterStat, getPointCountStat(geometry)];
 
   return [
-    { label: 'Radius', value: joinQuantity(formatLength(radiusM ?? 0, units)) },
-    getPerimeterStat(geometry, units),
+    { label: 'Radius', value: joinQuantity(formatFullLength(radiusM ?? 0, units)) },
+    perimeterStat,
     ...coords.map(([lng, lat]) => ({ label: 'Centre', value: formatCoordinates({ lat, lng }) })),
   ];
 }
 
-export function getPerimeterStat(geometry: ShapeGeometry, units: UnitSystem): Stat {
+export function getPerimeterStat(
+  geometry: ShapeGeometry,
+  units: UnitSystem,
+  formatPerimeter = formatLength,
+): Stat {
   const { figures } = measureShape(geometry);
   return {
     label: 'Perimeter',
-    value: figures ? joinQuantity(formatLength(figures.lengthM, units)) : NO_VALUE,
+    value: figures ? joinQuantity(formatPerimeter(figures.lengthM, units)) : NO_VALUE,
   };
 }
 

@@ -7,6 +7,7 @@ import { getGeometry, getRadiusHandlePosition, type Drawing } from '@/services/s
 import { buildGeoJsonGeometry } from '@/services/shapes/shapeGeoJson';
 import { POLYGON_FILTER, ROUND_LINE_LAYOUT } from '@/services/shapes/shapeSource';
 import { SHAPE_COLORS } from '@/theme/shapeColors';
+import type { LngLat } from '@/types/geo';
 import type { MapLayer, MapSource } from '@/types/mapAdapters';
 
 /** Above this count the vertices are drawn small, so that they do not hide the outline. */
@@ -14,7 +15,7 @@ const MAX_LARGE_VERTEX_COUNT = 30;
 
 type Role = 'outline' | 'radius' | 'crossing' | 'vertices' | 'activeHandle';
 
-const LAYERS: MapLayer[] = [
+const OUTLINE_LAYERS: MapLayer[] = [
   {
     id: 'drawing-fill',
     type: 'fill',
@@ -44,6 +45,9 @@ const LAYERS: MapLayer[] = [
     'line-opacity': 0.25,
     'line-width': 20,
   }),
+];
+
+const HANDLE_LAYERS: MapLayer[] = [
   {
     id: 'drawing-vertices',
     type: 'circle',
@@ -68,44 +72,48 @@ const LAYERS: MapLayer[] = [
   },
 ];
 
-export function buildDrawingSource(
+/** Drawn below the markers, so that its fill does not tint them. */
+export function buildOutlineSource(
   drawing: Drawing,
-  selectedIndex: number | null,
   crossingEdges: readonly Segment[] = [],
 ): MapSource {
+  const { tool, circle } = drawing;
   const geometry = getGeometry(drawing);
-  const { coords } = geometry;
-  const features = [
-    buildFeature(buildGeoJsonGeometry(geometry), { role: 'outline' }),
-    buildFeature(
-      { type: 'MultiPoint', coordinates: coords },
-      { role: 'vertices', isDense: coords.length > MAX_LARGE_VERTEX_COUNT },
-    ),
-    ...crossingEdges.map((edge) => buildSegmentFeature(edge, 'crossing')),
-    ...buildActiveHandleFeatures(drawing, selectedIndex),
-  ];
 
-  return {
-    id: 'drawing',
-    data: buildFeatureCollection(coords.length > 0 ? features : []),
-    layers: LAYERS,
-  };
-}
-
-function buildActiveHandleFeatures(
-  { tool, circle, vertices }: Drawing,
-  selectedIndex: number | null,
-): Feature[] {
+  const features = crossingEdges.map((edge) => buildSegmentFeature(edge, 'crossing'));
+  if (geometry.coords.length > 0)
+    features.push(buildFeature(buildGeoJsonGeometry(geometry), { role: 'outline' }));
   if (tool === 'circle' && circle) {
-    const position = getRadiusHandlePosition(circle);
-    return [
-      buildSegmentFeature([circle.center, position], 'radius'),
-      buildPointFeature(position, { role: 'activeHandle' }),
-    ];
+    features.push(buildSegmentFeature([circle.center, getRadiusHandlePosition(circle)], 'radius'));
   }
 
-  const selectedVertex = selectedIndex === null ? undefined : vertices[selectedIndex];
-  return selectedVertex ? [buildPointFeature(selectedVertex, { role: 'activeHandle' })] : [];
+  return { id: 'drawing', data: buildFeatureCollection(features), layers: OUTLINE_LAYERS };
+}
+
+export function buildHandleSource(drawing: Drawing, selectedIndex: number | null): MapSource {
+  const { coords } = getGeometry(drawing);
+  const isDense = coords.length > MAX_LARGE_VERTEX_COUNT;
+  const activePosition = findActivePosition(drawing, selectedIndex);
+
+  const features = activePosition
+    ? [buildPointFeature(activePosition, { role: 'activeHandle' })]
+    : [];
+  if (coords.length > 0) {
+    features.push(
+      buildFeature({ type: 'MultiPoint', coordinates: coords }, { role: 'vertices', isDense }),
+    );
+  }
+
+  return { id: 'drawing-handles', data: buildFeatureCollection(features), layers: HANDLE_LAYERS };
+}
+
+function findActivePosition(
+  { tool, circle, vertices }: Drawing,
+  selectedIndex: number | null,
+): LngLat | undefined {
+  if (tool === 'circle' && circle) return getRadiusHandlePosition(circle);
+
+  return selectedIndex === null ? undefined : vertices[selectedIndex];
 }
 
 function buildSegmentFeature(segment: Segment, role: Role): Feature {

@@ -1,5 +1,5 @@
 import type { Drawing } from '@/services/shapes/drawing';
-import { layOutSegmentLabels } from '@/services/shapes/segmentLabels';
+import { layOutSegmentLabels, type Frame } from '@/services/shapes/segmentLabels';
 import { listVisibleSegments } from '@/services/shapes/segments';
 import {
   buildCircleDrawing,
@@ -9,12 +9,9 @@ import {
   METER_VIEWPORT,
 } from '@dev/testing/geometry';
 
-function listLabels(drawing: Drawing) {
-  return layOutSegmentLabels(
-    listVisibleSegments(drawing, METER_VIEWPORT),
-    METER_VIEWPORT,
-    'metric',
-  );
+function listLabels(drawing: Drawing, coveredFrames: Frame[] = []) {
+  const segments = listVisibleSegments(drawing, METER_VIEWPORT);
+  return layOutSegmentLabels(segments, { size: METER_VIEWPORT, coveredFrames }, 'metric');
 }
 
 function buildEastwardLine(...offsetsM: number[]): Drawing {
@@ -44,4 +41,12 @@ it.each([
   const labelTops = listLabels(buildDrawing({ vertices })).map(({ frame }) => frame.top);
 
   expect(Math.max(...labelTops)).toBeGreaterThan(southEdgeY);
+});
+
+it('moves a label below its segment when a control covers the space above', () => {
+  const topHalf = { left: 0, top: 0, width: 400, height: 200 };
+
+  const [label] = listLabels(buildEastwardLine(0, 150), [topHalf]);
+
+  expect(label?.frame.top).toBeGreaterThan(200);
 });
