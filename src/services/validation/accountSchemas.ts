@@ -6,15 +6,10 @@ export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 200;
 const SIGN_IN_CODE_PATTERN = /^\d{6}$/;
 
-export const EMAIL_SCHEMA = Joi.string()
-  .trim()
-  .lowercase()
-  .email({ tlds: false })
-  .required()
-  .messages({
-    'string.empty': 'Enter an email address',
-    'string.email': 'Email should look like name@example.org',
-  });
+const EMAIL_SCHEMA = Joi.string().trim().lowercase().email({ tlds: false }).required().messages({
+  'string.empty': 'Enter an email address',
+  'string.email': 'Email should look like name@example.org',
+});
 
 const PASSWORD_SCHEMA = Joi.string().max(MAX_PASSWORD_LENGTH).required().messages({
   'string.empty': 'Enter your password',
