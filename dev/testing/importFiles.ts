@@ -1,7 +1,7 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 
 import { createImportDraft, type ImportDraft } from '@/services/import/importDraft';
-import { buildImportProject, type ProjectData } from '@/services/import/importProject';
+import { buildImportProject, type ImportProjectRecords } from '@/services/import/importProject';
 import type { ImportKind } from '@/services/import/targets';
 import type { PickedFile } from '@/types/documentAdapters';
 
@@ -28,7 +28,7 @@ export function buildPickedFile(content: string | Uint8Array): PickedFile {
 export function readDraft(
   kind: ImportKind,
   content: string | Uint8Array,
-  data: Partial<ProjectData> = {},
+  data: Partial<ImportProjectRecords> = {},
 ): Promise<ImportDraft> {
   const project = buildImportProject({ assets: [], samples: [], fields: [], ...data });
   return createImportDraft(buildPickedFile(content), kind, project);

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { ExportedShapes } from '@/components/export/ExportedShapes';
 import { ExportOptionList } from '@/components/export/ExportOptionList';
 import { ExportSummary } from '@/components/export/ExportSummary';
 import { NothingToExport } from '@/components/export/NothingToExport';
@@ -70,6 +71,7 @@ export function ExportScreen(): ReactNode {
       {!hasRows && <NothingToExport kind={kind} filter={filter} onFilterChange={setFilter} />}
       {hasRows && <ExportSummary plan={plan} />}
       {hasRows && kind !== 'shapes' && <ExportOptionList options={options} onChange={setOptions} />}
+      {hasRows && kind === 'shapes' && <ExportedShapes />}
     </Screen>
   );
 }

@@ -41,11 +41,17 @@ it('offers no preview while a required column is missing', async () => {
 it('reads the column that the user chooses', async () => {
   await chooseFile('Assets', 'what,lat,lng\nWeir,1,2');
 
-  await pressButton('Name: Choose a column');
+  await pressButton('Name: Choose');
   await selectOption(/what/);
   await pressButton('Preview 1 row');
 
   expect(await screen.findByLabelText('1 valid')).toBeOnTheScreen();
+});
+
+it('lists the columns that will not be imported', async () => {
+  await chooseFile('Assets', 'name,lat,lng,depth\nWeir,1,2,3');
+
+  expect(await screen.findByText('Not imported: depth')).toBeOnTheScreen();
 });
 
 it('swaps latitude and longitude in one tap', async () => {

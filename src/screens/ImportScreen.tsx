@@ -7,9 +7,11 @@ import { ImportResult } from '@/components/import/ImportResult';
 import { PreviewStep } from '@/components/import/PreviewStep';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Screen } from '@/components/shared/Screen';
+import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { usePermission } from '@/hooks/useProjectSummary';
 import type { CompletedImport } from '@/services/import/commitImport';
 import type { ImportDraft } from '@/services/import/importDraft';
+import { snapshotProject } from '@/services/import/importProject';
 import type { ImportKind } from '@/services/import/targets';
 
 type ImportState =
@@ -18,13 +20,16 @@ type ImportState =
   | { step: 'result'; completedImport: CompletedImport };
 
 export function ImportScreen(): ReactNode {
+  const { records } = useOpenProject();
   const canImport = usePermission('create');
   const [kind, setKind] = useState<ImportKind>('assets');
   const [state, setState] = useState<ImportState>({ step: 'file' });
 
   const showFileStep = () => setState({ step: 'file' });
   const showColumnStep = (draft: ImportDraft) => setState({ step: 'columns', draft });
-  const showPreviewStep = (draft: ImportDraft) => setState({ step: 'preview', draft });
+  // A new snapshot includes the records that synced while the columns were being matched.
+  const showPreviewStep = (draft: ImportDraft) =>
+    setState({ step: 'preview', draft: { ...draft, project: snapshotProject(records) } });
 
   // The header's arrow, the Android back button and the iOS swipe each go back one step.
   usePreventRemove(canImport && 'draft' in state, () =>

@@ -23,7 +23,7 @@ export function ExportSummary({ plan }: { plan: ExportPlan }): ReactNode {
         subtitle={
           isTable
             ? `${formatCount(rowCount, 'row')} · ${formatCount(headers.length, 'column')}`
-            : 'For QGIS, with each shape’s name, length and area'
+            : 'For QGIS, with lengths and areas'
         }
       />
       {isTable && (

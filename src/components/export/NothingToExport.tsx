@@ -34,7 +34,10 @@ export function NothingToExport({ kind, filter, onFilterChange }: NothingToExpor
   }
 
   return (
-    <EmptyState title={`No ${kind} yet`} message="Add some from the map, then export them here.">
+    <EmptyState
+      title={`No ${kind} yet`}
+      message="Once the project has some, you can export them here."
+    >
       <Button
         variant="secondary"
         label="Open the map"

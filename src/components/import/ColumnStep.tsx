@@ -10,6 +10,7 @@ import { ListGroup } from '@/components/shared/ListGroup';
 import { RadioRow } from '@/components/shared/RadioRow';
 import { SectionTitle } from '@/components/shared/SectionTitle';
 import { detectColumnFormats } from '@/services/import/columnFormats';
+import { listUnusedHeaders } from '@/services/import/describeColumn';
 import type { ImportDraft } from '@/services/import/importDraft';
 import { listTargets, listUnmappedTargets } from '@/services/import/targets';
 import { formatCount } from '@/utils/formatNumber';
@@ -28,6 +29,8 @@ export function ColumnStep({ draft, onChange, onContinue }: ColumnStepProps): Re
     () => detectColumnFormats(table, mapping, project.fields),
     [table, mapping, project],
   );
+
+  const unusedHeaders = listUnusedHeaders(table, mapping);
 
   function findInstruction(): string | undefined {
     if (unmappedTargets[0]) return `Choose a column for ${unmappedTargets[0].label} to continue.`;
@@ -85,6 +88,9 @@ export function ColumnStep({ draft, onChange, onContinue }: ColumnStepProps): Re
           />
         ))}
       </ListGroup>
+      {unusedHeaders.length > 0 && (
+        <FieldMessage hint={`Not imported: ${unusedHeaders.join(', ')}`} />
+      )}
     </ImportStepScreen>
   );
 }

@@ -38,8 +38,8 @@ export function ImportResult({ completedImport, onRestart }: ImportResultProps):
         title={`${formatRecordCount(recordIds.length, kind)} imported`}
         message={
           isOnline
-            ? 'Saved on this phone and on the way to your team.'
-            : 'Saved on this phone, and sent to your team when you are back online.'
+            ? 'Everything is saved on this phone and is on its way to your team.'
+            : 'Everything is saved on this phone. Your team gets it when you are back online.'
         }
       >
         <ButtonRow>

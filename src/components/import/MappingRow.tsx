@@ -1,15 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
 import { Icon } from '@/components/shared/Icon';
+import { ListRow } from '@/components/shared/ListRow';
 import { OptionSheet } from '@/components/shared/OptionSheet';
-import { Touchable } from '@/components/shared/Touchable';
 import type { CsvTable } from '@/services/csv/readCsv';
 import { describeColumn } from '@/services/import/describeColumn';
 import type { ImportTarget } from '@/services/import/targets';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
+
+const MISSING_BADGE = { tone: 'danger', label: 'Choose' } as const;
+const UNMAPPED_BADGE = { tone: 'neutral', label: 'None' } as const;
 
 interface MappingRowProps {
   target: ImportTarget;
@@ -29,40 +31,31 @@ export function MappingRow({
 }: MappingRowProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const column = columnIndex === undefined ? null : describeColumn(table, columnIndex);
-  const placeholder = isMissing ? 'Choose a column' : 'Not in this file';
+  const emptyBadge = isMissing ? MISSING_BADGE : UNMAPPED_BADGE;
 
   return (
     <>
-      <Touchable
-        aria-label={`${target.label}: ${column?.label ?? placeholder}`}
+      <ListRow
+        title={target.isRequired ? `${target.label} *` : target.label}
+        subtitle={column?.description ?? target.hint}
+        aria-label={`${target.label}: ${(column ?? emptyBadge).label}`}
+        hasChevron={false}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.row}
-      >
-        <View style={styles.content}>
-          <View style={styles.heading}>
-            <AppText variant="bodyStrong">
-              {target.isRequired ? `${target.label} *` : target.label}
-            </AppText>
-            {column ? (
-              <Badge tone="info" label={column.label} />
-            ) : (
-              <Badge tone={isMissing ? 'danger' : 'neutral'} label={placeholder} />
-            )}
+        trailing={
+          <View style={styles.selection}>
+            <View style={styles.badge}>
+              {column ? <Badge tone="info" label={column.label} /> : <Badge {...emptyBadge} />}
+            </View>
+            <Icon name="arrow-drop-down" color="textMuted" />
           </View>
-          {(column ?? target.hint) && (
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
-              {column?.description ?? target.hint}
-            </AppText>
-          )}
-        </View>
-        <Icon name="arrow-drop-down" color="textMuted" />
-      </Touchable>
+        }
+      />
 
       {isSheetOpen && (
         <OptionSheet<number | undefined>
           title={`Column for ${target.label}`}
           options={[
-            { value: undefined, label: 'Not in this file' },
+            { value: undefined, label: UNMAPPED_BADGE.label },
             ...table.headers.map((_, index) => ({ value: index, ...describeColumn(table, index) })),
           ]}
           value={columnIndex}
@@ -75,21 +68,11 @@ export function MappingRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZE.row,
+  selection: {
+    maxWidth: '50%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.sm,
-    paddingLeft: 14,
-    paddingRight: SPACING.sm,
+    marginRight: -SPACING.sm,
   },
-  content: { flex: 1 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  badge: { flexShrink: 1 },
 });

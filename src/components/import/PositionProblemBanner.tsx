@@ -31,7 +31,7 @@ export function PositionProblemBanner({ draft, onChange }: PositionProblemBanner
     <Banner
       tone="danger"
       title="These columns look like projected metres, such as UTM."
-      message="Choose columns with latitude and longitude in degrees, or convert the file to WGS 84."
+      message="Choose columns with latitude and longitude in degrees, or convert the file to WGS84."
     />
   );
 }

@@ -1,7 +1,10 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import Papa from 'papaparse';
 
 import { escapeText } from '@/services/csv/textEscape';
+
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
+const QUOTED_TEXT_PATTERN = /[",\r\n]/;
 
 type CellValue = string | number | boolean | null | undefined;
 
@@ -10,19 +13,24 @@ export interface Column<Row> {
   getValue: (row: Row) => CellValue;
 }
 
-/** Returns UTF-8 with a header row. Only strings are escaped, so a negative number stays a number. */
+/** Returns RFC 4180 CSV in UTF-8. `Papa.unparse` is too slow for 50,000 rows on a phone. */
 export function writeCsv<Row>(
   columns: readonly Column<Row>[],
   rows: readonly Row[],
   hasBom = false,
 ): Uint8Array {
-  const text = Papa.unparse([
-    columns.map(({ header }) => escapeText(header)),
-    ...rows.map((row) => columns.map(({ getValue }) => escapeCell(getValue(row)))),
-  ]);
-  return utf8fromStringLoose(`${hasBom ? Papa.BYTE_ORDER_MARK : ''}${text}\r\n`);
+  const headerLine = columns.map(({ header }) => formatCell(header)).join(',');
+  const lines = rows.map((row) =>
+    columns.map(({ getValue }) => formatCell(getValue(row))).join(','),
+  );
+  const text = [headerLine, ...lines, ''].join(LINE_END);
+  return utf8fromStringLoose(hasBom ? BYTE_ORDER_MARK + text : text);
 }
 
-function escapeCell(value: CellValue): CellValue {
-  return typeof value === 'string' ? escapeText(value) : value;
+/** Only strings are escaped, so a negative number stays a number. */
+function formatCell(value: CellValue): string {
+  if (typeof value !== 'string') return String(value ?? '');
+
+  const text = escapeText(value);
+  return QUOTED_TEXT_PATTERN.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }

@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 
 /**
  * Example: `2027-01-09T09:12:00+11:00`. The offset defaults to the device's at that instant.
@@ -10,7 +10,8 @@ export function formatTimestamp(
 ): string {
   const offsetMinutes = Math.round(utcOffsetMinutes);
   const localTime = new Date(timestampMs + offsetMinutes * millisecondsInMinute).toISOString();
-  return localTime.replace(/(\.000)?Z$/, formatUtcOffset(offsetMinutes));
+  const suffix = timestampMs % millisecondsInSecond === 0 ? '.000Z' : 'Z';
+  return localTime.slice(0, -suffix.length) + formatUtcOffset(offsetMinutes);
 }
 
 function formatUtcOffset(offsetMinutes: number): string {

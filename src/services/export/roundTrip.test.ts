@@ -1,7 +1,7 @@
 import { omit, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 
-import type { ProjectData } from '@/services/import/importProject';
+import type { ImportProjectRecords } from '@/services/import/importProject';
 import { previewImport } from '@/services/import/previewImport';
 import type { ImportKind } from '@/services/import/targets';
 import { normalizeCode } from '@/services/records/codes';
@@ -70,7 +70,7 @@ function generateNumber(maxMagnitude: number) {
     .map((value) => value + 0);
 }
 
-async function importContents(kind: ImportKind, csv: string, data?: Partial<ProjectData>) {
+async function importContents(kind: ImportKind, csv: string, data?: Partial<ImportProjectRecords>) {
   const { validRows } = previewImport(await readDraft(kind, csv, data));
   return validRows.map(({ content }) => omit(content, ['importKey']));
 }

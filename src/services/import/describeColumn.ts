@@ -3,11 +3,12 @@ import { uniq } from 'es-toolkit';
 import type { CsvTable } from '@/services/csv/readCsv';
 import { listFilledCells } from '@/services/import/cells';
 import { shortenText } from '@/services/import/parseResult';
+import type { ColumnMapping } from '@/services/import/targets';
 
 const SAMPLED_ROW_COUNT = 100;
-const EXAMPLE_COUNT = 3;
+const EXAMPLE_COUNT = 2;
 
-/** Returns the column's header and its first distinct values, such as `T-101 · T-102 · T-103`. */
+/** Returns the column's header and its first distinct values, such as `T-101 · T-102`. */
 export function describeColumn(
   { headers, rows }: CsvTable,
   columnIndex: number,
@@ -19,4 +20,9 @@ export function describeColumn(
     label: shortenText(headers[columnIndex] || `Column ${columnIndex + 1}`),
     description: examples.map(shortenText).join(' · ') || 'The first rows are blank',
   };
+}
+
+export function listUnusedHeaders({ headers }: CsvTable, mapping: ColumnMapping): string[] {
+  const usedIndexes = Object.values(mapping);
+  return headers.filter((header, index) => header && !usedIndexes.includes(index)).map(shortenText);
 }

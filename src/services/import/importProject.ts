@@ -4,7 +4,7 @@ import { normalizeCode } from '@/services/records/codes';
 import type { RecordIndex } from '@/services/records/RecordIndex';
 import type { Asset, Sample, SampleField } from '@/types/records';
 
-export interface ProjectData {
+export interface ImportProjectRecords {
   assets: readonly Asset[];
   samples: readonly Sample[];
   /** The active fields. */
@@ -12,7 +12,7 @@ export interface ProjectData {
 }
 
 /** An immutable snapshot of the project that a file is checked against. */
-export interface ImportProject extends ProjectData {
+export interface ImportProject extends ImportProjectRecords {
   findAssetByCode(code: string): Asset | undefined;
   findAssetById(id: string): Asset | undefined;
   listAssetsByName(name: string): Asset[];
@@ -26,7 +26,7 @@ export function snapshotProject(records: RecordIndex): ImportProject {
   });
 }
 
-export function buildImportProject(data: ProjectData): ImportProject {
+export function buildImportProject(data: ImportProjectRecords): ImportProject {
   const codeOwners = data.assets.filter(({ code, hasCodeConflict }) => code && !hasCodeConflict);
   const assetsByCode = new Map(codeOwners.map((asset) => [normalizeCode(asset.code ?? ''), asset]));
   const assetsById = new Map(data.assets.map((asset) => [asset.id, asset]));
