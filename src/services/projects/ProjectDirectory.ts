@@ -168,8 +168,8 @@ export class ProjectDirectory {
       try {
         if (await maintainKeyring(this.getProject(response.id), response)) hasChanged = true;
       } catch (error) {
-        // Another Owner or Admin came first. A later refresh repeats whatever is still needed.
-        if (!hasErrorCode(error, 'key_revision_conflict')) throw error;
+        // Another change came first. A later refresh repeats whatever is still needed.
+        if (!hasErrorCode(error, 'key_revision_conflict', 'forbidden')) throw error;
         hasChanged = true;
       }
     }
