@@ -1,6 +1,6 @@
 """Run after restoring a backup. A new epoch makes each device resend what the server lost."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import Engine
 from sqlmodel import create_engine, update
@@ -10,10 +10,12 @@ from quadrat.models import ServerState
 from quadrat.settings import DatabaseSettings
 
 
-def renew_epoch(engine: Engine) -> None:
+def renew_epoch(engine: Engine) -> UUID:
+    epoch = uuid4()
     with begin_system_transaction(engine) as session:
-        session.exec(update(ServerState).values(epoch=uuid4()))
+        session.exec(update(ServerState).values(epoch=epoch))
+    return epoch
 
 
 if __name__ == "__main__":
-    renew_epoch(create_engine(DatabaseSettings().database_url))
+    print("server_epoch is now", renew_epoch(create_engine(DatabaseSettings().database_url)))
