@@ -3,7 +3,7 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import type { ScreenSize } from '@/types/geo';
 
-/** Measures a view that fills most of the window. The window's size applies until `onLayout`. */
+/** Measures a nearly full-screen view. The window's size applies until `onLayout` is called. */
 export function useViewportSize(): {
   viewport: ScreenSize;
   onLayout: (event: LayoutChangeEvent) => void;

@@ -1,10 +1,11 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset, buildPhoto } from '@dev/testing/builders';
 import { addMember, createOwner, saveAndSync, type TestMember } from '@dev/testing/clients';
 import { saveAndUploadPhoto } from '@dev/testing/photos';
 import { renderProject } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/screenActions';
 
 const asset = buildAsset({ name: 'Packhouse east' });
 let owner: TestMember;
@@ -13,10 +14,6 @@ beforeEach(async () => {
   owner = await createOwner(createMemoryServer(), { records: [asset] });
   await saveAndUploadPhoto(owner.project, asset.id);
 });
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderViewer({ member = owner, isAirplaneMode = false } = {}) {
   const app = await renderProject(member, { isAirplaneMode });

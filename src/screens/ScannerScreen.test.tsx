@@ -5,6 +5,7 @@ import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset } from '@dev/testing/builders';
 import { addMember, createOwner, saveAndSync, type TestMember } from '@dev/testing/clients';
 import { renderProject } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/screenActions';
 
 const CREATE_BUTTON = { name: 'Create asset with this code' };
 
@@ -30,10 +31,6 @@ async function renderScanner(member = owner, deviceState: Partial<FakeDeviceStat
         .systemCalls.filter((call) => call.startsWith(prefix))
         .at(-1),
   };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('a known code', () => {

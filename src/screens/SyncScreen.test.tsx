@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { MAX_UPLOAD_RETRY_COUNT } from '@/services/photos/PhotoUploader';
@@ -17,6 +17,7 @@ import {
 } from '@dev/testing/clients';
 import { saveAndUploadPhoto, savePhoto } from '@dev/testing/photos';
 import { renderProject } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/screenActions';
 
 const field = buildField({ label: 'Fly count', unit: 'flies' });
 const asset = buildAsset({ name: 'Packhouse east', code: 'T-014' });
@@ -31,10 +32,6 @@ beforeEach(async () => {
   owner = await createOwner(server, { records: [field, asset] });
   editor = await addMember(owner);
 });
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Renders the Editor's Sync screen offline, with `records` queued. */
 async function renderQueue(records: RecordInput[]) {

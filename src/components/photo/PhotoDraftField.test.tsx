@@ -1,13 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeDeviceState } from '@dev/fakes/device';
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { createOwner } from '@dev/testing/clients';
 import { renderProject } from '@dev/testing/renderApp';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
+import { pressButton } from '@dev/testing/screenActions';
 
 async function renderCaptureSheet(deviceState: Partial<FakeDeviceState> = {}) {
   const app = await renderProject(await createOwner(createMemoryServer()), deviceState);
@@ -16,10 +13,15 @@ async function renderCaptureSheet(deviceState: Partial<FakeDeviceState> = {}) {
   return app;
 }
 
+async function takePhoto() {
+  await screen.findByRole('button', { name: 'Take photo', disabled: false });
+  await pressButton('Take photo');
+}
+
 it('adds a photo from the camera while offline', async () => {
   await renderCaptureSheet({ isAirplaneMode: true });
 
-  await pressButton('Take photo');
+  await takePhoto();
 
   expect(await screen.findByRole('button', { name: 'Photo 1', busy: false })).toBeOnTheScreen();
 });
@@ -35,7 +37,7 @@ it('adds several photos from the library without camera access', async () => {
 it('releases the camera after a photo', async () => {
   const { device } = await renderCaptureSheet();
 
-  await pressButton('Take photo');
+  await takePhoto();
 
   await screen.findByRole('button', { name: 'Photo 1', busy: false });
   expect(device.getState().systemCalls).toContain('camera:stop');
@@ -43,7 +45,7 @@ it('releases the camera after a photo', async () => {
 
 it('deletes the file of a removed photo', async () => {
   const { project } = await renderCaptureSheet();
-  await pressButton('Take photo');
+  await takePhoto();
   await pressButton('Photo 1');
 
   await pressButton('Remove photo');
@@ -55,7 +57,7 @@ it('shows a storage failure', async () => {
   const { setDeviceState } = await renderCaptureSheet();
   await setDeviceState({ isStorageFull: true });
 
-  await pressButton('Take photo');
+  await takePhoto();
 
   expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
 });
