@@ -54,7 +54,7 @@ test('invite and approval', async ({ backend, launchProject }) => {
   await resetKeyOnNewDevice(await addMember(owner, {}, await createUser(backend, LONG_NAME)));
   const app = await launchProject(owner);
   await app.navigate('Members');
-  await app.getButton('Approve Jun').waitFor();
+  await app.getText('Their key has changed.').waitFor();
   await captureScreen(app, 'members-approval');
 
   await app.getButton('Invite member').click();

@@ -7,10 +7,9 @@ import { Button } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
 import { useUser } from '@/contexts/UserSessionContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useForm } from '@/hooks/useForm';
 import { useProfile } from '@/hooks/useProfile';
+import { useRecoveryKeyForm } from '@/hooks/useRecoveryKeyForm';
 import { useSignOut } from '@/hooks/useSignOut';
-import { RECOVERY_KEY_SCHEMA } from '@/services/validation/accountSchemas';
 import { UserError } from '@/utils/errors';
 
 export function UnlockScreen(): ReactNode {
@@ -19,17 +18,11 @@ export function UnlockScreen(): ReactNode {
   const { email } = useProfile();
   const signOut = useSignOut();
 
-  const form = useForm({
-    initialValues: { recoveryKey: '' },
-    schema: RECOVERY_KEY_SCHEMA,
-    onSubmit: ({ recoveryKey }) => handleRecoveryKey(recoveryKey),
-  });
-
-  async function handleRecoveryKey(recoveryKey: string): Promise<void> {
+  const form = useRecoveryKeyForm(async (recoveryKey) => {
     const { isCurrentKey } = await account.addRecoveryKey(recoveryKey);
     if (!isCurrentKey)
       throw new UserError('That key is from before a reset. Enter your newest one.');
-  }
+  });
 
   return (
     <Screen
@@ -50,7 +43,7 @@ export function UnlockScreen(): ReactNode {
         title="Unlock this phone"
         message={`Your projects are encrypted. To open them here, enter the recovery key for ${email}.`}
       />
-      <RecoveryKeyField form={form} onScan={handleRecoveryKey} />
+      <RecoveryKeyField form={form} />
       <Banner
         tone="info"
         icon="smartphone"

@@ -5,8 +5,7 @@ import { SheetRow } from '@/components/account/SheetRow';
 import { Button } from '@/components/shared/Button';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useUser } from '@/contexts/UserSessionContext';
-import { useForm } from '@/hooks/useForm';
-import { RECOVERY_KEY_SCHEMA } from '@/services/validation/accountSchemas';
+import { useRecoveryKeyForm } from '@/hooks/useRecoveryKeyForm';
 import { UserError } from '@/utils/errors';
 
 export function EarlierKeyRow(): ReactNode {
@@ -24,13 +23,7 @@ function EarlierKeyForm({ onAdded }: { onAdded: () => void }): ReactNode {
   const { account, projects } = useUser();
   const { showToast } = useOverlays();
 
-  const form = useForm({
-    initialValues: { recoveryKey: '' },
-    schema: RECOVERY_KEY_SCHEMA,
-    onSubmit: ({ recoveryKey }) => handleRecoveryKey(recoveryKey),
-  });
-
-  async function handleRecoveryKey(recoveryKey: string): Promise<void> {
+  const form = useRecoveryKeyForm(async (recoveryKey) => {
     const { isCurrentKey } = await account.addRecoveryKey(recoveryKey);
     if (isCurrentKey)
       throw new UserError('That is your current key. Enter the one from before the reset.');
@@ -45,11 +38,11 @@ function EarlierKeyForm({ onAdded }: { onAdded: () => void }): ReactNode {
         : 'Key added. Your projects are open.',
     });
     onAdded();
-  }
+  });
 
   return (
     <>
-      <RecoveryKeyField form={form} onScan={handleRecoveryKey} />
+      <RecoveryKeyField form={form} />
       <Button label="Add key" onPress={form.submit} isLoading={form.isSubmitting} />
     </>
   );

@@ -3,17 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { ScanCodeSheet } from '@/components/scanner/ScanCodeSheet';
 import { Button } from '@/components/shared/Button';
 import { TextField } from '@/components/shared/TextField';
-import { useAction } from '@/hooks/useAction';
-import type { Form } from '@/hooks/useForm';
+import type { RecoveryKeyForm } from '@/hooks/useRecoveryKeyForm';
 
-interface RecoveryKeyFieldProps {
-  form: Form<{ recoveryKey: string }>;
-  onScan: (recoveryKey: string) => Promise<void>;
-}
-
-export function RecoveryKeyField({ form, onScan }: RecoveryKeyFieldProps): ReactNode {
+export function RecoveryKeyField({ form }: { form: RecoveryKeyForm }): ReactNode {
   const [isScanning, setIsScanning] = useState(false);
-  const scan = useAction(onScan);
 
   return (
     <>
@@ -31,13 +24,12 @@ export function RecoveryKeyField({ form, onScan }: RecoveryKeyFieldProps): React
         variant="secondary"
         icon="qr-code-scanner"
         label="Scan the QR code"
-        isLoading={scan.isRunning}
         onPress={() => setIsScanning(true)}
       />
       {isScanning && (
         <ScanCodeSheet
           title="Scan your recovery key"
-          onScan={scan.run}
+          onScan={form.submitScannedKey}
           onClose={() => setIsScanning(false)}
         />
       )}
