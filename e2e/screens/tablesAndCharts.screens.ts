@@ -15,7 +15,7 @@ function chooseOption({ page }: AppPage, name: string | RegExp): Promise<void> {
   return page.getByRole('radio', { name }).click();
 }
 
-test('tables of the demo project', async ({ backend, launchProject }) => {
+test('tables of the fruit fly survey', async ({ backend, launchProject }) => {
   const app = await launchProject((await createDemoTeam(backend)).owner);
   await app.openTab('Tables');
   await app.getButton(/^T-001,/).waitFor();
@@ -65,7 +65,7 @@ test('filter sheets', async ({ backend, launchProject }) => {
   await captureScreen(app, 'tables-filtered-scrolled');
 });
 
-test('charts of the demo project', async ({ backend, launchProject }) => {
+test('charts of the fruit fly survey', async ({ backend, launchProject }) => {
   const app = await launchProject((await createDemoTeam(backend)).owner);
   await app.openTab('Charts');
   await app.page.getByRole('img', { name: /^Line chart/ }).click({ position: { x: 220, y: 90 } });

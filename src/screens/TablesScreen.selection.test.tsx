@@ -71,3 +71,11 @@ it('hides Recolour from a Viewer', async () => {
   expect(screen.getByText('1 selected')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Recolour' })).not.toBeOnTheScreen();
 });
+
+it('opens Tag labels with the selected assets', async () => {
+  await renderSelection(await createOwnerOfRedTraps());
+
+  await userEvent.press(screen.getByRole('button', { name: 'Labels' }));
+
+  expect(await screen.findByRole('button', { name: 'Print 1 label' })).toBeOnTheScreen();
+});

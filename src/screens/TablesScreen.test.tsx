@@ -172,3 +172,24 @@ it('tells a member with a limited view', async () => {
 
   expect(await screen.findByText(/You see only your own samples/)).toBeOnTheScreen();
 });
+
+describe('exporting', () => {
+  it('passes the filter to Export', async () => {
+    await renderTable('Samples');
+    await pressControl('button', /^Filter by asset/);
+    await pressControl('radio', 'Outbreak zone');
+
+    await pressControl('button', 'Export these rows');
+
+    expect(await screen.findByRole('button', { name: 'Share 1 sample' })).toBeOnTheScreen();
+  });
+
+  it('passes the search matches to Export', async () => {
+    await renderTable('Assets');
+    fireEvent.changeText(screen.getByLabelText('Search by code or name'), 'mill');
+
+    await pressControl('button', 'Export these rows');
+
+    expect(await screen.findByRole('button', { name: 'Share 1 asset' })).toBeOnTheScreen();
+  });
+});

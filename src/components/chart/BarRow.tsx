@@ -7,13 +7,9 @@ import { TextButton } from '@/components/shared/TextButton';
 import { Touchable } from '@/components/shared/Touchable';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { describeAsset } from '@/services/assets/describeAsset';
 import { getBarSpan } from '@/services/charts/barGeometry';
-import {
-  describeAggregate,
-  describeAsset,
-  formatMetricNumber,
-  type Metric,
-} from '@/services/charts/chartText';
+import { describeAggregate, formatMetricNumber, type Metric } from '@/services/charts/chartText';
 import type { AssetBar } from '@/services/charts/series';
 import type { ValueScale } from '@/services/charts/valueScale';
 import { RADIUS, SIZE, SPACING } from '@/theme/metrics';

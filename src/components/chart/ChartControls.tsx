@@ -53,7 +53,7 @@ export function ChartControls({ view, share }: ChartControlsProps): ReactNode {
       <View style={styles.chips}>
         <OptionChip
           title="Field"
-          isHighlighted
+          isPrimary
           options={fieldOptions}
           value={metric.field.id}
           onChange={(fieldId) => updateOptions({ fieldId })}

@@ -7,11 +7,12 @@ import { MarkerDot } from '@/components/shared/MarkerDot';
 import { StatRow } from '@/components/shared/StatRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecords } from '@/hooks/useRecords';
-import { describeAsset, formatSignificant } from '@/services/charts/chartText';
+import { describeAsset } from '@/services/assets/describeAsset';
+import { formatSignificant } from '@/services/charts/chartText';
 import type { Summary } from '@/services/charts/statistics';
 import { formatSampleValue } from '@/services/samples/describeSample';
 import type { SampleField } from '@/types/records';
-import { formatRelativeDay } from '@/utils/formatDate';
+import { formatDateTime } from '@/utils/formatDate';
 
 interface ChartSummaryProps {
   summary: Summary;
@@ -41,7 +42,7 @@ export function ChartSummary({ summary, field }: ChartSummaryProps): ReactNode {
           <ListRow
             leading={<MarkerDot color={asset.color ?? defaultColor} size={14} />}
             title={`Highest: ${describeAsset(asset)}`}
-            subtitle={`${formatSampleValue(field, value)}, ${formatRelativeDay(sample.takenAt)}`}
+            subtitle={`${formatSampleValue(field, value)} · ${formatDateTime(sample.takenAt)}`}
             onPress={() => navigation.navigate('AssetDetail', { assetId: asset.id })}
           />
         </ListGroup>

@@ -9,14 +9,12 @@ interface OptionChipProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  isHighlighted?: boolean;
+  /** Highlights the chip and gives it the free width of its row. */
+  isPrimary?: boolean;
 }
 
 /** Shows the current option, and opens a sheet to change it. */
-export function OptionChip<Value>({
-  isHighlighted,
-  ...sheetProps
-}: OptionChipProps<Value>): ReactNode {
+export function OptionChip<Value>({ isPrimary, ...sheetProps }: OptionChipProps<Value>): ReactNode {
   const { title, options, value } = sheetProps;
   const [isOpen, setIsOpen] = useState(false);
   const label = options.find((option) => option.value === value)?.label ?? title;
@@ -27,9 +25,9 @@ export function OptionChip<Value>({
         label={label}
         aria-label={`${title}: ${label}`}
         trailingIcon="arrow-drop-down"
-        isSelected={isHighlighted}
+        isSelected={isPrimary}
         onPress={() => setIsOpen(true)}
-        style={styles.chip}
+        style={[styles.chip, isPrimary && styles.primaryChip]}
       />
       {isOpen && <OptionSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
     </>
@@ -38,4 +36,5 @@ export function OptionChip<Value>({
 
 const styles = StyleSheet.create({
   chip: { gap: 2, paddingRight: 6 },
+  primaryChip: { flexBasis: 96, flexGrow: 1, justifyContent: 'space-between' },
 });

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
@@ -49,10 +48,8 @@ export function DateRangeSheet({ value, onChange, onClose }: DateRangeSheetProps
     const customRange: DateRange = { kind: 'custom', firstDayMs: fromMs, lastDayMs: toMs };
     return (
       <Sheet title="Custom range" onClose={onClose}>
-        <View>
-          <DateField label="From" value={new Date(fromMs)} onChange={handleFromChange} />
-          <DateField label="To" value={new Date(toMs)} onChange={handleToChange} />
-        </View>
+        <DateField label="From" value={new Date(fromMs)} onChange={handleFromChange} />
+        <DateField label="To" value={new Date(toMs)} onChange={handleToChange} />
         <ButtonRow>
           <Button variant="secondary" label="Back" onPress={() => setIsEditingCustom(false)} />
           <Button label="Apply dates" onPress={() => applyRange(customRange)} />

@@ -29,6 +29,8 @@ export function FilterBar({
 }: FilterBarProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<'dates' | 'assets' | null>(null);
   const assetLabel = useRecords((records) => describeAssetFilter(filter.assets, records));
+  // A custom range takes one line per date.
+  const dateLabel = describeDateRange(filter.dateRange).replace('– ', '–\n');
   const closeSheet = () => setOpenSheet(null);
 
   return (
@@ -36,7 +38,7 @@ export function FilterBar({
       {hasDateFilter && (
         <FilterChip
           subject="date"
-          label={describeDateRange(filter.dateRange)}
+          label={dateLabel}
           isActive={filter.dateRange.kind !== 'all'}
           onPress={() => setOpenSheet('dates')}
           onClear={() => onChange({ ...filter, dateRange: ALL_DATES })}

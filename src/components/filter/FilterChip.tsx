@@ -24,7 +24,7 @@ export function FilterChip({
   onClear,
 }: FilterChipProps): ReactNode {
   return (
-    <View style={styles.frame}>
+    <View style={isActive ? styles.activeFrame : styles.inactiveFrame}>
       <Chip
         label={label}
         aria-label={`Filter by ${subject}: ${label}`}
@@ -43,7 +43,8 @@ export function FilterChip({
 }
 
 const styles = StyleSheet.create({
-  frame: { flexShrink: 1, minWidth: 2 * SIZE.touchTarget },
+  activeFrame: { flexShrink: 1, minWidth: 2 * SIZE.touchTarget },
+  inactiveFrame: { maxWidth: '42%' },
   activeChip: { paddingRight: 34 },
   inactiveChip: { gap: 2, paddingRight: 6 },
   clear: {

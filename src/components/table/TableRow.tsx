@@ -13,6 +13,7 @@ import type { TableLayout } from '@/services/tables/layOutColumns';
 import { SPACING } from '@/theme/metrics';
 
 const BLANK_CELL_TEXT = '–';
+const CELL_VARIANTS = { text: 'note', number: 'label', date: 'caption' } as const;
 
 interface TableRowProps<Row> {
   row: Row;
@@ -56,7 +57,7 @@ function UnmemoizedTableRow<Row>(props: TableRowProps<Row>): ReactNode {
             />
           )}
           <MarkerDot color={markerColor} size={10} />
-          <AppText variant="label" numberOfLines={2}>
+          <AppText variant="label" numberOfLines={2} style={styles.text}>
             {title}
           </AppText>
         </View>
@@ -64,10 +65,14 @@ function UnmemoizedTableRow<Row>(props: TableRowProps<Row>): ReactNode {
       {cells.map(({ frame, text }) => (
         <AppText
           key={frame.column.id}
-          variant={frame.column.type === 'number' ? 'label' : 'note'}
+          variant={CELL_VARIANTS[frame.column.type]}
           color={frame.column.type === 'date' || text === '' ? 'textMuted' : 'text'}
           numberOfLines={frame.column.type === 'number' ? 1 : 2}
-          style={[getCellStyle(frame), frame.column.type === 'number' && styles.number]}
+          style={[
+            styles.text,
+            getCellStyle(frame),
+            frame.column.type === 'number' && styles.number,
+          ]}
         >
           {text || BLANK_CELL_TEXT}
         </AppText>
@@ -89,5 +94,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.xs,
   },
+  text: { lineHeight: 17 },
   number: { textAlign: 'right' },
 });

@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRecords } from '@/hooks/useRecords';
 import { useSelection, type Selection } from '@/hooks/useSelection';
 import type { Asset } from '@/types/records';
@@ -30,17 +30,8 @@ export function useAssetSelection(): AssetSelection {
     clearSelection();
   }, [clearSelection]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        stopSelecting();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting, stopSelecting]),
-  );
+  const isFocused = useIsFocused();
+  useHardwareBack(stopSelecting, isSelecting && isFocused);
 
   return { isSelecting, selectedIds, selectedAssets, setSelected, startSelecting, stopSelecting };
 }

@@ -4,7 +4,7 @@ import { clamp, maxBy, minBy } from 'es-toolkit';
 import { countPeriodsBetween, type Period } from '@/services/charts/periods';
 import type { AssetBar, TimePoint } from '@/services/charts/series';
 import type { Aggregate, Statistic } from '@/services/charts/statistics';
-import type { Asset, SampleField } from '@/types/records';
+import type { SampleField } from '@/types/records';
 import { formatDate } from '@/utils/formatDate';
 import { formatCount, formatNumber } from '@/utils/formatNumber';
 
@@ -76,11 +76,6 @@ export function describePeriod(period: Period, startMs: number): string {
 export function describeRecentPeriod(period: Period, startMs: number, nowMs: number): string {
   const age = countPeriodsBetween(period, startMs, nowMs);
   return RECENT_PERIOD_NAMES[period][age] ?? describePeriod(period, startMs);
-}
-
-/** Example: `Weir north · T-016`. */
-export function describeAsset({ name, code }: Asset): string {
-  return code ? `${name} · ${code}` : name;
 }
 
 /** The text alternative of the line chart. */

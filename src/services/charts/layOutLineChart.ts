@@ -23,7 +23,7 @@ const MIN_DOT_SPACING_PX = 8;
 
 export const LABEL_GAP_PX = 8;
 
-export interface PlottedPoint extends TimePoint {
+interface PlottedPoint extends TimePoint {
   x: number;
   y: number;
 }
