@@ -95,7 +95,7 @@ test('an asset and a sample added offline survive a restart and reach the Owner 
   backend,
   launchProject,
 }) => {
-  const owner = await createOwner(backend, { records: [buildField()] });
+  const owner = await createOwner(backend, { records: [buildField(), buildAsset()] });
   const editorApp = await launchProject(await addMember(owner));
   const ownerApp = await launchProject(owner);
   await ownerApp.openTab('Tables');

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import { getSampleDraftName, loadFormDraft } from '@/services/records/formDraft';
 import type { RecordInput } from '@/types/records';
@@ -64,6 +65,26 @@ it('adds a photo to the asset', async () => {
   await pressButton('Take photo');
 
   expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+});
+
+it('opens Tables from See all', async () => {
+  await renderAssetDetail([TRAP, ...range(6).map((index) => buildCount(index, index))]);
+
+  await pressButton('See all 6');
+
+  expect(await screen.findByRole('radio', { name: /^Samples/ })).toBeChecked();
+});
+
+it.each([
+  ['Print tag label', /label/i],
+  ['Draw a zone round it', 'Draw and measure'],
+])('opens the screen of the menu action %s', async (action, expectedHeading) => {
+  await renderAssetDetail();
+  await pressButton('More');
+
+  await pressButton(action);
+
+  expect(await screen.findAllByRole('heading', { name: expectedHeading })).not.toHaveLength(0);
 });
 
 it('warns when another asset holds the code', async () => {

@@ -7,10 +7,9 @@ import { PositionField } from '@/components/asset/PositionField';
 import { PhotoDraftField } from '@/components/photo/PhotoDraftField';
 import { DeletedRecordBanner } from '@/components/record/DeletedRecordBanner';
 import { DraftBanners } from '@/components/record/DraftBanners';
-import { FormErrorSummary } from '@/components/record/FormErrorSummary';
+import { FormFooter } from '@/components/record/FormFooter';
 import { SavedPhotos } from '@/components/record/SavedPhotos';
 import { ScanCodeSheet } from '@/components/scanner/ScanCodeSheet';
-import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { Screen } from '@/components/shared/Screen';
 import type { ScreenHeaderProps } from '@/components/shared/ScreenHeader';
@@ -31,20 +30,10 @@ export function AssetForm({
   const [isScanning, setIsScanning] = useState(false);
 
   const footer = (
-    <>
-      <FormErrorSummary
-        invalidLabels={TEXT_FIELD_NAMES.filter(form.getError).map(capitalize)}
-        submitError={form.submitError}
-      />
-      <Button
-        variant="accent"
-        icon="check"
-        label="Save"
-        isDisabled={!form.canSave}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </>
+    <FormFooter
+      form={form}
+      invalidLabels={TEXT_FIELD_NAMES.filter(form.getError).map(capitalize)}
+    />
   );
 
   return (

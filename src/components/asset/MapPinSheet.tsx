@@ -32,7 +32,7 @@ export function MapPinSheet({
   ...pickerProps
 }: PinPickerProps & { onClose: () => void }): ReactNode {
   return (
-    <Sheet title="Move the map under the pin" isScrollable={false} onClose={onClose}>
+    <Sheet title="Drag the map to the spot" isScrollable={false} onClose={onClose}>
       <PinPicker {...pickerProps} />
     </Sheet>
   );

@@ -43,7 +43,8 @@ export function NumberField({
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.link : colors.border;
   const borderColor = hasError ? colors.danger : restingBorderColor;
-  const fontSize = text.length > MAX_LARGE_TEXT_LENGTH ? FONT_SIZES.small : FONT_SIZES.large;
+  const isLarge = text.length <= MAX_LARGE_TEXT_LENGTH;
+  const fontSize = isLarge ? FONT_SIZES.large : FONT_SIZES.small;
 
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
 
@@ -95,7 +96,7 @@ export function NumberField({
             color="textMuted"
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-            style={styles.unit}
+            style={[styles.unit, isLarge && styles.unitOnLargeBaseline]}
           >
             {unit}
           </AppText>
@@ -148,5 +149,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   // The unit gives up its space before the number does.
-  unit: { flexGrow: 1, flexShrink: 100, marginTop: SPACING.sm },
+  unit: { flexGrow: 1, flexShrink: 100, marginTop: 2 },
+  unitOnLargeBaseline: { marginTop: SPACING.sm },
 });

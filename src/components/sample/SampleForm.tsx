@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PhotoDraftField } from '@/components/photo/PhotoDraftField';
 import { DeletedRecordBanner } from '@/components/record/DeletedRecordBanner';
 import { DraftBanners } from '@/components/record/DraftBanners';
-import { FormErrorSummary } from '@/components/record/FormErrorSummary';
+import { FormFooter } from '@/components/record/FormFooter';
 import { SavedPhotos } from '@/components/record/SavedPhotos';
 import { LiveStamp } from '@/components/sample/LiveStamp';
 import { SampledTodayBanner } from '@/components/sample/SampledTodayBanner';
@@ -12,7 +12,6 @@ import { SampleFieldInput } from '@/components/sample/SampleFieldInput';
 import { StampCard } from '@/components/sample/StampCard';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
-import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Screen } from '@/components/shared/Screen';
 import type { ScreenHeaderProps } from '@/components/shared/ScreenHeader';
 import { useRecords } from '@/hooks/useRecords';
@@ -40,31 +39,20 @@ export function SampleForm({
   );
 
   const footer = (
-    <>
-      <FormErrorSummary
-        invalidLabels={fields.filter(({ id }) => form.getError(id)).map(({ label }) => label)}
-        submitError={form.submitError}
-      />
-      <ButtonRow>
-        {!sample && (
-          <Button
-            variant="secondary"
-            icon="qr-code-scanner"
-            label="Save & scan next"
-            isDisabled={!form.canSave}
-            onPress={form.submitAndScan}
-          />
-        )}
+    <FormFooter
+      form={form}
+      invalidLabels={fields.filter(({ id }) => form.getError(id)).map(({ label }) => label)}
+    >
+      {!sample && (
         <Button
-          variant="accent"
-          icon="check"
-          label="Save"
+          variant="secondary"
+          icon="qr-code-scanner"
+          label="Save & scan next"
           isDisabled={!form.canSave}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
+          onPress={form.submitAndScan}
         />
-      </ButtonRow>
-    </>
+      )}
+    </FormFooter>
   );
 
   return (

@@ -6,7 +6,7 @@ import type { LocationAdapters, LocationFix, RawFix } from '@/types/locationAdap
 import { coalesceCalls } from '@/utils/coalesceCalls';
 import { runInBackground } from '@/utils/errors';
 
-export const MAX_FIX_AGE_MS = 30_000;
+const MAX_FIX_AGE_MS = 30_000;
 
 export interface LocationState {
   permission: PermissionStatus;
