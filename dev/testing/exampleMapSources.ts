@@ -4,12 +4,12 @@ import { buildPointSource } from '@/services/map/pointSource';
 import { buildUserLocationSource } from '@/services/map/userLocationSource';
 import { buildRouteSource } from '@/services/navigate/routeSource';
 import { buildAreaSource } from '@/services/offline/areaSource';
-import { createDrawing } from '@/services/shapes/drawing';
-import { buildDrawingSource } from '@/services/shapes/drawingSource';
+import { buildHandleSource, buildOutlineSource } from '@/services/shapes/drawingSource';
 import { buildShapeSource } from '@/services/shapes/shapeSource';
 import { DARK_COLORS, DEFAULT_MARKER_COLOR, LIGHT_COLORS } from '@/theme/colors';
 import type { MapSource } from '@/types/mapAdapters';
 import { buildAsset, buildShape } from '@dev/testing/builders';
+import { buildCircleDrawing } from '@dev/testing/geometry';
 
 /** Every layer definition that the app draws, in each of its variants. */
 export function listExampleSources(): MapSource[] {
@@ -23,6 +23,7 @@ export function listExampleSources(): MapSource[] {
     buildRouteSource([1, 2], [3, 4], LIGHT_COLORS),
     buildAreaSource([1, 2, 3, 4], LIGHT_COLORS.highlight),
     buildShapeSource([buildShape()]),
-    buildDrawingSource(createDrawing(buildShape()), null),
+    buildOutlineSource(buildCircleDrawing(100)),
+    buildHandleSource(buildCircleDrawing(100), null),
   ];
 }

@@ -18,12 +18,12 @@ test('map and layers', async ({ backend, launchProject }) => {
   await getVisibleMap(app);
   await captureScreen(app, 'map-fitted');
 
-  await jumpTo(app, [145.3507, -36.419], 14.4);
+  await jumpTo(app, [145.3507, -36.4194], 15.2);
   await captureScreen(app, 'map-close');
 
   await app.getButton('Map layers').click();
   await app.page.getByRole('radio', { name: 'Terrain' }).click();
-  await app.page.getByRole('radio', { name: 'Not sampled today' }).click();
+  await app.page.getByRole('radio', { name: 'Not in 7 days' }).click();
   await captureScreen(app, 'map-layers');
 
   await app.getButton('Close').click();

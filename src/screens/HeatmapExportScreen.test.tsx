@@ -30,7 +30,7 @@ it('captions the image with a title, dates, a legend and attribution', async () 
 
   expect(screen.getByText('Fly count · Orchards')).toBeOnTheScreen();
   expect(screen.getByText('9 Mar 2026 · 2 samples')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Legend: 2 to 31 flies')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Legend: 0 to 16.5 flies')).toBeOnTheScreen();
   expect(screen.getByText('© Mapbox © OpenStreetMap')).toBeOnTheScreen();
 });
 

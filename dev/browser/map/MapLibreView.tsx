@@ -1,4 +1,3 @@
-import { isUndefined, omitBy } from 'es-toolkit';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import {
@@ -12,7 +11,7 @@ import {
 
 import type { MapViewProps } from '@/types/mapAdapters';
 import { applyMapContent, type MapContent } from '@dev/browser/map/applyMapContent';
-import { createMap, setInteractive } from '@dev/browser/map/createMap';
+import { createMap, easeCamera, setInteractive } from '@dev/browser/map/createMap';
 
 /** Draws the app's sources and layers over the fictional dev valley. */
 export function MapLibreView({ ref, ...props }: MapViewProps): ReactNode {
@@ -51,8 +50,8 @@ export function MapLibreView({ ref, ...props }: MapViewProps): ReactNode {
   }, [isInteractive]);
 
   useImperativeHandle(ref, () => ({
-    moveCamera({ center, zoom, headingDeg }, duration) {
-      mapRef.current?.easeTo(omitBy({ center, zoom, bearing: headingDeg, duration }, isUndefined));
+    moveCamera(camera, durationMs) {
+      if (mapRef.current) easeCamera(mapRef.current, camera, durationMs);
     },
     async queryFeatures({ x, y }, radiusPx, layers) {
       return (

@@ -8,7 +8,10 @@ import { buildValleyLayers, VALLEY_SOURCE_ID } from '@dev/browser/map/valleyLaye
 
 export type MapContent = Pick<MapViewProps, 'baseLayer' | 'colorScheme' | 'sources'>;
 
-/** Applies the difference between `previous` and `content` to a loaded map. */
+/**
+ * Applies the difference between `previous` and `content` to a loaded map. Data is compared by
+ * value: a repaint for each repeated GPS fix would keep a software renderer permanently busy.
+ */
 export function applyMapContent(
   map: MapLibreMap,
   { baseLayer, colorScheme, sources }: MapContent,
@@ -50,7 +53,7 @@ function updateSources(
         clusterMaxZoom: cluster.maxZoom,
       };
       map.addSource(id, { type: 'geojson', data, ...clusterOptions });
-    } else if (previousSources.find((other) => other.id === id)?.data !== data) {
+    } else if (!isEqual(previousSources.find((other) => other.id === id)?.data, data)) {
       void source.setData(data);
     }
   }

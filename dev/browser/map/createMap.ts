@@ -1,8 +1,9 @@
 import { Map as MapLibreMap, type MapMouseEvent, type MapTouchEvent } from 'maplibre-gl';
 
-import type { MapPress, MapViewProps } from '@/types/mapAdapters';
+import type { MapCamera, MapPress, MapViewProps } from '@/types/mapAdapters';
 
 const LONG_PRESS_DURATION_MS = 500;
+const CAMERA_TOLERANCE = 1e-9;
 
 /** Creates a map whose events call the handlers of the latest props. */
 export function createMap(container: HTMLElement, getProps: () => MapViewProps): MapLibreMap {
@@ -20,15 +21,24 @@ export function createMap(container: HTMLElement, getProps: () => MapViewProps):
   });
 
   map.on('move', ({ originalEvent }) => {
-    const camera = {
-      center: map.getCenter().wrap().toArray(),
-      zoom: map.getZoom(),
-      headingDeg: map.getBearing(),
-    };
-    getProps().onCameraChange?.(camera, Boolean(originalEvent));
+    getProps().onCameraChange?.(readCamera(map), Boolean(originalEvent));
   });
   listenForPresses(map, getProps);
   return map;
+}
+
+/** Skips a move to the current camera, which would only repaint. */
+export function easeCamera(map: MapLibreMap, changes: Partial<MapCamera>, duration: number): void {
+  const { center, zoom, headingDeg: bearing } = { ...readCamera(map), ...changes };
+  const { lng, lat } = map.getCenter();
+  const differences = [
+    center[0] - lng,
+    center[1] - lat,
+    zoom - map.getZoom(),
+    bearing - map.getBearing(),
+  ];
+  if (Math.hypot(...differences) > CAMERA_TOLERANCE)
+    map.easeTo({ center, zoom, bearing, duration });
 }
 
 export function setInteractive(map: MapLibreMap, isInteractive: boolean): void {
@@ -43,6 +53,14 @@ export function setInteractive(map: MapLibreMap, isInteractive: boolean): void {
     if (isInteractive) handler.enable();
     else handler.disable();
   }
+}
+
+function readCamera(map: MapLibreMap): MapCamera {
+  return {
+    center: map.getCenter().wrap().toArray(),
+    zoom: map.getZoom(),
+    headingDeg: map.getBearing(),
+  };
 }
 
 function listenForPresses(map: MapLibreMap, getProps: () => MapViewProps): void {

@@ -4,10 +4,9 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { AppText } from '@/components/shared/AppText';
 import type { Heatmap } from '@/hooks/useHeatmap';
-import { formatSampleValue } from '@/services/samples/describeSample';
+import { getLegendLabels } from '@/services/map/heatmapCaption';
 import { HEATMAP_COLORS } from '@/theme/mapColors';
 import { MAX_CHROME_FONT_SCALE, SPACING } from '@/theme/metrics';
-import { formatCount, formatNumber } from '@/utils/formatNumber';
 
 const RAMP_HEIGHT_PX = 8;
 const TEXT_PROPS = {
@@ -22,10 +21,7 @@ export function HeatmapLegend({ heatmap: { field, scale } }: { heatmap: Heatmap 
   if (scale.sampleCount === 0)
     return <AppText {...TEXT_PROPS}>No samples here. Move the map or change the dates.</AppText>;
 
-  const minLabel = formatNumber(scale.minValue);
-  const maxLabel = field
-    ? formatSampleValue(field, scale.maxValue)
-    : formatCount(scale.maxValue, 'sample');
+  const { minLabel, maxLabel } = getLegendLabels(scale, field);
 
   return (
     <View

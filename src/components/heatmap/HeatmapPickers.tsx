@@ -22,7 +22,8 @@ export interface HeatmapPickersProps {
 export function HeatmapPickers({ heatmap, options, onChange }: HeatmapPickersProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<'field' | 'dates' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const datesText = `${describeDateRange(options.dateRange)} · ${formatCount(heatmap.scale.sampleCount, 'sample')}`;
+  const countText = formatCount(heatmap.scale.sampleCount, 'sample').replace(' ', '\u00A0');
+  const datesText = `${describeDateRange(options.dateRange)} · ${countText}`;
   const textProps = { numberOfLines: 2, maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE };
 
   return (

@@ -18,8 +18,8 @@ import { findNearestAsset } from '@/services/map/nearestAsset';
 import { MAX_CHROME_FONT_SCALE, SIZE, SPACING } from '@/theme/metrics';
 import type { Asset } from '@/types/records';
 
-const EDITOR_REASON = 'Quadrat needs it to show where you are, position new records and navigate.';
-const VIEWER_REASON = 'Quadrat needs it to show where you are and to navigate.';
+const EDITOR_REASON = 'It is needed to position records and to navigate.';
+const VIEWER_REASON = 'It is needed to show where you are and to navigate.';
 
 /** The nearest of `assets` and the GPS accuracy or, without permission, the reason to grant it. */
 export function MapFooter({ assets }: { assets: readonly Asset[] }): ReactNode {

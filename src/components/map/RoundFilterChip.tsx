@@ -19,7 +19,7 @@ export function RoundFilterChip({
   if (filter === 'all') return null;
 
   const countText = remainingCount > 0 ? formatNumber(remainingCount) : 'none';
-  const label = `${ROUND_FILTER_LABELS[filter]}: ${countText}`;
+  const label = `${ROUND_FILTER_LABELS[filter]}:\u00A0${countText}`;
   return (
     <Chip
       isSelected

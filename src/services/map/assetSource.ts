@@ -9,7 +9,7 @@ import type { Asset } from '@/types/records';
 export const MARKER_LAYER_ID = 'assets-markers';
 export const CLUSTER_LAYER_ID = 'assets-clusters';
 
-const MIN_CODE_ZOOM = 14;
+const MIN_CODE_ZOOM = 14.5;
 const MAX_SMALL_PROJECT_ASSET_COUNT = 300;
 /** A small project shows every marker at site scale, and clusters only from far away. */
 const SMALL_PROJECT_CLUSTER = { radius: 36, maxZoom: 9 };

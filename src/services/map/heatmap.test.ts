@@ -17,6 +17,12 @@ describe('groupSamplesBySite', () => {
     expect(sites).toMatchObject([{ value: 6, sampleCount: 3 }]);
   });
 
+  it('gives equal decimal values exactly that mean', () => {
+    const sites = groupSamplesBySite([0.1, 0.1, 0.1].map(buildTrapSample), [trap], 'count');
+
+    expect(sites).toMatchObject([{ value: 0.1 }]);
+  });
+
   it('does not count a blank value as zero', () => {
     const samples = [buildTrapSample(8), buildSample({ assetId: trap.id, values: {} })];
 

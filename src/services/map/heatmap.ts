@@ -1,4 +1,4 @@
-import { max, min, sum } from 'd3-array';
+import { extent, sum } from 'd3-array';
 
 import { containsPosition } from '@/services/map/viewport';
 import type { Bounds, LngLat } from '@/types/geo';
@@ -6,6 +6,8 @@ import type { Asset, Sample, SampleField } from '@/types/records';
 
 /** About 30 m: the GPS scatter of repeated visits to one asset. */
 const SITE_RADIUS_DEG = 0.0003;
+/** Removes floating-point error, which would otherwise make equal means span the whole ramp. */
+const MEAN_DIGIT_COUNT = 10;
 
 /**
  * The samples taken at one position. A heatmap layer adds up overlapping points, so with a point per
@@ -16,8 +18,6 @@ export interface HeatmapSite {
   sampleCount: number;
   /** The mean of the field or, without a field, `sampleCount`. */
   value: number;
-  minValue: number;
-  maxValue: number;
 }
 
 /** The values at the two ends of the colour ramp. `maxValue` is always above `minValue`. */
@@ -43,31 +43,30 @@ export function groupSamplesBySite(
   fieldId: string | null,
 ): HeatmapSite[] {
   const assetsById = new Map(assets.map((asset) => [asset.id, asset]));
-  const sites = new Map<string, HeatmapSite>();
+  const totals = new Map<string, { position: LngLat; sampleCount: number; total: number }>();
 
   for (const sample of samples) {
-    const value = fieldId === null ? 0 : sample.values[fieldId];
+    const value = fieldId === null ? 1 : sample.values[fieldId];
     if (typeof value !== 'number') continue;
 
-    const anchor = getSiteAnchor(sample, assetsById.get(sample.assetId));
-    const site = sites.get(anchor.id);
+    const { id, lng, lat } = getSiteAnchor(sample, assetsById.get(sample.assetId));
+    const site = totals.get(id);
     if (site) {
       site.sampleCount += 1;
-      site.value += (value - site.value) / site.sampleCount;
-      site.minValue = Math.min(site.minValue, value);
-      site.maxValue = Math.max(site.maxValue, value);
+      site.total += value;
     } else {
-      const position: LngLat = [anchor.lng, anchor.lat];
-      sites.set(anchor.id, { position, sampleCount: 1, value, minValue: value, maxValue: value });
+      totals.set(id, { position: [lng, lat], sampleCount: 1, total: value });
     }
   }
 
-  return [...sites.values()].map((site) =>
-    fieldId === null ? { ...site, value: site.sampleCount, maxValue: site.sampleCount } : site,
-  );
+  return [...totals.values()].map(({ position, sampleCount, total }) => ({
+    position,
+    sampleCount,
+    value: fieldId === null ? total : Number((total / sampleCount).toPrecision(MEAN_DIGIT_COUNT)),
+  }));
 }
 
-/** Normalises across the samples inside `bounds`, or across all samples if `bounds` is null. */
+/** Normalises across the sites inside `bounds`, or across all sites if `bounds` is null. */
 export function getHeatmapScale(
   sites: readonly HeatmapSite[],
   bounds: Bounds | null,
@@ -76,8 +75,7 @@ export function getHeatmapScale(
     ({ position }) => !bounds || containsPosition(bounds, position),
   );
   const sampleCount = sum(visibleSites, (site) => site.sampleCount);
-  const minValue = min(visibleSites, (site) => site.minValue) ?? 0;
-  const maxValue = max(visibleSites, (site) => site.maxValue) ?? 0;
+  const [minValue = 0, maxValue = 0] = extent(visibleSites, (site) => site.value);
 
   if (minValue < maxValue) return { minValue, maxValue, sampleCount };
   // Equal values are measured from zero, so a round of empty traps is drawn cold.

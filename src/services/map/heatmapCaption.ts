@@ -1,8 +1,26 @@
 import { extent } from 'd3-array';
+import { round } from 'es-toolkit';
 
 import { describeDateRange, resolveDateRange, type DateRange } from '@/services/filters/dateRange';
+import type { HeatmapScale } from '@/services/map/heatmap';
+import { formatSampleValue } from '@/services/samples/describeSample';
 import type { BaseLayer } from '@/types/mapAdapters';
-import type { Sample } from '@/types/records';
+import type { Sample, SampleField } from '@/types/records';
+import { formatCount, formatNumber } from '@/utils/formatNumber';
+
+/** Rounds both ends to about a hundredth of the range. A null `field` means sample density. */
+export function getLegendLabels(
+  { minValue, maxValue }: HeatmapScale,
+  field: SampleField | null,
+): { minLabel: string; maxLabel: string } {
+  const decimalCount = Math.max(0, 2 - Math.floor(Math.log10(maxValue - minValue)));
+  return {
+    minLabel: formatNumber(round(minValue, decimalCount)),
+    maxLabel: field
+      ? formatSampleValue(field, round(maxValue, decimalCount))
+      : formatCount(maxValue, 'sample'),
+  };
+}
 
 /** Calendar dates, because "Last 7 days" means nothing on an image that is read later. */
 export function describeExportDates(

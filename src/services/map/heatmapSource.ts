@@ -7,7 +7,7 @@ import type { MapSource } from '@/types/mapAdapters';
 
 const RADIUS_PX = 20;
 /** The weight of the lowest value. Above zero, so a sampled site differs from an unsampled one. */
-const MIN_WEIGHT = 0.2;
+const MIN_WEIGHT = 0.12;
 /** Cancels the Gaussian kernel's coefficient, so a site's centre has its colour in the legend. */
 const INTENSITY = Math.sqrt(2 * Math.PI);
 

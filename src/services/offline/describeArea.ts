@@ -41,5 +41,5 @@ export function describeTransfer({ state }: OfflineArea, isOnline: boolean): str
 export function describeFailure({ isOverStorageLimit }: OfflineArea): string {
   return isOverStorageLimit
     ? 'This area does not fit in the space left. Delete another area first.'
-    : 'The download stopped. What it fetched is kept.';
+    : 'The download stopped part way.';
 }
