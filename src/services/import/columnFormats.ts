@@ -24,7 +24,7 @@ export interface FormatAnswers {
   decimalSeparator?: DecimalSeparator;
 }
 
-export interface FormatQuestion {
+interface FormatQuestion {
   key: keyof FormatAnswers;
   /** Names the row and the value. */
   message: string;

@@ -11,9 +11,9 @@ const SAMPLED_ROW_COUNT = 50;
 const SAMPLED_ASSET_COUNT = 20;
 const NEARBY_DISTANCE_M = 200_000;
 
-export type PositionProblem = 'projected' | 'swapped';
+type PositionProblem = 'projected' | 'swapped';
 
-/** True if the pair is a position only when its two values change places. */
+/** True if the pair is a position only when its two values are swapped. */
 export function isSwappedPosition(latText: string, lngText: string): boolean {
   return !parsePosition(latText, lngText) && parsePosition(lngText, latText) !== null;
 }

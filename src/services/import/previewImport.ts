@@ -28,7 +28,7 @@ export interface InvalidRow {
 }
 
 /** Every row of the file is in exactly one list, in file order. */
-export interface ImportPreview {
+interface ImportPreview {
   validRows: ValidRow[];
   invalidRows: InvalidRow[];
   /** Valid rows that the project already holds. */
