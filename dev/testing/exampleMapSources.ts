@@ -4,7 +4,7 @@ import { buildPointSource } from '@/services/map/pointSource';
 import { buildUserLocationSource } from '@/services/map/userLocationSource';
 import { buildRouteSource } from '@/services/navigate/routeSource';
 import { buildAreaSource } from '@/services/offline/areaSource';
-import { buildHandleSource, buildOutlineSource } from '@/services/shapes/drawingSource';
+import { buildDrawingSources } from '@/services/shapes/drawingSource';
 import { buildShapeSource } from '@/services/shapes/shapeSource';
 import { DARK_COLORS, DEFAULT_MARKER_COLOR, LIGHT_COLORS } from '@/theme/colors';
 import type { MapSource } from '@/types/mapAdapters';
@@ -23,7 +23,6 @@ export function listExampleSources(): MapSource[] {
     buildRouteSource([1, 2], [3, 4], LIGHT_COLORS),
     buildAreaSource([1, 2, 3, 4], LIGHT_COLORS.highlight),
     buildShapeSource([buildShape()]),
-    buildOutlineSource(buildCircleDrawing(100)),
-    buildHandleSource(buildCircleDrawing(100), null),
+    ...Object.values(buildDrawingSources(buildCircleDrawing(100), null)),
   ];
 }

@@ -13,7 +13,7 @@ import type { MapCamera, MapHandle } from '@/types/mapAdapters';
 
 /** The width of the map's buttons at each side. */
 const CONTROL_INSET_PX = 48;
-/** The panel and the header take the rest of the window. */
+/** The panel and the header take the rest of the height. */
 const MAP_HEIGHT_FRACTION = 0.42;
 
 export interface DrawingCamera extends MapCameraControls {

@@ -36,8 +36,10 @@ export function useDrawingDraft(
   }
 
   const handleCommit = useEffectEvent((drawing: Drawing) => {
-    isUnfinished.current = !isEmptyDrawing(drawing) && !isEqual(drawing, initialDrawing);
-    storeDraft(isUnfinished.current ? drawing : null);
+    // Endpoints are copies of assets, which can move or become hidden before the draft is read.
+    const draft = { ...drawing, endpoints: [] };
+    isUnfinished.current = !isEmptyDrawing(draft) && !isEqual(draft, initialDrawing);
+    storeDraft(isUnfinished.current ? draft : null);
   });
 
   useEffect(

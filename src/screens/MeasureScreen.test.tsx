@@ -174,6 +174,16 @@ describe('saving', () => {
     expect(project.records.findRecord('shape', shape.id)?.coords).toHaveLength(5);
   });
 
+  it('asks before discarding changes to a saved shape', async () => {
+    const shape = buildShape({ kind: 'line', coords: buildHectare(), radiusM: null });
+    await renderMeasure({ member: await createOwnerWith(shape), params: { shapeId: shape.id } });
+    await tapMap([-50, 50]);
+
+    await pressButton('Discard');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('lets a Viewer measure but not save', async () => {
     await renderMeasure({ member: await addMember(await createOwnerWith(), { role: 'viewer' }) });
 

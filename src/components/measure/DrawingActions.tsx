@@ -1,3 +1,4 @@
+import { isEqual, pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -45,9 +46,10 @@ export function DrawingActions({
   const drawing = useStore(editor.store, (state) => state.drawing);
   const canSave = usePermission(shape ? 'edit' : 'create', shape);
 
-  const discardChanges = useAction(async () => {
+  const discardChanges = useAction(async (savedShape: Shape) => {
     const message = 'The shape stays as it was last saved.';
-    if (!(await requestConfirmation({ ...DISCARD_CONFIRMATION, message }))) return;
+    const hasChanges = !isEqual(geometry, pick(savedShape, ['kind', 'coords', 'radiusM']));
+    if (hasChanges && !(await requestConfirmation({ ...DISCARD_CONFIRMATION, message }))) return;
 
     onFinish(null);
     navigation.goBack();
@@ -71,7 +73,7 @@ export function DrawingActions({
         variant="secondary"
         label={canSave || shape ? 'Discard' : 'Clear'}
         isDisabled={!shape && isEmptyDrawing(drawing)}
-        onPress={shape ? discardChanges.run : clearDrawing}
+        onPress={shape ? () => discardChanges.run(shape) : clearDrawing}
         style={styles.discardButton}
       />
       {canSave && (

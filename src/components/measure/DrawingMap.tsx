@@ -14,7 +14,7 @@ import { buildUserLocationSource } from '@/services/map/userLocationSource';
 import { applyMapPress } from '@/services/shapes/addPosition';
 import { usesVertices } from '@/services/shapes/drawing';
 import type { DrawingEditor } from '@/services/shapes/DrawingEditor';
-import { buildHandleSource, buildOutlineSource } from '@/services/shapes/drawingSource';
+import { buildDrawingSources } from '@/services/shapes/drawingSource';
 import { buildShapeSource } from '@/services/shapes/shapeSource';
 import { listSnapTargets } from '@/services/shapes/snapping';
 import type { UnitSystem } from '@/types/geo';
@@ -52,17 +52,13 @@ export function DrawingMap({ ref, ...props }: DrawingMapProps): ReactNode {
   const assetSource = useAssetDots(MARKER_RADIUS_PX);
   const locationSource = useMemo(() => buildUserLocationSource(fix), [fix]);
   // `crossingEdges` is throttled, so during a drag it would lag behind the outline.
-  const outlineSource = useMemo(
-    () => (preview ? buildOutlineSource(preview) : buildOutlineSource(drawing, crossingEdges)),
-    [preview, drawing, crossingEdges],
-  );
-  const handleSource = useMemo(
-    () => buildHandleSource(preview ?? drawing, selectedIndex),
-    [preview, drawing, selectedIndex],
+  const { fill, outline } = useMemo(
+    () => buildDrawingSources(preview ?? drawing, selectedIndex, preview ? [] : crossingEdges),
+    [preview, drawing, selectedIndex, crossingEdges],
   );
   const sources = useMemo(
-    () => [shapeSource, outlineSource, assetSource, locationSource, handleSource],
-    [shapeSource, outlineSource, assetSource, locationSource, handleSource],
+    () => [shapeSource, fill, assetSource, locationSource, outline],
+    [shapeSource, fill, assetSource, locationSource, outline],
   );
 
   function handlePress(press: MapPress): void {

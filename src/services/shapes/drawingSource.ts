@@ -4,10 +4,10 @@ import type { Segment } from '@/services/geo/coordinates';
 import { buildPathOutline } from '@/services/geo/outline';
 import { buildFeature, buildFeatureCollection, buildPointFeature } from '@/services/map/geojson';
 import { getGeometry, getRadiusHandlePosition, type Drawing } from '@/services/shapes/drawing';
+import type { ShapeGeometry } from '@/services/shapes/measureShape';
 import { buildGeoJsonGeometry } from '@/services/shapes/shapeGeoJson';
 import { POLYGON_FILTER, ROUND_LINE_LAYOUT } from '@/services/shapes/shapeSource';
 import { SHAPE_COLORS } from '@/theme/shapeColors';
-import type { LngLat } from '@/types/geo';
 import type { MapLayer, MapSource } from '@/types/mapAdapters';
 
 /** Above this count the vertices are drawn small, so that they do not hide the outline. */
@@ -15,13 +15,16 @@ const MAX_LARGE_VERTEX_COUNT = 30;
 
 type Role = 'outline' | 'radius' | 'crossing' | 'vertices' | 'activeHandle';
 
-const OUTLINE_LAYERS: MapLayer[] = [
+const FILL_LAYERS: MapLayer[] = [
   {
     id: 'drawing-fill',
     type: 'fill',
     filter: POLYGON_FILTER,
     paint: { 'fill-color': SHAPE_COLORS.drawing, 'fill-opacity': 0.24 },
   },
+];
+
+const OUTLINE_LAYERS: MapLayer[] = [
   buildLineLayer('drawing-casing', 'outline', {
     'line-color': SHAPE_COLORS.casing,
     'line-opacity': 0.4,
@@ -45,9 +48,6 @@ const OUTLINE_LAYERS: MapLayer[] = [
     'line-opacity': 0.25,
     'line-width': 20,
   }),
-];
-
-const HANDLE_LAYERS: MapLayer[] = [
   {
     id: 'drawing-vertices',
     type: 'circle',
@@ -72,48 +72,55 @@ const HANDLE_LAYERS: MapLayer[] = [
   },
 ];
 
-/** Drawn below the markers, so that its fill does not tint them. */
-export function buildOutlineSource(
+/** Draw the markers between the two sources: `fill` would tint them, and they would hide `outline`. */
+export function buildDrawingSources(
   drawing: Drawing,
+  selectedIndex: number | null,
   crossingEdges: readonly Segment[] = [],
-): MapSource {
-  const { tool, circle } = drawing;
+): { fill: MapSource; outline: MapSource } {
   const geometry = getGeometry(drawing);
+  const isEmpty = geometry.coords.length === 0;
+  const shapeFeature = buildFeature(buildGeoJsonGeometry(geometry), { role: 'outline' });
+  const outlineFeatures = [
+    shapeFeature,
+    buildVertexFeature(geometry),
+    ...crossingEdges.map((edge) => buildSegmentFeature(edge, 'crossing')),
+    ...buildActiveHandleFeatures(drawing, selectedIndex),
+  ];
 
-  const features = crossingEdges.map((edge) => buildSegmentFeature(edge, 'crossing'));
-  if (geometry.coords.length > 0)
-    features.push(buildFeature(buildGeoJsonGeometry(geometry), { role: 'outline' }));
-  if (tool === 'circle' && circle) {
-    features.push(buildSegmentFeature([circle.center, getRadiusHandlePosition(circle)], 'radius'));
-  }
-
-  return { id: 'drawing', data: buildFeatureCollection(features), layers: OUTLINE_LAYERS };
+  return {
+    fill: {
+      id: 'drawing-fill',
+      data: buildFeatureCollection(isEmpty ? [] : [shapeFeature]),
+      layers: FILL_LAYERS,
+    },
+    outline: {
+      id: 'drawing-outline',
+      data: buildFeatureCollection(isEmpty ? [] : outlineFeatures),
+      layers: OUTLINE_LAYERS,
+    },
+  };
 }
 
-export function buildHandleSource(drawing: Drawing, selectedIndex: number | null): MapSource {
-  const { coords } = getGeometry(drawing);
+function buildVertexFeature({ coords }: ShapeGeometry): Feature {
   const isDense = coords.length > MAX_LARGE_VERTEX_COUNT;
-  const activePosition = findActivePosition(drawing, selectedIndex);
-
-  const features = activePosition
-    ? [buildPointFeature(activePosition, { role: 'activeHandle' })]
-    : [];
-  if (coords.length > 0) {
-    features.push(
-      buildFeature({ type: 'MultiPoint', coordinates: coords }, { role: 'vertices', isDense }),
-    );
-  }
-
-  return { id: 'drawing-handles', data: buildFeatureCollection(features), layers: HANDLE_LAYERS };
+  return buildFeature({ type: 'MultiPoint', coordinates: coords }, { role: 'vertices', isDense });
 }
 
-function findActivePosition(
+function buildActiveHandleFeatures(
   { tool, circle, vertices }: Drawing,
   selectedIndex: number | null,
-): LngLat | undefined {
-  if (tool === 'circle' && circle) return getRadiusHandlePosition(circle);
+): Feature[] {
+  if (tool === 'circle' && circle) {
+    const position = getRadiusHandlePosition(circle);
+    return [
+      buildSegmentFeature([circle.center, position], 'radius'),
+      buildPointFeature(position, { role: 'activeHandle' }),
+    ];
+  }
 
-  return selectedIndex === null ? undefined : vertices[selectedIndex];
+  const selectedVertex = selectedIndex === null ? undefined : vertices[selectedIndex];
+  return selectedVertex ? [buildPointFeature(selectedVertex, { role: 'activeHandle' })] : [];
 }
 
 function buildSegmentFeature(segment: Segment, role: Role): Feature {

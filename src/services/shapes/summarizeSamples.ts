@@ -9,7 +9,7 @@ interface FieldSummary {
   maximum: number;
 }
 
-export interface SampleSummary {
+interface SampleSummary {
   sampleCount: number;
   sampledAssetCount: number;
   latestTakenAt: number;
