@@ -33,7 +33,9 @@ def is_socket_accepted(scenario):
         with open_socket(scenario.caller, scenario.project):
             return True
     except InvalidStatus as error:
-        return error.response.status_code != 403
+        if error.response.status_code != 403:
+            raise
+        return False
 
 
 @pytest.mark.parametrize("record_name", ACTIONS_BY_RECORD)

@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.database import race_requests
 from tests.support.projects import build_project_request
-from tests.support.users import get_error, sign_in
+from tests.support.users import get_error, request_code, sign_in, verify_code
 from tests.support.writes import build_asset
 
 
@@ -89,3 +89,16 @@ def test_project_cannot_be_created_during_deletion(database, project, editor):
     )
 
     assert (deletion.status_code, creation.status_code) == (204, 401)
+
+
+def test_sign_in_during_deletion_creates_a_new_account(server, database, project, editor):
+    code = request_code(server, editor.email)
+
+    _deletion, response = race_requests(
+        database,
+        project,
+        lambda: editor.delete("/account"),
+        lambda: verify_code(server, editor.email, code),
+    )
+
+    assert response.json()["account"]["id"] != editor.id

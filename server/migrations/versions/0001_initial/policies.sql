@@ -102,14 +102,17 @@ GRANT SELECT, INSERT,
     UPDATE (updated_by, updated_at, received_at, deleted, key_version, code_hash, write_id,
         change_seq, ciphertext)
     ON record TO {app_role};
-CREATE POLICY within_scope ON record AS RESTRICTIVE USING (
+-- coalesce() hides a USING condition from the planner. Otherwise it estimates that one row passes,
+-- and compares each of the caller's records with each write of a batch, ignoring the primary key.
+CREATE POLICY within_scope ON record AS RESTRICTIVE USING (coalesce(
     project_id = ANY (ARRAY(SELECT list_project_ids('read')))
     AND (asset_id IS NULL
         OR project_id = ANY (ARRAY(SELECT list_project_ids('read_all_assets')))
         OR (project_id, asset_id) IN (SELECT * FROM list_assigned_assets()))
     AND (sample_id IS NULL
         OR project_id = ANY (ARRAY(SELECT list_project_ids('read_all_samples')))
-        OR created_by = (SELECT get_caller_id())));
+        OR created_by = (SELECT get_caller_id())),
+    false));
 CREATE POLICY member_read ON record FOR SELECT USING (true);
 CREATE POLICY writer_insert ON record FOR INSERT WITH CHECK (
     CASE WHEN collection IN ('project', 'sample_field')
@@ -120,13 +123,14 @@ CREATE POLICY writer_insert ON record FOR INSERT WITH CHECK (
     AND (collection <> 'photo'
         OR project_id = ANY (ARRAY(SELECT list_project_ids('read_all_samples')))
         OR NOT is_created_by_other_user(sample_id)));
-CREATE POLICY writer_update ON record FOR UPDATE USING (
+CREATE POLICY writer_update ON record FOR UPDATE USING (coalesce(
     CASE WHEN collection IN ('project', 'sample_field')
         THEN project_id = ANY (ARRAY(SELECT list_project_ids('manage')))
         ELSE project_id = ANY (ARRAY(SELECT list_project_ids('write')))
     END
     AND (project_id = ANY (ARRAY(SELECT list_project_ids('edit_all')))
-        OR created_by = (SELECT get_caller_id()))
+        OR created_by = (SELECT get_caller_id())),
+    false)
 ) WITH CHECK (
     updated_by = (SELECT get_caller_id())
     AND NOT (deleted AND collection = 'asset' AND id IN (SELECT list_undeletable_asset_ids())));

@@ -88,7 +88,9 @@ def verify_password(session: Session, settings: Settings, request: LoginRequest)
 
 
 def find_account(session: Session, email: str) -> Account | None:
-    return session.exec(select(Account).where(Account.email == email)).one_or_none()
+    # FOR KEY SHARE, so that the account cannot be deleted before its new session is inserted.
+    query = select(Account).where(Account.email == email).with_for_update(read=True, key_share=True)
+    return session.exec(query).one_or_none()
 
 
 def hash_code(email: str, code: str, settings: Settings) -> str:

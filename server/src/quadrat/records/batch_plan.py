@@ -89,7 +89,8 @@ class BatchPlan:
 
     def _get_replay_status(self, write: WriteRequest, current: RecordHeader) -> WriteStatus | None:
         if write.write_id == current.write_id:
-            has_lost_code = write.code_hash and not current.code_hash and not current.deleted
+            is_live_asset = current.collection == Collection.ASSET and not current.deleted
+            has_lost_code = is_live_asset and write.code_hash and not current.code_hash
             return WriteStatus.DUPLICATE_CODE if has_lost_code else WriteStatus.APPLIED
 
         is_superseded = self._state.revisions.get((write.record_id, write.write_id))
