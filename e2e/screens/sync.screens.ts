@@ -1,7 +1,13 @@
 import { range } from 'es-toolkit';
 
 import { buildAsset, buildField, buildSample } from '@dev/testing/builders';
-import { addMember, createOwner, removeMember, saveAndSync } from '@dev/testing/clients';
+import {
+  addMember,
+  changeAccess,
+  createOwner,
+  removeMember,
+  saveAndSync,
+} from '@dev/testing/clients';
 
 import { saveRecords, takePhoto } from '../support/capture';
 import { captureScreen } from '../support/captureScreen';
@@ -63,7 +69,7 @@ test('sync notice', async ({ backend, launchProject }) => {
   await captureScreen(app, 'sync-notice');
 });
 
-test('sync after access is lost', async ({ backend, launchProject }) => {
+test('sync after a demotion and a removal', async ({ backend, launchProject }) => {
   const { field, asset, sample } = buildTrapRecords();
   const owner = await createOwner(backend, { records: [field, asset] });
   const editor = await addMember(owner);
@@ -73,9 +79,14 @@ test('sync after access is lost', async ({ backend, launchProject }) => {
     sample,
     buildAsset({ name: LONG_NAME, code: 'T-131' }),
   ]);
-  await removeMember(owner, editor);
+  await changeAccess(owner, editor, { role: 'viewer' });
   await app.setDeviceState({ isAirplaneMode: false });
-  await app.getHeading('Needs your attention · 2').waitFor();
+  await app.getButton('Check sync').click();
+  await app.getText('You are now a Viewer.').waitFor();
+  await captureScreen(app, 'sync-demoted');
+
+  await removeMember(owner, editor);
+  await app.getText('You no longer have access').waitFor();
   await captureScreen(app, 'sync-access-lost');
 
   await app.getButton(/^New asset/).click();

@@ -8,7 +8,7 @@ const LEAF_PATH = 'M0 0C40-62 150-66 240 0C150 58 40 58 0 0Z';
 const LEAF_VEINS_PATH =
   'M0 0H228M50 0l42-32M50 0l42 30M105 0l40-30M105 0l40 27M158 0l28-19M158 0l28 17';
 
-export type SceneSubject = 'foliage' | 'trap' | 'fruit';
+type SceneSubject = 'foliage' | 'trap' | 'fruit';
 
 type Canvas = CanvasRenderingContext2D;
 type GetRandom = () => number;

@@ -5,8 +5,7 @@ import type { ProjectSession } from '@/services/projects/ProjectSession';
 /** `notUploaded` means that the record has reached the server and its image has not. */
 export type ImageProblem = 'offline' | 'notUploaded' | 'failed';
 
-export type PhotoImage =
-  { uri: string; problem?: undefined } | { uri?: undefined; problem: ImageProblem };
+type PhotoImage = { uri: string; problem?: undefined } | { uri?: undefined; problem: ImageProblem };
 
 export async function loadPhotoImage(
   { photoFiles, context }: ProjectSession,

@@ -11,7 +11,7 @@ import type { Asset, Photo } from '@/types/records';
 import type { CorruptRecord, OutboxEntry } from '@/types/sync';
 
 /** A `notice` is about a write that the server has: it was superseded, or its asset is deleted. */
-export interface WriteItem {
+interface WriteItem {
   key: string;
   kind: 'waiting' | 'rejected' | 'notice';
   group: WriteGroup;
