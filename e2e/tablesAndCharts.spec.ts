@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { range } from 'es-toolkit';
 
+import type { Backend } from '@dev/fakes/network';
 import { buildAsset, buildField, buildSample } from '@dev/testing/builders';
 import { addMember, createOwner, saveAndSync } from '@dev/testing/clients';
 
@@ -17,7 +18,8 @@ async function scrollOver(target: Locator, deltaX: number, deltaY: number): Prom
   await target.page().mouse.wheel(deltaX, deltaY);
 }
 
-function buildSampledTrap() {
+/** Creates a project with one trap whose only sample has 2 flies. */
+async function createTrapProject(backend: Backend) {
   const field = buildField({ label: 'Fly count', unit: 'flies' });
   const asset = buildAsset({ code: 'T-014' });
   const buildCatch = (dayOfMonth: number, flyCount: number) =>
@@ -26,16 +28,15 @@ function buildSampledTrap() {
       takenAt: Date.UTC(2026, 5, dayOfMonth),
       values: { [field.id]: flyCount },
     });
-  return { records: [field, asset, buildCatch(1, 2)], buildCatch };
+  const owner = await createOwner(backend, { records: [field, asset, buildCatch(1, 2)] });
+  return { owner, editor: await addMember(owner), buildCatch };
 }
 
 test('a teammate’s sample appears in the open table within 5 s', async ({
   backend,
   launchProject,
 }) => {
-  const { records, buildCatch } = buildSampledTrap();
-  const owner = await createOwner(backend, { records });
-  const editor = await addMember(owner);
+  const { owner, editor, buildCatch } = await createTrapProject(backend);
   const app = await launchProject(owner);
   await openSampleTable(app);
   await app.getButton(/Fly count: 2,/).waitFor();
@@ -49,9 +50,7 @@ test('a teammate’s sample appears in the open chart within 5 s', async ({
   backend,
   launchProject,
 }) => {
-  const { records, buildCatch } = buildSampledTrap();
-  const owner = await createOwner(backend, { records });
-  const editor = await addMember(owner);
+  const { owner, editor, buildCatch } = await createTrapProject(backend);
   const app = await launchProject(owner);
   await app.openTab('Charts');
   await app.page.getByRole('img', { name: /Last: 2 flies/ }).waitFor();

@@ -46,9 +46,9 @@ export function ChartCard({
   const widthPx = measuredWidthPx || windowWidthPx - 2 * ESTIMATED_INSET_PX;
 
   return (
-    <View ref={captureRef} collapsable={false}>
-      <Card style={styles.card}>
-        <View style={styles.header}>
+    <View>
+      <View ref={captureRef} collapsable={false}>
+        <Card style={styles.card}>
           <View style={styles.headline}>
             <AppText variant="caption" color="textMuted" role="heading">
               {`${describeMetric(metric)}, ${headline.scope}`}
@@ -58,15 +58,18 @@ export function ChartCard({
               unit={getMetricUnit(metric, headline.value)}
             />
           </View>
-          <LiveBadge />
-        </View>
-        <View onLayout={({ nativeEvent }) => setMeasuredWidthPx(nativeEvent.layout.width)}>
-          {renderChart(widthPx)}
-        </View>
-        <AppText variant="caption" color="textMuted">
-          {caption}
-        </AppText>
-      </Card>
+          <View onLayout={({ nativeEvent }) => setMeasuredWidthPx(nativeEvent.layout.width)}>
+            {renderChart(widthPx)}
+          </View>
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
+        </Card>
+      </View>
+      {/* Outside the captured view, because a shared image is not live. */}
+      <View style={styles.badge}>
+        <LiveBadge />
+      </View>
     </View>
   );
 }
@@ -81,6 +84,6 @@ function LiveBadge(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  headline: { flex: 1 },
+  headline: { marginRight: 96 },
+  badge: { position: 'absolute', top: 14, right: 14 },
 });

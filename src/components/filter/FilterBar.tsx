@@ -42,6 +42,7 @@ export function FilterBar({
           isActive={filter.dateRange.kind !== 'all'}
           onPress={() => setOpenSheet('dates')}
           onClear={() => onChange({ ...filter, dateRange: ALL_DATES })}
+          style={styles.dateChip}
         />
       )}
       <FilterChip
@@ -50,6 +51,7 @@ export function FilterBar({
         isActive={filter.assets.kind !== 'all'}
         onPress={() => setOpenSheet('assets')}
         onClear={() => onChange({ ...filter, assets: ALL_ASSETS })}
+        style={styles.assetChip}
       />
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
 
@@ -73,6 +75,8 @@ export function FilterBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  dateChip: { maxWidth: '52%' },
+  assetChip: { flexShrink: 1 },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Chip } from '@/components/shared/Chip';
 import { Icon } from '@/components/shared/Icon';
@@ -13,6 +13,7 @@ interface FilterChipProps {
   isActive: boolean;
   onPress: () => void;
   onClear: () => void;
+  style: ViewStyle;
 }
 
 /** Opens a filter's sheet. While the filter is active, the end of the chip clears it. */
@@ -22,9 +23,10 @@ export function FilterChip({
   isActive,
   onPress,
   onClear,
+  style,
 }: FilterChipProps): ReactNode {
   return (
-    <View style={isActive ? styles.activeFrame : styles.inactiveFrame}>
+    <View style={[styles.frame, style]}>
       <Chip
         label={label}
         aria-label={`Filter by ${subject}: ${label}`}
@@ -43,8 +45,7 @@ export function FilterChip({
 }
 
 const styles = StyleSheet.create({
-  activeFrame: { flexShrink: 1, minWidth: 2 * SIZE.touchTarget },
-  inactiveFrame: { maxWidth: '42%' },
+  frame: { minWidth: 2 * SIZE.touchTarget },
   activeChip: { paddingRight: 34 },
   inactiveChip: { gap: 2, paddingRight: 6 },
   clear: {

@@ -1,4 +1,4 @@
-import { quantileSorted } from 'd3-array';
+import { mean } from 'es-toolkit';
 
 import type { Sample } from '@/types/records';
 
@@ -57,18 +57,34 @@ export function aggregateObservations(
 
 /** Returns null if `observations` is empty. */
 export function summarizeObservations(observations: readonly Observation[]): Summary | null {
-  if (observations.length === 0) return null;
+  const [first] = observations;
+  if (!first) return null;
 
-  const sortedValues = new Float64Array(observations.map(({ value }) => value)).sort();
-  const times = observations.map(({ sample }) => sample.takenAt);
+  let highest = first;
+  let firstTakenAt = Infinity;
+  let lastTakenAt = -Infinity;
+  observations.forEach((observation) => {
+    const { takenAt } = observation.sample;
+    if (observation.value >= highest.value) highest = pickHigher(highest, observation);
+    if (takenAt < firstTakenAt) firstTakenAt = takenAt;
+    if (takenAt > lastTakenAt) lastTakenAt = takenAt;
+  });
+
   return {
     sampleCount: observations.length,
     total: sumValues(observations),
-    median: quantileSorted([...sortedValues], 0.5) ?? NaN,
-    highest: observations.reduce(pickHigher),
-    firstTakenAt: times.reduce((first, time) => Math.min(first, time)),
-    lastTakenAt: times.reduce((last, time) => Math.max(last, time)),
+    median: findMedian(observations),
+    highest,
+    firstTakenAt,
+    lastTakenAt,
   };
+}
+
+/** Sorts a typed array, which needs no comparator, and averages its one or two middle values. */
+function findMedian(observations: readonly Observation[]): number {
+  const values = new Float64Array(observations.map(({ value }) => value)).sort();
+  const outerCount = Math.floor((values.length - 1) / 2);
+  return mean([...values.subarray(outerCount, values.length - outerCount)]);
 }
 
 /** Values that cancel, such as 0.1, 0.2 and −0.3, sum to exactly zero. */
