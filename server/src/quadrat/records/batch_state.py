@@ -40,7 +40,7 @@ class RecordVersion(RecordHeader):
     is_superseded: bool = False
 
 
-HEADER_COLUMNS = [getattr(Record, column.name) for column in fields(RecordHeader)]
+SELECT_HEADERS = select(*(getattr(Record, column.name) for column in fields(RecordHeader)))
 
 
 @dataclass
@@ -99,7 +99,7 @@ def count_live_records(session: Session, project_id: UUID, collection: Collectio
 def load_records(
     session: Session, project_id: UUID, record_ids: set[UUID]
 ) -> dict[UUID, RecordHeader]:
-    query = select(*HEADER_COLUMNS).where(col(Record.id) == any_(build_uuid_array(record_ids)))
+    query = SELECT_HEADERS.where(col(Record.id) == any_(build_uuid_array(record_ids)))
     headers = (RecordHeader(*row) for row in session.connection().execute(query))
     return {header.id: header for header in headers if header.project_id == project_id}
 
