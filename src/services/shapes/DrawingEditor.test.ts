@@ -74,6 +74,17 @@ it('measures the last preview when a drag pauses', () => {
   expect(editor.store.getState().throttledPreview).toBe(THIRD);
 });
 
+it('does not measure a 500-vertex preview while the drag continues', () => {
+  const editor = new DrawingEditor(FIRST);
+
+  for (let frameIndex = 0; frameIndex < 60; frameIndex++) {
+    editor.showPreview(buildDrawing({ vertices: buildRegularRing(500, 1000 + frameIndex) }), 0);
+    jest.advanceTimersByTime(16);
+  }
+
+  expect(editor.store.getState().throttledPreview).toBeNull();
+});
+
 it('publishes no pending preview after a commit', () => {
   const editor = new DrawingEditor(FIRST);
   editor.showPreview(SECOND, null);

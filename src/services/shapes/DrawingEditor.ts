@@ -1,4 +1,4 @@
-import { isEqual, throttle } from 'es-toolkit';
+import { debounce, isEqual, throttle } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_SHAPE_VERTEX_COUNT } from '@/constants/limits';
@@ -6,6 +6,9 @@ import type { Drawing } from '@/services/shapes/drawing';
 
 const MAX_UNDO_STEP_COUNT = 200;
 const PREVIEW_THROTTLE_MS = 150;
+const PREVIEW_DEBOUNCE_MS = 300;
+/** Measuring more vertices takes longer than a frame, so it waits until the drag pauses. */
+const MAX_LIVE_VERTEX_COUNT = 100;
 
 interface EditorState {
   /** The last committed drawing. */
@@ -32,10 +35,10 @@ const IDLE_STATE = {
 export class DrawingEditor {
   readonly store: StoreApi<EditorState>;
 
-  private readonly publishThrottledPreview = throttle(
-    (throttledPreview: Drawing) => this.store.setState({ throttledPreview }),
-    PREVIEW_THROTTLE_MS,
-  );
+  private readonly publishPreview = (throttledPreview: Drawing) =>
+    this.store.setState({ throttledPreview });
+  private readonly publishThrottled = throttle(this.publishPreview, PREVIEW_THROTTLE_MS);
+  private readonly publishDebounced = debounce(this.publishPreview, PREVIEW_DEBOUNCE_MS);
 
   constructor(drawing: Drawing) {
     this.store = createStore<EditorState>(() => ({
@@ -67,7 +70,8 @@ export class DrawingEditor {
 
   showPreview(preview: Drawing, selectedIndex: number | null): void {
     this.store.setState({ preview, selectedIndex });
-    this.publishThrottledPreview(preview);
+    if (preview.vertices.length > MAX_LIVE_VERTEX_COUNT) this.publishDebounced(preview);
+    else this.publishThrottled(preview);
   }
 
   cancelPreview(): void {
@@ -104,7 +108,8 @@ export class DrawingEditor {
   }
 
   private setIdleState(changes: Partial<EditorState>): void {
-    this.publishThrottledPreview.cancel();
+    this.publishThrottled.cancel();
+    this.publishDebounced.cancel();
     this.store.setState({ ...IDLE_STATE, ...changes });
   }
 }
