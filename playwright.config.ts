@@ -3,6 +3,9 @@ import which from 'which';
 
 import { API_URL, APP_URL, E2E_API_PORT } from './e2e/support/addresses';
 
+// Tests build their data in Node, so it uses the browser's time zone.
+process.env.TZ = 'Australia/Melbourne';
+
 const SERVERS = [
   {
     command: `poetry -C server run python -m dev --temporary --port ${E2E_API_PORT}`,
@@ -35,7 +38,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    timezoneId: 'Australia/Melbourne',
+    timezoneId: process.env.TZ,
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },

@@ -35,6 +35,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

@@ -1,8 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import {
-  BackHandler,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   StyleSheet,
   type StyleProp,
@@ -12,6 +10,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/contexts/ThemeContext';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { MOTION_DURATION_MS, SPACING } from '@/theme/metrics';
 
 const ENTRY_OFFSET_PX = 32;
@@ -42,15 +41,7 @@ export function ModalLayer({
 
   useEffect(() => progress.set(withTiming(1, { duration: MOTION_DURATION_MS })), [progress]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useHardwareBack(onDismiss);
 
   return (
     <Animated.View

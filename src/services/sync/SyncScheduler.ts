@@ -21,6 +21,8 @@ export class SyncScheduler {
       runInBackground(this.pollServer());
     });
     runInBackground(this.pollServer());
+    // The profile changes rarely, so a failure here is left until the next launch.
+    void attemptAsync(() => this.user.account.refreshProfile());
 
     return () => {
       clearInterval(interval);
