@@ -16,6 +16,7 @@ export interface HttpClientOptions {
   apiUrl: string;
   token?: string;
   onUnauthenticated?: () => void;
+  onServerTime?: (serverTimeMs: number) => void;
 }
 
 export interface HttpClient {
@@ -26,7 +27,7 @@ export interface HttpClient {
 }
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {
-  const { adapters, apiUrl, token, onUnauthenticated } = options;
+  const { adapters, apiUrl, token, onUnauthenticated, onServerTime } = options;
   const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
   const client = createAxios({
     adapter: adapters.sendRequest,
@@ -40,8 +41,11 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
 
   return {
     async request<Result>(method: string, path: string, body?: unknown) {
-      const { status, data } = await send({ method, url: apiUrl + path, headers, data: body });
+      const response = await send({ method, url: apiUrl + path, headers, data: body });
+      const { status, data } = response;
       if (status === STATUS_NO_CONTENT || (status === STATUS_OK && typeof data === 'object')) {
+        // The Date header has the format of toUTCString, which Date.parse must accept.
+        if (response.headers.date) onServerTime?.(Date.parse(String(response.headers.date)));
         return data as Result;
       }
       if (!isErrorResponse(data)) {

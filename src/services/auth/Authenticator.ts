@@ -8,7 +8,7 @@ import type { UserContext } from '@/services/auth/userContext';
 import { AccountKeyStore } from '@/services/keys/AccountKeyStore';
 import { ProjectDirectory } from '@/services/projects/ProjectDirectory';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
-import type { ConnectivityStore } from '@/services/sync/connectivity';
+import { recordServerTime, type ConnectivityStore } from '@/services/sync/connectivity';
 import type { Account, Schemas } from '@/types/api';
 import type { ServiceAdapters } from '@/types/coreAdapters';
 import { runInBackground } from '@/utils/errors';
@@ -125,6 +125,7 @@ export class Authenticator {
       apiUrl,
       token,
       onUnauthenticated: () => this.handleUnauthenticated(api),
+      onServerTime: (serverTimeMs) => recordServerTime(connectivity, serverTimeMs),
     });
 
     const accountKeys = await AccountKeyStore.load(adapters.secureStore, userId);
