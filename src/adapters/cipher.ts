@@ -6,9 +6,13 @@ import {
   getRandomValues,
 } from 'expo-crypto';
 
+import { callSharedObject } from '@/adapters/callSharedObject';
 import type { Cipher } from '@/types/coreAdapters';
 
-/** expo-crypto's defaults are a random 12-byte nonce and a 16-byte tag. */
+/** expo-crypto's defaults. */
+const NONCE_BYTE_COUNT = 12;
+const TAG_BYTE_COUNT = 16;
+
 export const cipher: Cipher = {
   getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
 
@@ -16,11 +20,19 @@ export const cipher: Cipher = {
     const key = await AESEncryptionKey.import(keyBytes);
     return {
       async encrypt(plaintext, additionalData) {
-        const sealedData = await aesEncryptAsync(plaintext, key, { additionalData });
-        return sealedData.combined();
+        const sealedData = await callSharedObject(() =>
+          aesEncryptAsync(plaintext, key, { additionalData }),
+        );
+        return callSharedObject(() => sealedData.combined());
       },
+
       async decrypt(ciphertext, additionalData) {
-        return aesDecryptAsync(AESSealedData.fromCombined(ciphertext), key, { additionalData });
+        const sealedData = AESSealedData.fromCombined(ciphertext);
+        const outputBuffer = await callSharedObject(() =>
+          aesDecryptAsync(sealedData, key, { additionalData }),
+        );
+        // Android sizes the buffer with Cipher.getOutputSize, which may exceed the plaintext's length.
+        return outputBuffer.subarray(0, ciphertext.length - NONCE_BYTE_COUNT - TAG_BYTE_COUNT);
       },
     };
   },

@@ -1,10 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
+import { callSharedObject } from '@/adapters/callSharedObject';
 import type { FileStore, UploadFile } from '@/types/coreAdapters';
 
+export function readBytes(file: File): Promise<Uint8Array> {
+  return callSharedObject(() => file.bytes());
+}
+
 export const fileStore: FileStore = {
-  readFile: async (path) => new File(Paths.document, path).bytes(),
+  readFile: async (path) => readBytes(new File(Paths.document, path)),
 
   async writeFile(path, bytes) {
     // A rename is atomic, so a kill or a full disk cannot leave a truncated file at `path`.
@@ -36,6 +41,8 @@ export const uploadFile: UploadFile = async ({ url, headers, fields, bytes }) =>
   try {
     file.write(bytes);
     const { status } = await file.upload(url, {
+      // iOS's default background session waits up to 7 days for a connection instead of failing.
+      sessionType: 'foreground',
       httpMethod: 'POST',
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',

@@ -4,6 +4,7 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
+import { readBytes } from '@/adapters/files';
 import type { DocumentAdapters } from '@/types/documentAdapters';
 import { fromBase64 } from '@/utils/bytes';
 
@@ -25,7 +26,7 @@ export function createDocumentAdapters(): DocumentAdapters {
       if (!asset) return null;
 
       const file = new File(asset.uri);
-      return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+      return { name: asset.name, sizeBytes: file.size, readBytes: () => readBytes(file) };
     },
 
     // The receiving app may read the file after the sheet closes, so it is left in the cache.

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 
+import { readBytes } from '@/adapters/files';
 import type { JpegImage } from '@/types/mediaAdapters';
 
 const MAX_SIDE_PX = 2048;
@@ -10,7 +11,7 @@ const JPEG_QUALITY = 0.8;
 export async function importImage(uri: string): Promise<JpegImage> {
   try {
     const { uri: jpegUri, width, height } = await saveResizedJpeg(uri);
-    const bytes = await new File(jpegUri).bytes();
+    const bytes = await readBytes(new File(jpegUri));
     deleteTemporaryFile(jpegUri);
     return { bytes, width, height };
   } finally {
