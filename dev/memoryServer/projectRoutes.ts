@@ -87,6 +87,8 @@ export const PROJECT_ROUTES: Routes = {
   'POST /projects': (request: RouteRequest<Schemas['ProjectCreateRequest']>) => {
     const account = requireAccount(request);
     const { id, approvedKeys, grant, writes } = request.body;
+    if (request.state.projects.has(id)) throw new ApiError('project_exists', `${id} exists`);
+
     request.state.projects.set(id, {
       id,
       changeSeq: 0,

@@ -16,3 +16,11 @@ export class NetworkError extends Error {}
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+export async function ignoreErrorCode(code: ErrorCode, request: Promise<void>): Promise<void> {
+  try {
+    await request;
+  } catch (error) {
+    if (!hasErrorCode(error, code)) throw error;
+  }
+}

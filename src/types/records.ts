@@ -54,6 +54,8 @@ export interface AssetContent extends RecordPosition, Importable {
   /** Null follows the project's default marker colour. */
   color: string | null;
   notes: string;
+  /** The asset's id in the project from whose export it was imported. */
+  sourceId?: string;
   createdAt: number;
 }
 

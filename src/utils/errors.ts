@@ -3,6 +3,9 @@ export class UserError extends Error {}
 
 export class StorageError extends Error {}
 
+/** A stored value is missing or does not decrypt, so reading it again cannot succeed. */
+export class CorruptValueError extends Error {}
+
 export function toError(thrown: unknown): Error {
   return thrown instanceof Error ? thrown : new Error(String(thrown));
 }

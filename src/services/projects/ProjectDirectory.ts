@@ -1,11 +1,12 @@
 import { Mutex } from 'async-mutex';
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync, isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { hasErrorCode } from '@/api/errors';
+import { hasErrorCode, ignoreErrorCode } from '@/api/errors';
 import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { isExpired } from '@/services/access/permissions';
 import type { UserContext } from '@/services/auth/userContext';
+import { Keyring } from '@/services/crypto/Keyring';
 import {
   applyAccess,
   hasUnsentWork,
@@ -16,7 +17,7 @@ import { ProjectSession } from '@/services/projects/ProjectSession';
 import { buildInitialSummary } from '@/services/projects/projectSummary';
 import { sendNewProject, type NewProject } from '@/services/projects/sendNewProject';
 import { PersistedValue } from '@/services/storage/PersistedValue';
-import type { ReceivedInvite, Schemas } from '@/types/api';
+import type { Membership, ReceivedInvite, Schemas } from '@/types/api';
 import type { ProjectSummary } from '@/types/projects';
 import { coalesceCalls } from '@/utils/coalesceCalls';
 import { toError, UserError } from '@/utils/errors';
@@ -41,6 +42,7 @@ export class ProjectDirectory {
   readonly refreshProjects = coalesceCalls(() => this.mutex.runExclusive(() => this.runRefresh()));
 
   private readonly mutex = new Mutex();
+  private pendingCreation: { values: NewProject; keyring: Keyring } | null = null;
   private isStopped = false;
 
   private constructor(
@@ -86,17 +88,31 @@ export class ProjectDirectory {
     return project;
   }
 
-  async createProject(newProject: NewProject): Promise<ProjectSession> {
-    const projectId = await sendNewProject(this.context, newProject);
+  /** A retry with the same values uses the same id, so a lost response cannot create two projects. */
+  async createProject(values: NewProject): Promise<ProjectSession> {
+    if (!this.pendingCreation || !isEqual(this.pendingCreation.values, values)) {
+      this.pendingCreation = {
+        values,
+        keyring: await Keyring.generate(this.context.adapters.cipher),
+      };
+    }
+
+    const { keyring } = this.pendingCreation;
+    await ignoreErrorCode('project_exists', sendNewProject(this.context, keyring, values));
     await this.refreshProjects();
-    const project = this.getProject(projectId);
+    this.pendingCreation = null;
+
+    const project = this.getProject(keyring.projectId);
     await project.sync.syncNow();
     return project;
   }
 
   async acceptInvite(invite: ReceivedInvite): Promise<void> {
-    await this.context.api.acceptInvite(invite.id);
+    // After a lost response the invite is gone, but the project is listed.
+    await ignoreErrorCode('not_found', this.context.api.acceptInvite(invite.id));
     await this.refreshProjects();
+    if (!this.findProject(invite.projectId))
+      throw new UserError('This invitation is no longer open.');
   }
 
   /** A failure is reported through `state.error`. */
@@ -107,7 +123,7 @@ export class ProjectDirectory {
   /** Ends expired memberships without a request, and removes lost projects that hold no work. */
   async pruneProjects(): Promise<void> {
     const isEnded = ({ summary }: ProjectSession) =>
-      summary.value.status === 'accessLost' || isExpired(summary.value.membership);
+      summary.value.status === 'accessLost' || this.hasExpired(summary.value.membership);
     if (!this.listProjects().some(isEnded)) return;
 
     await this.mutex.runExclusive(async () => {
@@ -130,9 +146,7 @@ export class ProjectDirectory {
     if (this.isStopped) return;
 
     try {
-      const responses = await this.fetchListing();
-      // A device trusts a new key only after the server has committed it and returns its grant.
-      if (await this.maintainKeyrings(responses)) await this.fetchListing();
+      await this.maintainKeyrings(await this.fetchListing());
     } catch (error) {
       this.state.setState({ error: toError(error) });
       throw error;
@@ -141,7 +155,7 @@ export class ProjectDirectory {
 
   private async fetchListing(): Promise<Schemas['ProjectResponse'][]> {
     const { projects, invites, serverEpoch } = await this.context.api.listProjects();
-    const responses = projects.filter(({ membership }) => !isExpired(membership));
+    const responses = projects.filter(({ membership }) => !this.hasExpired(membership));
 
     for (const project of this.listProjects()) {
       if (!responses.some(({ id }) => id === project.id))
@@ -162,23 +176,33 @@ export class ProjectDirectory {
     return responses;
   }
 
-  private async maintainKeyrings(responses: Schemas['ProjectResponse'][]): Promise<boolean> {
+  /** One project's failure does not fail the refresh. Setting `error` schedules another attempt. */
+  private async maintainKeyrings(responses: Schemas['ProjectResponse'][]): Promise<void> {
     let hasChanged = false;
+    let failure: Error | null = null;
     for (const response of responses) {
       try {
         if (await maintainKeyring(this.getProject(response.id), response)) hasChanged = true;
       } catch (error) {
-        // Another change came first. A later refresh repeats whatever is still needed.
-        if (!hasErrorCode(error, 'key_revision_conflict', 'forbidden')) throw error;
-        hasChanged = true;
+        // These codes mean that another change came first.
+        if (hasErrorCode(error, 'key_revision_conflict', 'forbidden')) hasChanged = true;
+        else failure = toError(error);
       }
     }
-    return hasChanged;
+
+    // A device trusts a new key only after the server has committed it and returns its grant.
+    if (hasChanged) await this.fetchListing();
+    if (failure) this.state.setState({ error: failure });
   }
 
   private async endAccess(project: ProjectSession, serverEpoch?: string): Promise<void> {
     await revokeAccess(project, serverEpoch);
     if (!hasUnsentWork(project)) await this.removeProject(project);
+  }
+
+  private hasExpired(membership: Membership): boolean {
+    const { serverClockOffsetMs } = this.context.connectivity.getState();
+    return isExpired(membership, Date.now() + serverClockOffsetMs);
   }
 
   private loadProject(id: string, summary: ProjectSummary): Promise<ProjectSession> {

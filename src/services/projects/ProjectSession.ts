@@ -6,6 +6,7 @@ import { canWriteRecord } from '@/services/access/canWriteRecord';
 import type { UserContext } from '@/services/auth/userContext';
 import type { Keyring } from '@/services/crypto/Keyring';
 import { generateId } from '@/services/crypto/primitives';
+import { FormDraftStore } from '@/services/drafts/FormDraftStore';
 import { approveMemberKey } from '@/services/keys/keyManagement';
 import { KeyringStore } from '@/services/keys/KeyringStore';
 import { PhotoFiles } from '@/services/photos/PhotoFiles';
@@ -37,6 +38,7 @@ interface ProjectParts {
   keys: KeyringStore;
   photoFiles: PhotoFiles;
   replica: Replica;
+  formDrafts: FormDraftStore;
 }
 
 /** One project on this device. Screens read from `records` and write through `saveRecords`. */
@@ -56,6 +58,7 @@ export class ProjectSession {
   readonly records: RecordStore;
   readonly outbox: Outbox;
   readonly drafts: DraftStore;
+  readonly formDrafts: FormDraftStore;
   readonly photoUploader: PhotoUploader;
   readonly sync: SyncEngine;
   readonly refreshMembers = coalesceCalls(() => this.fetchMembers());
@@ -75,6 +78,7 @@ export class ProjectSession {
     this.records = replica.records;
     this.outbox = replica.outbox;
     this.drafts = new DraftStore(parts.storage);
+    this.formDrafts = parts.formDrafts;
     this.photoUploader = new PhotoUploader(parts.photoFiles, replica.records, context.connectivity);
     this.sync = new SyncEngine({
       context,
@@ -91,7 +95,7 @@ export class ProjectSession {
   ): Promise<ProjectSession> {
     const storage = context.storage.createScope(STORAGE_KEYS.getProjectScope(id));
     const photoFiles = await PhotoFiles.open(context, id);
-    const [summary, members, keys, replica] = await Promise.all([
+    const [summary, members, keys, replica, formDrafts] = await Promise.all([
       PersistedValue.load(storage, STORAGE_KEYS.summary, initialSummary),
       PersistedValue.load<Schemas['MemberListResponse'] | null>(
         storage,
@@ -100,6 +104,7 @@ export class ProjectSession {
       ),
       KeyringStore.load(context, storage),
       Replica.open(storage, photoFiles),
+      FormDraftStore.load(storage),
     ]);
     return new ProjectSession({
       id,
@@ -111,6 +116,7 @@ export class ProjectSession {
       keys,
       photoFiles,
       replica,
+      formDrafts,
     });
   }
 

@@ -85,6 +85,10 @@ export async function revokeAccess(project: ProjectSession, serverEpoch?: string
   });
 }
 
-export function hasUnsentWork({ outbox }: ProjectSession): boolean {
-  return outbox.getPendingWrites().length > 0 || outbox.getRejectedWrites().length > 0;
+export function hasUnsentWork({ outbox, formDrafts }: ProjectSession): boolean {
+  return (
+    outbox.getPendingWrites().length > 0 ||
+    outbox.getRejectedWrites().length > 0 ||
+    formDrafts.listDrafts().length > 0
+  );
 }

@@ -1,7 +1,7 @@
 import type { UserContext } from '@/services/auth/userContext';
 import { encryptRecord } from '@/services/crypto/envelopes';
 import { createGrant } from '@/services/crypto/grants';
-import { Keyring } from '@/services/crypto/Keyring';
+import type { Keyring } from '@/services/crypto/Keyring';
 import { encryptApprovedKeys } from '@/services/keys/approvedKeys';
 import { buildOutboxEntries } from '@/services/records/buildOutboxEntries';
 import { RecordIndex } from '@/services/records/RecordIndex';
@@ -14,17 +14,17 @@ export interface NewProject {
   fields: readonly RecordInput<SampleFieldContent>[];
 }
 
-/** Creates the project, its keyring grant and its first records in one request. Returns its id. */
+/** Creates the project, its keyring grant and its first records in one request. */
 export async function sendNewProject(
   context: UserContext,
+  keyring: Keyring,
   { fields, ...settings }: NewProject,
-): Promise<string> {
+): Promise<void> {
   const {
     adapters: { cipher },
     api,
     userId,
   } = context;
-  const keyring = await Keyring.generate(cipher);
   const ownKey = context.getOwnMemberKey();
   const entries = buildOutboxEntries(
     [
@@ -40,5 +40,4 @@ export async function sendNewProject(
     grant: await createGrant(cipher, keyring, ownKey),
     writes: await Promise.all(entries.map(({ record, op }) => encryptRecord(keyring, record, op))),
   });
-  return keyring.projectId;
 }

@@ -19,8 +19,10 @@ import type {
 export class RecordIndex {
   private readonly recordsById = new Map<string, ProjectRecord>();
   /** Keyed by collection, and by asset id for an asset's samples and photos. */
-  private readonly groups = new Map<string, Map<string, ProjectRecord>>();
-  private readonly groupVersions = new Map<string, number>();
+  private readonly groups = new Map<
+    string,
+    { version: number; records: Map<string, ProjectRecord> }
+  >();
   private readonly results = new Map<string, { version: number; value: unknown }>();
 
   /** Includes deleted records. */
@@ -139,10 +141,14 @@ export class RecordIndex {
   }
 
   private updateGroup(groupKey: string, id: string, record: ProjectRecord | undefined): void {
-    const group = this.groups.get(groupKey) ?? new Map<string, ProjectRecord>();
-    setOrDelete(group, id, record);
-    this.groups.set(groupKey, group);
-    this.groupVersions.set(groupKey, (this.groupVersions.get(groupKey) ?? 0) + 1);
+    let group = this.groups.get(groupKey);
+    if (!group) {
+      group = { version: 0, records: new Map() };
+      this.groups.set(groupKey, group);
+    }
+
+    setOrDelete(group.records, id, record);
+    group.version += 1;
   }
 
   private isLive(id: string): boolean {
@@ -153,14 +159,14 @@ export class RecordIndex {
     collection: C,
     groupKey: string = collection,
   ): RecordOf<C>[] {
-    const records = [...(this.groups.get(groupKey)?.values() ?? [])];
+    const records = [...(this.groups.get(groupKey)?.records.values() ?? [])];
     return records.filter(
       (record): record is RecordOf<C> => record.collection === collection && !record.deleted,
     );
   }
 
   private memoize<Value>(name: string, groupKeys: string[], computeValue: () => Value): Value {
-    const version = groupKeys.reduce((sum, key) => sum + (this.groupVersions.get(key) ?? 0), 0);
+    const version = groupKeys.reduce((sum, key) => sum + (this.groups.get(key)?.version ?? 0), 0);
     const result = this.results.get(name);
     if (result?.version === version) return result.value as Value;
 

@@ -55,6 +55,7 @@ const CHECKS: PropertyChecks = {
     code: allowNull(isString),
     color: allowNull(isColor),
     notes: isString,
+    sourceId: isOptionalString,
     importKey: isOptionalString,
     createdAt: isTimestamp,
   },

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { chunk, partition } from 'es-toolkit';
 
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+import { CorruptValueError } from '@/utils/errors';
 
 const MANIFEST_KEY = 'manifest';
 const SEGMENT_TARGET_LENGTH = 256 * 1024;
@@ -59,7 +60,7 @@ export class SegmentedList<Item, Metadata = null> {
     this.segments = await Promise.all(
       this.manifest.segments.map(async (segment) => {
         const items = await this.storage.getValue<Item[]>(String(segment.id));
-        if (!items) throw new Error(`Segment ${segment.id} is in the manifest but not in storage`);
+        if (!items) throw new CorruptValueError(`Segment ${segment.id} is missing`);
         return { ...segment, items };
       }),
     );

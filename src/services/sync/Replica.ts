@@ -8,6 +8,7 @@ import { SegmentedList } from '@/services/storage/SegmentedList';
 import { Outbox } from '@/services/sync/Outbox';
 import type { ProjectRecord } from '@/types/records';
 import type { CorruptRecord } from '@/types/sync';
+import { CorruptValueError } from '@/utils/errors';
 
 /** Stored in the same write as the records that it describes. */
 export interface Checkpoint {
@@ -90,7 +91,13 @@ export class Replica {
   }
 
   private async readCache(): Promise<void> {
-    await this.cache.loadItems();
+    try {
+      await this.cache.loadItems();
+    } catch (error) {
+      if (!(error instanceof CorruptValueError)) throw error;
+      // The server has every confirmed record, so the next pull replaces a damaged cache.
+      await this.cache.replaceItems(() => [], EMPTY_CHECKPOINT);
+    }
     this.records.addConfirmed(this.cache.getItems());
 
     const applyPending = () =>

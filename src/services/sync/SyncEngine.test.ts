@@ -166,6 +166,38 @@ it('does not list a write as rejected if the server stored it before the demotio
   expect(listStatuses(editor)).toEqual([]);
 });
 
+it("pulls a teammate's change while the server defers the push", async () => {
+  const { server, owner, editor } = await createTeam();
+  await saveOffline(editor, [buildSample({ assetId: asset.id })]);
+  await saveAndSync(owner, [buildAsset()]);
+  server.failures.set('POST /projects/{projectId}/writes', 'rate_limited');
+
+  await editor.project.sync.syncNow();
+
+  expect(editor.project.records.getAssets()).toHaveLength(2);
+});
+
+it('rejects a write whose request the server can never accept', async () => {
+  const { server, editor } = await createTeam();
+  server.failures.set('POST /projects/{projectId}/writes', 'invalid_request');
+
+  await saveAndSync(editor, [buildAsset()]);
+
+  expect(listStatuses(editor)).toEqual(['invalid']);
+});
+
+it('downloads a damaged cache again and keeps the queue', async () => {
+  const { editor } = await createTeam();
+  await saveOffline(editor, [buildSample({ assetId: asset.id })]);
+  const keys = await editor.disk.values.getAllKeys();
+  await editor.disk.values.removeMany(keys.filter((key) => key.endsWith('/cache/0')));
+
+  const restartedEditor = await restartMember(editor);
+  await syncMember(restartedEditor);
+
+  expect(restartedEditor.project.records.getSamples()).toHaveLength(1);
+});
+
 it('lists a corrupt record and syncs the others', async () => {
   const { server, owner, editor } = await createTeam();
   const corruptAsset = buildAsset();

@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { hasErrorCode } from '@/api/errors';
+import { ApiError, hasErrorCode } from '@/api/errors';
 import { MAX_BATCH_WRITE_COUNT } from '@/constants/limits';
 import type { UserContext } from '@/services/auth/userContext';
 import { UnknownKeyVersionError, type Keyring } from '@/services/crypto/Keyring';
-import { pullChanges } from '@/services/sync/pullChanges';
+import { createCacheRebuild, pullChanges } from '@/services/sync/pullChanges';
 import { pushWrites } from '@/services/sync/pushWrites';
 import { reconcileRejectedWrites } from '@/services/sync/reconcileRejectedWrites';
 import type { Replica } from '@/services/sync/Replica';
@@ -35,6 +35,7 @@ export class SyncEngine {
 
   private readonly mutex = new Mutex();
   private readonly reconciledEntries = new WeakSet<OutboxEntry>();
+  private readonly rebuild = createCacheRebuild();
   private readonly pushLimit = new TransferLimit(MAX_BATCH_WRITE_COUNT);
   private readonly pullLimit = new TransferLimit(MAX_PAGE_RECORD_COUNT);
 
@@ -87,16 +88,26 @@ export class SyncEngine {
     if (!keyring) return;
 
     const transfer = { api: context.api, keyring, replica };
-    await replica.loadRecords();
-    // A pull can queue writes, after a server restore.
-    do {
-      await pushWrites({ ...transfer, limit: this.pushLimit });
-      await pullChanges({
+    const pull = () =>
+      pullChanges({
         ...transfer,
         limit: this.pullLimit,
         userId: context.userId,
+        rebuild: this.rebuild,
         onProgress: (pulledCount) => this.progress.setState({ pulledCount }),
       });
+
+    await replica.loadRecords();
+    // A pull can queue writes, after a server restore.
+    do {
+      try {
+        await pushWrites({ ...transfer, limit: this.pushLimit });
+      } catch (error) {
+        // A queue that the server defers must not hold back teammates' changes.
+        if (error instanceof ApiError) await pull();
+        throw error;
+      }
+      await pull();
     } while (replica.outbox.getPendingWrites().length > 0);
     await reconcileRejectedWrites(transfer, this.reconciledEntries);
     await onSynced();

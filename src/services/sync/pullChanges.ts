@@ -21,9 +21,20 @@ const PARENTS_FIRST: Collection[] = [
 
 type Page = Schemas['ChangesResponse'];
 
-export interface PullContext extends TransferContext {
+/** The pages of a replacement cache. They outlive a failed request, so a rebuild can resume. */
+interface CacheRebuild {
+  checkpoint: Checkpoint;
+  recordsById: Map<string, ProjectRecord>;
+}
+
+interface PullContext extends TransferContext {
   userId: string;
+  rebuild: CacheRebuild;
   onProgress: (pulledCount: number) => void;
+}
+
+export function createCacheRebuild(): CacheRebuild {
+  return { checkpoint: EMPTY_CHECKPOINT, recordsById: new Map() };
 }
 
 /** Brings the cache up to date. Each page is stored with its cursor, so a pull can resume. */
@@ -58,23 +69,29 @@ async function storePage({ keyring, replica }: PullContext, page: Page): Promise
 
 /** Pulls everything again after an access change or a server restore, then swaps the cache. */
 async function rebuildCache(context: PullContext): Promise<void> {
-  const { keyring, replica, onProgress } = context;
-  const recordsById = new Map<string, ProjectRecord>();
+  const { keyring, replica, rebuild, onProgress } = context;
 
-  let checkpoint = EMPTY_CHECKPOINT;
-  while (!checkpoint.isComplete) {
-    const page = await fetchPage(context, checkpoint.cursor);
-    if (!canContinueFrom(checkpoint, page)) return rebuildCache(context);
+  let hasMore = true;
+  while (hasMore) {
+    const page = await fetchPage(context, rebuild.checkpoint.cursor);
+    if (!canContinueFrom(rebuild.checkpoint, page)) {
+      Object.assign(rebuild, createCacheRebuild());
+      continue;
+    }
 
-    const decrypted = await decryptPage(keyring, page, checkpoint);
-    decrypted.records.forEach((record) => recordsById.set(record.id, record));
-    checkpoint = decrypted.checkpoint;
-    onProgress(recordsById.size);
+    const { records, checkpoint } = await decryptPage(keyring, page, rebuild.checkpoint);
+    records.forEach((record) => rebuild.recordsById.set(record.id, record));
+    rebuild.checkpoint = checkpoint;
+    hasMore = page.hasMore;
+    onProgress(rebuild.recordsById.size);
   }
 
-  if (checkpoint.serverEpoch !== replica.checkpoint.serverEpoch)
+  const { checkpoint, recordsById } = rebuild;
+  if (checkpoint.serverEpoch !== replica.checkpoint.serverEpoch) {
     await queueLostRecords(context, recordsById);
+  }
   await replica.replaceConfirmed([...recordsById.values()], checkpoint);
+  Object.assign(rebuild, createCacheRebuild());
 }
 
 /** Queues the cached records that this user last wrote and that a restored server lacks. */

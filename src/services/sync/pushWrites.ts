@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit';
+import { delay, memoize, takeWhile } from 'es-toolkit';
 
 import { hasErrorCode, NetworkError } from '@/api/errors';
 import { encryptRecord } from '@/services/crypto/envelopes';
@@ -10,35 +10,51 @@ import type { OutboxEntry, OutboxStatus } from '@/types/sync';
 
 /** With the limit of 1,000 writes, this keeps a request under the server's 8 MB. */
 const BATCH_BYTES_PER_WRITE = 2048;
+const REQUEST_DISPATCH_MS = 5;
+
+type EncryptEntry = (entry: OutboxEntry) => Promise<WriteRequest>;
 
 /** Sends the queue in order until it is empty. */
 export async function pushWrites(context: TransferContext): Promise<void> {
-  const { outbox } = context.replica;
+  const { keyring, replica } = context;
+  const encryptEntry: EncryptEntry = memoize(({ record, op }: OutboxEntry) =>
+    encryptRecord(keyring, record, op),
+  );
 
-  let entries = outbox.getPendingWrites();
-  while (entries.length > 0) {
-    try {
-      await pushBatch(context, entries.slice(0, context.limit.value));
-    } catch (error) {
-      if (hasErrorCode(error, 'forbidden')) await outbox.setStatus(entries, 'forbidden');
-      throw error;
-    }
-    entries = outbox.getPendingWrites();
+  let queue = replica.outbox.getPendingWrites();
+  while (queue.length > 0) {
+    await pushFirstBatch(context, queue, encryptEntry);
+    queue = replica.outbox.getPendingWrites();
   }
 }
 
-async function pushBatch(context: TransferContext, entries: OutboxEntry[]): Promise<void> {
+async function pushFirstBatch(
+  context: TransferContext,
+  queue: OutboxEntry[],
+  encryptEntry: EncryptEntry,
+): Promise<void> {
   const { api, keyring, replica, limit } = context;
-  const encryptedWrites = await Promise.all(
-    entries.map(({ record, op }) => encryptRecord(keyring, record, op)),
-  );
-  const writes = takeWithinBytes(encryptedWrites, limit.value * BATCH_BYTES_PER_WRITE);
+  const encryptFrom = (index: number) =>
+    Promise.all(queue.slice(index, index + limit.value).map(encryptEntry));
+  const writes = takeWithinBytes(await encryptFrom(0), limit.value * BATCH_BYTES_PER_WRITE);
+  const batch = queue.slice(0, writes.length);
 
-  const response = await limit.trackRequest(
-    api.pushWrites(keyring.projectId, writes),
-    writes.length,
-  );
-  await storeResults(replica, entries.slice(0, writes.length), response);
+  try {
+    const [response] = await Promise.all([
+      limit.trackRequest(api.pushWrites(keyring.projectId, writes), writes.length),
+      // Once the request has left, the next batch is encrypted while the server stores this one.
+      batch.length < queue.length &&
+        delay(REQUEST_DISPATCH_MS).then(() => encryptFrom(batch.length)),
+    ]);
+    await storeResults(replica, batch, response);
+  } catch (error) {
+    // Each failure shrinks the batch, until the write that the server cannot accept is alone.
+    if (batch.length === 1 && hasErrorCode(error, 'invalid_request', 'request_too_large')) {
+      return replica.outbox.setStatus(batch, 'invalid');
+    }
+    if (hasErrorCode(error, 'forbidden')) await replica.outbox.setStatus(queue, 'forbidden');
+    throw error;
+  }
 }
 
 /** Always includes the first write. */
