@@ -1,12 +1,16 @@
+import { attemptAsync } from 'es-toolkit';
 import {
   Accuracy,
+  enableNetworkProviderAsync,
   getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
   watchHeadingAsync,
   watchPositionAsync,
 } from 'expo-location';
 
 import { toPermissionStatus } from '@/adapters/permissionStatus';
+import type { PermissionStatus } from '@/types/coreAdapters';
 import type { LocationAdapters } from '@/types/locationAdapters';
 
 // With a distance filter, a user who stands at a trap would get no fix newer than 30 s.
@@ -18,9 +22,23 @@ const WATCH_OPTIONS = {
   mayShowUserSettingsDialog: false,
 };
 
+/** Android reports the permission as granted while the device's location switch is off. */
+async function getPermission(): Promise<PermissionStatus> {
+  const status = toPermissionStatus(await getForegroundPermissionsAsync());
+  return status === 'granted' && !(await hasServicesEnabledAsync()) ? 'denied' : status;
+}
+
 export const location: LocationAdapters['location'] = {
-  getPermission: async () => toPermissionStatus(await getForegroundPermissionsAsync()),
-  requestPermission: async () => toPermissionStatus(await requestForegroundPermissionsAsync()),
+  getPermission,
+
+  async requestPermission() {
+    const { granted } = await requestForegroundPermissionsAsync();
+    if (granted && !(await hasServicesEnabledAsync())) {
+      // Shows Android's prompt to turn location on. A refusal rejects, and is reported as `denied`.
+      await attemptAsync(enableNetworkProviderAsync);
+    }
+    return getPermission();
+  },
 
   async watchPosition(onFix) {
     const subscription = await watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) =>

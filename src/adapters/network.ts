@@ -1,5 +1,6 @@
 import { addEventListener as addNetworkListener, configure } from '@react-native-community/netinfo';
 import { getAdapter } from 'axios';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppConfig, OpenSocket, ServiceAdapters } from '@/types/coreAdapters';
 
@@ -22,24 +23,39 @@ const openSocket: OpenSocket = ({ url, token, onOpen, onMessage, onClose }) => {
   return { close: () => socket.close() };
 };
 
-export function createNetworkAdapters({
-  apiUrl,
-}: AppConfig): Pick<ServiceAdapters, 'sendRequest' | 'openSocket' | 'watchOnline'> {
-  // "Online" means that our server answers, which also holds on a network with no internet.
+/** "Online" means that our server answers, which also holds on a network with no internet. */
+function createOnlineStore(apiUrl: string): StoreApi<boolean> {
+  const store = createStore<boolean>(() => true);
+
   configure({
     useNativeReachability: false,
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async ({ status }) => status === STATUS_NO_CONTENT,
+    async reachabilityTest({ status }) {
+      // Android's events still carry the system's own reachability, which NetInfo corrects only
+      // when the result of this test changes.
+      store.setState(status === STATUS_NO_CONTENT);
+      return status === STATUS_NO_CONTENT;
+    },
   });
+  // Null means not yet known, and must not stop the first sync.
+  addNetworkListener(({ isConnected, isInternetReachable }) =>
+    store.setState(isConnected !== false && isInternetReachable !== false),
+  );
+  return store;
+}
+
+export function createNetworkAdapters({
+  apiUrl,
+}: AppConfig): Pick<ServiceAdapters, 'sendRequest' | 'openSocket' | 'watchOnline'> {
+  const onlineStore = createOnlineStore(apiUrl);
 
   return {
     sendRequest: getAdapter('xhr'),
     openSocket,
-    // Null means not yet known, and must not stop the first sync.
-    watchOnline: (listener) =>
-      addNetworkListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected !== false && isInternetReachable !== false),
-      ),
+    watchOnline(listener) {
+      listener(onlineStore.getState());
+      return onlineStore.subscribe((isOnline) => listener(isOnline));
+    },
   };
 }
