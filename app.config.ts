@@ -23,7 +23,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   backgroundColor: NAVY,
   icon: './src/assets/images/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      // Only Metro and the dev server, on the local network, may use HTTP.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APPLICATION_ID,
     // A backup would restore the encrypted data without the device key.
@@ -32,11 +38,15 @@ const config: ExpoConfig = {
       foregroundImage: './src/assets/images/adaptive-icon.png',
       backgroundColor: NAVY,
     },
+    // Libraries declare these for features that the app does not use.
     blockedPermissions: [
+      'ACCESS_WIFI_STATE',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [
@@ -69,7 +79,8 @@ const config: ExpoConfig = {
           'Quadrat records where each sample is taken and guides you to assets.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never requested, but the module links Core Motion, so the App Store requires a text.
+        motionUsagePermission: 'Quadrat does not read your motion or fitness activity.',
       },
     ],
   ],
