@@ -19,7 +19,7 @@ export interface Form<Values> {
   values: Values;
   isDirty: boolean;
   isSubmitting: boolean;
-  /** The message for a failure of `onSubmit`. The values are kept. */
+  /** The message for a failure of `onSubmit`, until the next edit. The values are kept. */
   submitError: string | null;
   submit: () => void;
   setValue: <Name extends FieldName<Values>>(name: Name, value: Values[Name]) => void;
@@ -55,7 +55,11 @@ export function useForm<Values extends FormikValues, Parsed = Values>(
     await formik.submitForm().catch((error: unknown) => setSubmitError(getErrorMessage(error)));
   });
 
-  const setValue = (name: string, value: unknown) => void formik.setFieldValue(name, value);
+  function setValue(name: string, value: unknown): void {
+    setSubmitError(null);
+    void formik.setFieldValue(name, value);
+  }
+
   const getError = (name: string) =>
     formik.submitCount > 0 ? formik.getFieldMeta(name).error : undefined;
 
@@ -79,8 +83,8 @@ export function useForm<Values extends FormikValues, Parsed = Values>(
 /** Returns the first message of each field. */
 function collectErrors<Values>(schema: ObjectSchema, values: Values): FormikErrors<Values> {
   const errors: Record<string, string> = {};
-  for (const { path, message } of schema.validate(values, { abortEarly: false }).error?.details ??
-    []) {
+  const { error } = schema.validate(values, { abortEarly: false });
+  for (const { path, message } of error?.details ?? []) {
     errors[String(path[0])] ??= message;
   }
   return errors as FormikErrors<Values>;

@@ -14,7 +14,7 @@ export type ScreenMap<ParamList> = Partial<Record<keyof ParamList, ComponentType
 export type TabParamList = {
   Map: undefined;
   /** `assetId` opens the Samples tab filtered to that asset, and `shapeId` filters to a shape. */
-  Tables: { assetId?: string; shapeId?: string } | undefined;
+  Tables: { kind?: 'assets' | 'samples'; assetId?: string; shapeId?: string } | undefined;
   Scan: undefined;
   Charts: undefined;
   Overview: undefined;

@@ -8,3 +8,5 @@ export const SUBTLE_SHADOW = '0 1px 3px rgba(2, 20, 30, 0.18)';
 
 /** The text scale limit of bars and map overlays, which cannot grow or scroll. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
+/** The text scale limit of headlines and buttons, which are large or pinned already. */
+export const MAX_DISPLAY_FONT_SCALE = 1.5;

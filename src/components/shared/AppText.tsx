@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ColorToken } from '@/theme/colors';
+import { MAX_DISPLAY_FONT_SCALE } from '@/theme/metrics';
 import { TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
 
 interface AppTextProps extends TextProps {
@@ -19,9 +20,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  const isDisplaySize = variant === 'headline' || variant === 'readout';
 
   return (
     <Text
+      maxFontSizeMultiplier={isDisplaySize ? MAX_DISPLAY_FONT_SCALE : undefined}
       {...textProps}
       style={[
         styles.text,

@@ -5,6 +5,8 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { TextButton } from '@/components/shared/TextButton';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { TONE_TOKENS, type Tone } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
@@ -28,6 +30,8 @@ interface BannerProps {
 export function Banner({ tone, title, message, icon, action }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_TOKENS[tone];
+  const isLargeText = useIsLargeText();
+  useAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <View
@@ -35,7 +39,7 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, isLargeText ? styles.fullWidth : styles.besideAction]}>
         <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />
         <AppText variant="note" color={foreground}>
           {title ? <AppText variant="label" color={foreground}>{`${title} `}</AppText> : null}
@@ -50,10 +54,14 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },
-  message: { flex: 1, flexDirection: 'row', gap: 10, paddingVertical: SPACING.md },
+  besideAction: { flex: 1 },
+  fullWidth: { width: '100%' },
+  message: { flexDirection: 'row', gap: 10, paddingVertical: SPACING.md },
 });

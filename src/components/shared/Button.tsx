@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ColorToken } from '@/theme/colors';
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { MAX_DISPLAY_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/theme/metrics';
 
 /** `accent` marks the one action of a screen that creates data. */
 type ButtonVariant = 'accent' | 'primary' | 'secondary' | 'danger' | 'link';
@@ -59,7 +59,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[text]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} size={22} color={text} />}
-      <AppText variant={variant === 'link' ? 'bodyStrong' : 'heading'} color={text} isCentered>
+      <AppText
+        variant={variant === 'link' ? 'bodyStrong' : 'heading'}
+        color={text}
+        isCentered
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>

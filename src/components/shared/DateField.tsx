@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
   row: {
     minHeight: SIZE.row,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.md,

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SPACING } from '@/theme/metrics';
 
 /** The line under an input: its error if it has one, otherwise its hint. */
 export function FieldMessage({ error, hint }: { error?: string; hint?: string }): ReactNode {
+  useAnnouncement(error);
   if (!error && !hint) return null;
 
   return (

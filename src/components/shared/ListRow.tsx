@@ -5,6 +5,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { IconTile } from '@/components/shared/IconTile';
 import { Touchable } from '@/components/shared/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Tone } from '@/theme/colors';
 import { SIZE, SPACING } from '@/theme/metrics';
 
@@ -38,12 +39,13 @@ export function ListRow(props: ListRowProps): ReactNode {
     isDisabled,
     ...accessibilityProps
   } = props;
+  const isLargeText = useIsLargeText();
 
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={isLargeText ? undefined : 2}>
           {title}
         </AppText>
         {subtitle ? (

@@ -6,7 +6,12 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -20,6 +25,8 @@ interface ModalLayerProps {
   alignment: 'center' | 'flex-end';
   onDismiss: () => void;
   style: StyleProp<ViewStyle>;
+  /** Moves the panel down while the user drags it. */
+  dragOffsetPx?: SharedValue<number>;
   children: ReactNode;
 }
 
@@ -29,6 +36,7 @@ export function ModalLayer({
   alignment,
   onDismiss,
   style,
+  dragOffsetPx,
   children,
 }: ModalLayerProps): ReactNode {
   const { colors } = useTheme();
@@ -36,7 +44,9 @@ export function ModalLayer({
   const progress = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * ENTRY_OFFSET_PX }],
+    transform: [
+      { translateY: (1 - progress.get()) * ENTRY_OFFSET_PX + (dragOffsetPx?.get() ?? 0) },
+    ],
   }));
 
   useEffect(() => progress.set(withTiming(1, { duration: MOTION_DURATION_MS })), [progress]);
@@ -49,6 +59,7 @@ export function ModalLayer({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.fill, { justifyContent: alignment, paddingTop: insets.top + SPACING.xl }]}
       >
         <Pressable

@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/shared/Dialog';
 import { Toast } from '@/components/shared/Toast';
@@ -45,7 +45,18 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
           {content}
         </View>
       ))}
-      {toast && <Toast toast={toast} onHide={hideToast} />}
+      {/* Always mounted, because it only avoids a keyboard that opens after it mounts. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[StyleSheet.absoluteFill, styles.toastLayer, toast?.action && styles.interactive]}
+      >
+        {toast && <Toast toast={toast} onHide={hideToast} />}
+      </KeyboardAvoidingView>
     </OverlayContext>
   );
 }
+
+const styles = StyleSheet.create({
+  toastLayer: { justifyContent: 'flex-end', pointerEvents: 'none' },
+  interactive: { pointerEvents: 'box-none' },
+});

@@ -1,11 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/shared/FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/shared/ScreenHeader';
 import { useTheme } from '@/contexts/ThemeContext';
-import { SPACING } from '@/theme/metrics';
+import { FLOATING_SHADOW, RADIUS, SIZE, SPACING } from '@/theme/metrics';
+
+const FLOATING_CLEARANCE_PX = SIZE.control + 2 * SPACING.lg;
 
 export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -13,6 +16,8 @@ export interface ScreenProps extends ScreenHeaderProps {
   isScrollable?: boolean;
   /** The main action, pinned above the keyboard. */
   footer?: ReactNode;
+  /** Floats over the bottom right corner. The content scrolls clear of it. */
+  floatingButton?: ReactNode;
   refresh?: { isRunning: boolean; run: () => void };
 }
 
@@ -20,6 +25,7 @@ export function Screen({
   children,
   isScrollable = true,
   footer,
+  floatingButton,
   refresh,
   ...headerProps
 }: ScreenProps): ReactNode {
@@ -36,11 +42,11 @@ export function Screen({
     >
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[
             styles.content,
             !footer && { paddingBottom: SPACING.lg + bottomInset },
+            Boolean(floatingButton) && { paddingBottom: FLOATING_CLEARANCE_PX + bottomInset },
           ]}
           refreshControl={
             refresh && (
@@ -53,10 +59,15 @@ export function Screen({
           }
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
+      {floatingButton ? (
+        <View style={[styles.floating, { bottom: SPACING.lg + bottomInset }]}>
+          {floatingButton}
+        </View>
+      ) : null}
       {footer ? (
         <View
           style={[
@@ -78,6 +89,12 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  floating: {
+    position: 'absolute',
+    right: SPACING.lg,
+    borderRadius: RADIUS.control,
+    boxShadow: FLOATING_SHADOW,
+  },
   footer: {
     gap: SPACING.sm,
     paddingTop: SPACING.md,

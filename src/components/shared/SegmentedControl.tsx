@@ -73,7 +73,7 @@ export function SegmentedControl<const Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: RADIUS.control },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.control },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,11 +1,12 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/shared/AppText';
-import { IconButton } from '@/components/shared/IconButton';
+import { FormScrollView } from '@/components/shared/FormScrollView';
 import { ModalLayer } from '@/components/shared/ModalLayer';
+import { SheetHeader } from '@/components/shared/SheetHeader';
 import { OpenProjectContext } from '@/contexts/OpenProjectContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -59,32 +60,26 @@ function SheetPanel({
   isScrollable = true,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const dragOffsetPx = useSharedValue(0);
+  const contentStyle = [styles.content, Boolean(footer) && styles.contentAboveFooter];
 
   return (
     <ModalLayer
       label={title}
       alignment="flex-end"
       onDismiss={onClose}
+      dragOffsetPx={dragOffsetPx}
       style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
     >
-      <View style={styles.header}>
-        <AppText variant="title" role="heading" numberOfLines={2} style={styles.fill}>
-          {title}
-        </AppText>
-        <IconButton icon="close" label="Close" onPress={onClose} />
-      </View>
+      <SheetHeader title={title} dragOffsetPx={dragOffsetPx} onClose={onClose} />
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={contentStyle}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
-        <View style={[styles.content, styles.fill]}>{children}</View>
+        <View style={[contentStyle, styles.fill]}>{children}</View>
       )}
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
     </ModalLayer>
   );
 }
@@ -92,12 +87,7 @@ function SheetPanel({
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   fill: { flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
-    paddingVertical: SPACING.sm,
-  },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  contentAboveFooter: { paddingBottom: SPACING.sm },
+  footer: { paddingTop: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FieldLabel } from '@/components/shared/FieldLabel';
@@ -38,6 +38,17 @@ export function TextField(props: TextFieldProps): ReactNode {
   const restingBorderColor = isFocused ? colors.link : colors.border;
   const borderColor = error ? colors.danger : restingBorderColor;
 
+  // In a `Sheet`, `value` arrives one commit after the keystroke. Given the old value, TextInput
+  // would rewrite the native text, which moves the cursor and cancels autocorrect and composition.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- `typedText` must last one commit
+  useLayoutEffect(() => setTypedText(null), [typedText]);
+
+  function handleChangeText(text: string): void {
+    if (inputProps.value !== undefined) setTypedText(text);
+    inputProps.onChangeText?.(text);
+  }
+
   return (
     <View>
       {!isLabelHidden && <FieldLabel label={label} isRequired={isRequired} detail={labelDetail} />}
@@ -54,6 +65,8 @@ export function TextField(props: TextFieldProps): ReactNode {
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textMuted}
           {...inputProps}
+          value={typedText ?? inputProps.value}
+          onChangeText={handleChangeText}
           onFocus={(event) => {
             setIsFocused(true);
             inputProps.onFocus?.(event);

@@ -41,8 +41,7 @@ export function Toast({ toast, onHide }: { toast: ToastOptions; onHide: () => vo
       entering={FadeIn.duration(MOTION_DURATION_MS)}
       style={[
         styles.toast,
-        !action && styles.passThrough,
-        { backgroundColor: colors.headerChip, bottom: insets.bottom + BOTTOM_OFFSET_PX },
+        { backgroundColor: colors.headerChip, marginBottom: insets.bottom + BOTTOM_OFFSET_PX },
       ]}
     >
       <Icon
@@ -60,9 +59,7 @@ export function Toast({ toast, onHide }: { toast: ToastOptions; onHide: () => vo
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    marginHorizontal: SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -70,6 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     boxShadow: FLOATING_SHADOW,
   },
-  passThrough: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: 14 },
 });
