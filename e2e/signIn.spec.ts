@@ -13,7 +13,6 @@ test('acceptance 1: a new account starts with no projects', async ({ backend, la
   await app.getButton('Email me a code').click();
   await app.getField('Code').waitFor();
   await app.getField('Code').fill(await readSignInCode(backend, email));
-  await app.getButton('Sign in').click();
 
   await expect(app.getHeading('Create your first project')).toBeVisible();
   const { user } = await signInClient(backend, email);

@@ -2,12 +2,16 @@ import type { Member } from '@/types/api';
 import type { RecordInput } from '@/types/records';
 import type { MemoryServer } from '@dev/memoryServer/createMemoryServer';
 import type { StoredProject } from '@dev/memoryServer/state';
-import { signInClient, type TestMember } from '@dev/testing/clients';
+import { signInClient, type TestClient, type TestMember } from '@dev/testing/clients';
+
+export async function resetKey({ user }: TestClient): Promise<void> {
+  await user.account.resetKey(await user.account.prepareNewKey());
+}
 
 /** Signs in on a new device without the recovery key, and resets the account key there. */
 export async function resetKeyOnNewDevice(member: TestMember): Promise<TestMember> {
   const client = await signInClient(member.backend, member.email);
-  await client.user.account.resetKey();
+  await resetKey(client);
   await client.user.projects.refreshProjects();
   return { ...client, project: client.user.projects.getProject(member.project.id) };
 }

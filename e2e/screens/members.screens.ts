@@ -1,10 +1,12 @@
 import { addMonths } from 'date-fns';
+import { range } from 'es-toolkit';
 
 import { createDemoTeam } from '@dev/demo/seedDemo';
 import { resetKeyOnNewDevice } from '@dev/testing/accessClients';
 import {
   addMember,
   addUnapprovedMember,
+  buildAccess,
   changeAccess,
   createOwner,
   createUser,
@@ -61,6 +63,27 @@ test('invite and approval', async ({ backend, launchProject }) => {
   await app.getButton('Send invite').click();
   await app.page.getByRole('radio', { name: 'Assigned' }).click();
   await captureScreen(app, 'invite-member');
+});
+
+test('a long member list', async ({ backend, launchProject }) => {
+  const owner = await createOwner(backend);
+  await addMember(owner, {}, await createUser(backend, LONG_NAME));
+  for (const index of range(1, 11)) {
+    const email = `student-${index}@example.org`;
+    await owner.user.api.inviteMember(owner.project.id, { ...buildAccess(), email });
+  }
+  const app = await launchProject(owner);
+  await app.navigate('Members');
+  await app.getHeading('Pending invites · 10').waitFor();
+  await captureScreen(app, 'members-long-list');
+
+  await app.getField('Search by name or email').fill('zebra');
+  await captureScreen(app, 'members-no-matches');
+
+  await app.setDeviceState({ isAirplaneMode: true });
+  await app.navigate('AccessLog');
+  await app.getButton('Try again').waitFor();
+  await captureScreen(app, 'access-log-error');
 });
 
 test('members for a limited Editor', async ({ backend, launchProject }) => {

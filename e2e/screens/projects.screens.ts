@@ -1,22 +1,44 @@
+import { noop } from 'es-toolkit';
+
 import { createDemoTeam, seedDemo } from '@dev/demo/seedDemo';
 import { TEST_LOGINS, TEST_PASSWORD } from '@dev/demo/testLogins';
 import {
   addMember,
+  addUnapprovedMember,
   buildAccess,
   createOwner,
   createUser,
   generateEmail,
   removeMember,
 } from '@dev/testing/clients';
+import { readSignInCode } from '@dev/testing/mailbox';
 
+import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+
+const LONG_NAME =
+  'Goulburn Valley and Murray River Queensland fruit fly surveillance, summer 2027.';
+
+/** Leaves requests to `urlPattern` unanswered. After the returned function is called, they fail. */
+async function holdRequests({ page }: AppPage, urlPattern: string): Promise<() => void> {
+  let failRequests = noop;
+  const failure = new Promise<void>((resolve) => {
+    failRequests = resolve;
+  });
+  await page.route(urlPattern, (route) => failure.then(() => route.abort()));
+  return failRequests;
+}
 
 test('sign in', async ({ launchApp }) => {
   const app = await launchApp();
   await app.getHeading('Sign in').waitFor();
   await captureScreen(app, 'sign-in');
 
+  await app.getButton('Settings').click();
+  await captureScreen(app, 'settings-signed-out');
+
+  await app.getButton('Back').click();
   await app.getField('Email').fill(generateEmail());
   await app.getButton('Email me a code').click();
   await app.getField('Code').fill('12');
@@ -53,6 +75,50 @@ test('projects of a new user', async ({ backend, launchApp }) => {
 
   await app.getButton('Decline').click();
   await captureScreen(app, 'projects-decline-dialog');
+});
+
+test('projects before the first load', async ({ backend, launchApp }) => {
+  const email = generateEmail();
+  const app = await launchApp();
+  const failRequests = await holdRequests(app, '**/projects');
+  await app.getField('Email').fill(email);
+  await app.getButton('Email me a code').click();
+  await app.getField('Code').waitFor();
+  await app.getField('Code').fill(await readSignInCode(backend, email));
+  await app.getHeading('Projects').waitFor();
+  await captureScreen(app, 'projects-loading');
+
+  failRequests();
+  await app.getButton('Try again').waitFor();
+  await captureScreen(app, 'projects-error');
+});
+
+test('first download of a project with a long name', async ({ backend, launchProject }) => {
+  const owner = await createOwner(backend, { name: LONG_NAME });
+  const editor = await addUnapprovedMember(owner, {
+    sampleScope: 'own',
+    expiresAt: '2099-03-31T00:00:00Z',
+  });
+  const app = await launchProject(editor);
+  const failRequests = await holdRequests(app, '**/changes?*');
+  await owner.project.approveMember(editor.user.getOwnMemberKey());
+  await app.getText('Downloading for offline use.').waitFor();
+  await captureScreen(app, 'first-download');
+
+  failRequests();
+  await app.getButton('Try again').waitFor();
+  await captureScreen(app, 'first-download-error');
+
+  await app.setDeviceState({ isAirplaneMode: true });
+  await captureScreen(app, 'first-download-offline');
+
+  await app.page.unrouteAll();
+  await app.setDeviceState({ isAirplaneMode: false });
+  await app.openTab('Project');
+  await captureScreen(app, 'project-tab-limited');
+
+  await app.getButton('Back').click();
+  await captureScreen(app, 'projects-long-name');
 });
 
 test('access ended', async ({ backend, launchProject }) => {

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { ConnectionBanner } from '@/components/account/ConnectionBanner';
 import { DisplayNameForm } from '@/components/account/DisplayNameForm';
 import { SaveRecoveryKeyScreen } from '@/components/account/SaveRecoveryKeyScreen';
 import { ScreenIntro } from '@/components/account/ScreenIntro';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { Screen } from '@/components/shared/Screen';
 import { useUser } from '@/contexts/UserSessionContext';
 import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation';
@@ -23,7 +23,7 @@ export function AccountSetupScreen(): ReactNode {
     if (!invite) return navigation.replace('NewProject');
 
     await projects.acceptInvite(invite);
-    navigation.replace('Project', { projectId: invite.projectId });
+    if (navigation.isFocused()) navigation.replace('Project', { projectId: invite.projectId });
   }
 
   if (isNameSaved && key) {

@@ -53,11 +53,11 @@ describe('an Owner who reset their key', () => {
     expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
   });
 
-  it('can delete the project', async () => {
+  it('can delete the project without knowing its name', async () => {
     await renderProject(await resetKeyOnNewDevice(await createOwner(createMemoryServer())));
     await pressButton('Delete project');
 
-    await fillField('Type the project name', 'Encrypted project');
+    await fillField('Type delete', 'Delete');
     await pressButton('Delete for everyone');
 
     expect(await screen.findByText('Create your first project')).toBeOnTheScreen();

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { ConnectionBanner } from '@/components/account/ConnectionBanner';
 import { EarlierKeyRow } from '@/components/account/EarlierKeyRow';
 import { OwnKeyFingerprint } from '@/components/account/KeyFingerprint';
 import { ScreenIntro } from '@/components/account/ScreenIntro';
@@ -9,6 +8,7 @@ import { ApproverList } from '@/components/member/ApproverList';
 import { DeleteProjectSheet } from '@/components/project/DeleteProjectSheet';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { Screen } from '@/components/shared/Screen';

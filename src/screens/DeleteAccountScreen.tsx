@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { ConnectionBanner } from '@/components/account/ConnectionBanner';
 import { ScreenIntro } from '@/components/account/ScreenIntro';
 import { ProjectCard } from '@/components/project/ProjectCard';
 import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { Screen } from '@/components/shared/Screen';
 import { SectionTitle } from '@/components/shared/SectionTitle';
 import { useOverlays } from '@/contexts/OverlayContext';
@@ -41,6 +41,13 @@ export function DeleteAccountScreen(): ReactNode {
     });
     if (isConfirmed) await auth.deleteAccount(user);
   });
+
+  function openProject(projectId: string): void {
+    // Settings can be above an open project, and only one project may be open at a time.
+    navigation.reset({
+      routes: [{ name: 'Projects' }, { name: 'Project', params: { projectId } }],
+    });
+  }
 
   return (
     <Screen
@@ -80,7 +87,7 @@ export function DeleteAccountScreen(): ReactNode {
             <ProjectCard
               key={project.id}
               project={project}
-              onPress={() => navigation.navigate('Project', { projectId: project.id })}
+              onPress={() => openProject(project.id)}
             />
           ))}
         </>

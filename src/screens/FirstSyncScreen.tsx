@@ -50,7 +50,11 @@ function DownloadState(): ReactNode {
         tone="info"
         icon="cloud-download"
         title="Downloading for offline use."
-        message={`${formatCount(pulledCount, 'record')} so far.`}
+        message={
+          pulledCount > 0
+            ? `${formatCount(pulledCount, 'record')} so far.`
+            : 'It carries on if you go back.'
+        }
       />
       <ListSkeleton rowCount={6} />
     </>

@@ -1,13 +1,13 @@
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
-import { ConnectionBanner } from '@/components/account/ConnectionBanner';
+import { EmailField } from '@/components/account/EmailField';
 import { AccessFields } from '@/components/member/AccessFields';
 import { ManagersOnlyScreen } from '@/components/member/ManagersOnlyScreen';
 import { Button } from '@/components/shared/Button';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { FieldMessage } from '@/components/shared/FieldMessage';
 import { Screen } from '@/components/shared/Screen';
-import { TextField } from '@/components/shared/TextField';
 import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -43,7 +43,7 @@ function InviteForm(): ReactNode {
     await sendInvite(project, email, access);
     showToast({ message: `Invite sent to ${email}` });
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -65,16 +65,11 @@ function InviteForm(): ReactNode {
       }
     >
       <ConnectionBanner message="Sending an invite needs a connection." />
-      <TextField
+      <EmailField
         {...form.getTextProps('email')}
-        label="Email"
         hint="Once they join, you approve them to share the project’s key."
-        icon="mail-outline"
         placeholder="name@example.org"
-        inputMode="email"
         autoComplete="off"
-        autoCapitalize="none"
-        autoCorrect={false}
       />
       <AccessFields access={access} onChange={setAccess} />
     </Screen>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import { getKeyFingerprint } from '@/services/crypto/accountKey';
 import { sendInvite } from '@/services/members/memberChanges';
@@ -63,6 +64,31 @@ it('marks the user’s own role among the roles', async () => {
   await pressButton('What each role can do');
 
   expect(await screen.findByText('Your role')).toBeOnTheScreen();
+});
+
+describe('a list of 500', () => {
+  async function renderLongList(): Promise<void> {
+    const owner = await createOwner(createMemoryServer());
+    for (const index of range(1, 500)) {
+      const email = `student-${index}@example.org`;
+      await owner.user.api.inviteMember(owner.project.id, { ...buildAccess(), email });
+    }
+    await renderMembers(owner);
+  }
+
+  it('does not render the rows that are far off screen', async () => {
+    await renderLongList();
+
+    expect(screen.getAllByText(/^student-/).length).toBeLessThan(50);
+  });
+
+  it('finds its last entry by search', async () => {
+    await renderLongList();
+
+    await fillField('Search by name or email', 'student-499');
+
+    expect(await screen.findByText('student-499@example.org')).toBeOnTheScreen();
+  });
 });
 
 describe('approval', () => {

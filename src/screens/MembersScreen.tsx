@@ -1,32 +1,32 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { ConnectionBanner } from '@/components/account/ConnectionBanner';
-import { LeaveProjectRow } from '@/components/member/LeaveProjectRow';
 import { MemberSections } from '@/components/member/MemberSections';
+import { TeamLinks } from '@/components/member/TeamLinks';
 import { LimitedViewBanner } from '@/components/project/LimitedViewBanner';
+import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { ErrorState } from '@/components/shared/ErrorState';
-import { ListGroup } from '@/components/shared/ListGroup';
-import { ListRow } from '@/components/shared/ListRow';
 import { ListSkeleton } from '@/components/shared/ListSkeleton';
 import { Screen } from '@/components/shared/Screen';
-import { useOpenProject } from '@/contexts/OpenProjectContext';
-import { useAction } from '@/hooks/useAction';
+import { SearchField } from '@/components/shared/SearchField';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMembers } from '@/hooks/useMembers';
-import { usePermission, useProjectName, useProjectSummary } from '@/hooks/useProjectSummary';
+import { usePermission, useProjectName } from '@/hooks/useProjectSummary';
 import { formatCount } from '@/utils/formatNumber';
+
+/** A longer list gets a search field, and the links move above it to stay within reach. */
+const MAX_SHORT_LIST_LENGTH = 10;
 
 export function MembersScreen(): ReactNode {
   const navigation = useAppNavigation();
   const projectName = useProjectName();
-  const { membership } = useProjectSummary();
   const canManage = usePermission('manageMembers');
   const isOnline = useIsOnline();
   const { groups, error, refetchMembers } = useMembers();
-  const refresh = useAction(useOpenProject().refreshMembers);
+  const [query, setQuery] = useState('');
 
   if (!groups) {
     return (
@@ -40,11 +40,14 @@ export function MembersScreen(): ReactNode {
     );
   }
 
+  const hasSearch =
+    query !== '' || groups.team.length + groups.invites.length > MAX_SHORT_LIST_LENGTH;
+
   return (
     <Screen
       title="Members"
       subtitle={projectName}
-      refresh={refresh}
+      isScrollable={false}
       footer={
         canManage && (
           <Button
@@ -56,31 +59,39 @@ export function MembersScreen(): ReactNode {
         )
       }
     >
-      <ConnectionBanner message="Changes need a connection." />
-      <LimitedViewBanner />
-      <MemberSections groups={groups} />
-      <ListGroup>
-        <ListRow
-          icon="rule"
-          title="What each role can do"
-          onPress={() => navigation.navigate('Roles')}
-        />
-        {canManage && (
-          <ListRow
-            icon="history"
-            title="Access log"
-            onPress={() => navigation.navigate('AccessLog')}
-          />
-        )}
-        {membership.role !== 'owner' && <LeaveProjectRow />}
-      </ListGroup>
-      {groups.approved.length > 0 && (
-        <Banner
-          tone="success"
-          icon="lock"
-          message={`End-to-end encrypted. Only ${formatCount(groups.approved.length, 'person holds', 'people hold')} the key to this project.`}
-        />
-      )}
+      <MemberSections
+        groups={groups}
+        query={query}
+        header={
+          <>
+            <ConnectionBanner message="Changes need a connection." />
+            <LimitedViewBanner />
+            {hasSearch && (
+              <SearchField label="Search by name or email" value={query} onChangeText={setQuery} />
+            )}
+            {hasSearch && query === '' && <TeamLinks />}
+          </>
+        }
+        footer={
+          query === '' && (
+            <>
+              {!canManage && (
+                <AppText variant="caption" color="textMuted">
+                  Only the Owner and Admins can change the team.
+                </AppText>
+              )}
+              {!hasSearch && <TeamLinks />}
+              {groups.approved.length > 0 && (
+                <Banner
+                  tone="success"
+                  icon="lock"
+                  message={`End-to-end encrypted. Only ${formatCount(groups.approved.length, 'person holds', 'people hold')} the key to this project.`}
+                />
+              )}
+            </>
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -1,24 +1,26 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import type { FakeDeviceState } from '@dev/fakes/device';
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { createUser } from '@dev/testing/clients';
 import { renderSignedIn } from '@dev/testing/renderApp';
+import { fillField, pressButton, selectOption } from '@dev/testing/screenActions';
 
-async function openNewProject(deviceState) {
+async function openNewProject(deviceState?: Partial<FakeDeviceState>) {
   const app = await renderSignedIn(await createUser(createMemoryServer()), deviceState);
   await app.navigate('NewProject');
   return app;
 }
 
-async function submitName(name) {
-  await userEvent.paste(screen.getByLabelText('Project name'), name);
-  await userEvent.press(screen.getByRole('button', { name: 'Create project' }));
+async function submitName(name: string): Promise<void> {
+  await fillField('Project name', name);
+  await pressButton('Create project');
 }
 
 it('creates a project with the fields of the chosen starting point', async () => {
   const { services } = await openNewProject();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Soil' }));
+  await selectOption('Start from', 'Soil');
   await submitName('Cores');
 
   await screen.findByRole('tab', { name: 'Map' });
@@ -44,4 +46,13 @@ it('keeps the input when the server is unreachable', async () => {
 
   expect(await screen.findByText(/Cannot reach the server/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Project name')).toHaveDisplayValue('Cores');
+});
+
+it('can finish reordering after the fields are replaced by none', async () => {
+  await openNewProject();
+  await pressButton('Reorder');
+
+  await selectOption('Start from', 'Blank');
+
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
 });

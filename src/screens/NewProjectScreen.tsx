@@ -5,6 +5,7 @@ import { TemplatePicker } from '@/components/field/TemplatePicker';
 import { ProjectFormFields } from '@/components/project/ProjectFormFields';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { Screen } from '@/components/shared/Screen';
 import { SectionTitle } from '@/components/shared/SectionTitle';
 import { useOverlays } from '@/contexts/OverlayContext';
@@ -13,7 +14,6 @@ import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useForm } from '@/hooks/useForm';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { generateId } from '@/services/crypto/primitives';
 import { buildTemplateFields, type TemplateName } from '@/services/fields/templates';
 import { PROJECT_SCHEMA } from '@/services/projects/projectForm';
@@ -24,7 +24,6 @@ export function NewProjectScreen(): ReactNode {
   const { projects, adapters } = useUser();
   const { requestConfirmation } = useOverlays();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
 
   const buildTemplate = (name: TemplateName) => ({
     name,
@@ -43,7 +42,8 @@ export function NewProjectScreen(): ReactNode {
     onSubmit: async (values) => {
       const project = await projects.createProject(values);
       allowLeaving();
-      navigation.replace('Project', { projectId: project.id });
+      // After the user has left, `replace` would remove the Projects screen.
+      if (navigation.isFocused()) navigation.replace('Project', { projectId: project.id });
     },
   });
   const { allowLeaving } = useDiscardGuard(form.isDirty);
@@ -81,14 +81,7 @@ export function NewProjectScreen(): ReactNode {
         </>
       }
     >
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="wifi-off"
-          title="You’re offline."
-          message="Creating a project needs a connection."
-        />
-      )}
+      <ConnectionBanner message="Creating a project needs a connection." />
       <ProjectFormFields form={form} savedFields={[]}>
         <SectionTitle title="Start from" />
         <TemplatePicker value={template.name} onChange={changeTemplate.run} />

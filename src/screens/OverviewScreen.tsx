@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { ApprovalBanner } from '@/components/member/ApprovalBanner';
 import { OfflineAreasRow } from '@/components/offline/OfflineAreasRow';
+import { EndDateBanner } from '@/components/project/EndDateBanner';
 import { LimitedViewBanner } from '@/components/project/LimitedViewBanner';
 import { ProjectStatsCard } from '@/components/project/ProjectStatsCard';
 import { ProjectTabScreen } from '@/components/project/ProjectTabScreen';
@@ -27,6 +28,7 @@ export function OverviewScreen(): ReactNode {
     <ProjectTabScreen>
       <ApprovalBanner />
       <LimitedViewBanner />
+      <EndDateBanner />
       <ProjectStatsCard />
       <ListGroup>
         <ListRow
@@ -47,7 +49,7 @@ export function OverviewScreen(): ReactNode {
         <ListRow
           icon="pentagon"
           title="Shapes"
-          subtitle={`${formatNumber(shapeCount)} saved`}
+          subtitle={shapeCount > 0 ? `${formatNumber(shapeCount)} saved` : 'None saved yet'}
           onPress={() => navigation.navigate('Shapes')}
         />
       </ListGroup>

@@ -1,9 +1,16 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset, buildField, buildSample } from '@dev/testing/builders';
-import { addMember, createOwner, saveAndSync, syncMember } from '@dev/testing/clients';
+import {
+  addMember,
+  createOwner,
+  saveAndSync,
+  syncMember,
+  type TestMember,
+} from '@dev/testing/clients';
 import { renderProject } from '@dev/testing/renderApp';
+import { fillField, pressButton, selectOption } from '@dev/testing/screenActions';
 
 const count = buildField({ label: 'Count' });
 const notes = buildField({ label: 'Notes', type: 'text', sortIndex: 1 });
@@ -11,9 +18,8 @@ const asset = buildAsset();
 
 const createFixtureOwner = () =>
   createOwner(createMemoryServer(), { name: 'Traps', fields: [count, notes], records: [asset] });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
-async function openSettings(member) {
+async function openSettings(member: TestMember) {
   const app = await renderProject(member);
   await app.navigate('ProjectSettings');
   return app;
@@ -38,7 +44,7 @@ it('keeps the key of a renamed field', async () => {
   const { project } = await openSettings(await createFixtureOwner());
 
   await pressButton(/^Count/);
-  fireEvent.changeText(screen.getByLabelText('Field name'), 'Males');
+  await fillField('Field name', 'Males');
   await pressButton('Done');
   await saveChanges();
 
@@ -68,8 +74,9 @@ it('does not revert a rename that a teammate made while the form was open', asyn
   await act(() =>
     saveAndSync(owner, [{ ...owner.project.records.findSettings(), name: 'Renamed' }]),
   );
+  await waitFor(() => expect(project.records.findSettings().name).toBe('Renamed'));
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Blue' }));
+  await selectOption('Default marker colour', 'Blue');
   await saveChanges();
 
   expect(project.records.findSettings()).toMatchObject({
@@ -78,9 +85,19 @@ it('does not revert a rename that a teammate made while the form was open', asyn
   });
 });
 
+it('shows a new name in the header while offline', async () => {
+  const app = await openSettings(await createFixtureOwner());
+  await app.setDeviceState({ isAirplaneMode: true });
+
+  await fillField('Project name', 'Lure traps');
+  await saveChanges();
+
+  expect(await screen.findByRole('heading', { name: 'Lure traps' })).toBeOnTheScreen();
+});
+
 it('asks before discarding an edit', async () => {
   await openSettings(await createFixtureOwner());
-  await userEvent.press(screen.getByRole('radio', { name: 'Blue' }));
+  await selectOption('Default marker colour', 'Blue');
 
   await pressButton('Back');
 
@@ -98,7 +115,7 @@ it('disables deletion until the name matches', async () => {
   await openSettings(await createFixtureOwner());
 
   await pressButton('Delete project');
-  fireEvent.changeText(screen.getByLabelText('Type the project name'), 'Trap');
+  await fillField('Type the project name', 'Trap');
 
   expect(screen.getByRole('button', { name: 'Delete for everyone' })).toBeDisabled();
 });
@@ -107,7 +124,7 @@ it('deletes the project once its name is typed', async () => {
   await openSettings(await createFixtureOwner());
 
   await pressButton('Delete project');
-  fireEvent.changeText(screen.getByLabelText('Type the project name'), 'Traps');
+  await fillField('Type the project name', 'Traps');
   await pressButton('Delete for everyone');
 
   expect(await screen.findByText('Create your first project')).toBeOnTheScreen();

@@ -17,6 +17,7 @@ import {
   PROJECT_SCHEMA,
   readProjectValues,
 } from '@/services/projects/projectForm';
+import { runInBackground } from '@/utils/errors';
 
 export function ProjectSettingsScreen(): ReactNode {
   const project = useOpenProject();
@@ -35,6 +36,8 @@ export function ProjectSettingsScreen(): ReactNode {
       await project.saveRecords(
         buildProjectChanges({ projectId: project.id, initialValues, values }, project.records),
       );
+      // Headers read the name from the summary, which otherwise changes only after a sync.
+      runInBackground(project.updateSummary());
       allowLeaving();
       navigation.goBack();
       showToast({ message: 'Project settings saved' });
@@ -67,7 +70,9 @@ export function ProjectSettingsScreen(): ReactNode {
           icon="lock"
           title="For Owners and Admins"
           message="Your role does not allow changing this project’s settings."
-        />
+        >
+          <Button label="Back to the project" onPress={() => navigation.goBack()} />
+        </EmptyState>
       )}
       {canDelete && (
         <Button

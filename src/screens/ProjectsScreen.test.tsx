@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset } from '@dev/testing/builders';
 import { addMember, buildAccess, createOwner, createUser } from '@dev/testing/clients';
 import { renderApp, renderSignedIn } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/screenActions';
 
 it('lists a project with the role and the asset count', async () => {
   const owner = await createOwner(createMemoryServer(), {
@@ -26,6 +27,14 @@ it('lists the stored projects when the app starts offline', async () => {
   expect(await screen.findByText('Soil plots')).toBeOnTheScreen();
 });
 
+it('asks for a connection when the app starts offline before the first load', async () => {
+  const { backend, disk } = await createUser(createMemoryServer());
+
+  await renderApp(backend, { isAirplaneMode: true }, disk);
+
+  expect(await screen.findByText(/Connect once to load your projects/)).toBeOnTheScreen();
+});
+
 it('offers a retry when the first load fails', async () => {
   const server = createMemoryServer();
   const { disk } = await createUser(server);
@@ -42,7 +51,7 @@ it('makes the user a member when they join from an invitation', async () => {
   await owner.user.api.inviteMember(owner.project.id, { ...buildAccess(), email: invitee.email });
   await renderSignedIn(invitee);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Join project' }));
+  await pressButton('Join project');
 
   await screen.findAllByText('Waiting for approval');
   expect((await invitee.user.api.listProjects()).projects).toHaveLength(1);

@@ -7,6 +7,7 @@ import { ProjectCard } from '@/components/project/ProjectCard';
 import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { ErrorState } from '@/components/shared/ErrorState';
 import { ListSkeleton } from '@/components/shared/ListSkeleton';
@@ -28,6 +29,7 @@ export function ProjectsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const { projects, invites, isLoaded, error } = useStore(user.projects.state);
+  const { email } = useStore(user.account.profile.store);
   const refresh = useAction(user.projects.refreshProjects);
   const isEmpty = projects.length === 0 && invites.length === 0;
 
@@ -58,28 +60,13 @@ export function ProjectsScreen(): ReactNode {
         { icon: 'settings', label: 'Settings', onPress: () => navigation.navigate('Settings') },
       ]}
       refresh={refresh}
-      footer={!isEmpty && newProjectButton}
+      floatingButton={!isEmpty && newProjectButton}
     >
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="wifi-off"
-          title="You’re offline."
-          message="Projects on this phone still work."
-        />
-      )}
+      {isLoaded && <ConnectionBanner message="Projects on this phone still work." />}
       {isOnline && isLoaded && error && (
         <Banner tone="warning" icon="cloud-off" message={getErrorMessage(error)} />
       )}
-      {!isLoaded && error && (
-        <ErrorState
-          title="Could not load your projects"
-          error={error}
-          onRetry={refresh.run}
-          isRetrying={refresh.isRunning}
-        />
-      )}
-      {!isLoaded && !error && <ListSkeleton />}
+      {!isLoaded && <FirstLoadState />}
 
       {isLoaded && isEmpty && (
         <EmptyState
@@ -88,7 +75,7 @@ export function ProjectsScreen(): ReactNode {
         >
           {newProjectButton}
           <AppText variant="caption" color="textMuted" isCentered>
-            Invited by a teammate? The project will appear here.
+            Joining a team? Invitations to {email} appear here.
           </AppText>
         </EmptyState>
       )}
@@ -105,5 +92,33 @@ export function ProjectsScreen(): ReactNode {
         <InviteCard key={invite.id} invite={invite} />
       ))}
     </Screen>
+  );
+}
+
+function FirstLoadState(): ReactNode {
+  const { projects } = useUser();
+  const error = useStore(projects.state, (state) => state.error);
+  const retry = useAction(() => projects.refreshIfOnline());
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="wifi-off"
+        tone="warning"
+        title="You’re offline"
+        message="Connect once to load your projects. After that they work with no signal."
+      />
+    );
+  }
+  if (!error) return <ListSkeleton />;
+
+  return (
+    <ErrorState
+      title="Could not load your projects"
+      error={error}
+      onRetry={retry.run}
+      isRetrying={retry.isRunning}
+    />
   );
 }

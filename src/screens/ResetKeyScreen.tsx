@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { ConnectionBanner } from '@/components/account/ConnectionBanner';
 import { SaveRecoveryKeyScreen } from '@/components/account/SaveRecoveryKeyScreen';
 import { ScreenIntro } from '@/components/account/ScreenIntro';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { Screen } from '@/components/shared/Screen';
@@ -27,8 +27,8 @@ export function ResetKeyScreen(): ReactNode {
   const [newKey, setNewKey] = useState<AccountKey | null>(null);
   const prepare = useAction(async () => setNewKey(await account.prepareNewKey()));
 
-  async function handleReset(): Promise<void> {
-    await account.resetKey();
+  async function handleReset(savedKey: AccountKey): Promise<void> {
+    await account.resetKey(savedKey);
     await projects.refreshIfOnline();
     showToast({ message: 'Your key was reset' });
     // Unlocking replaces the whole stack, so only an unlocked device navigates.
@@ -43,7 +43,7 @@ export function ResetKeyScreen(): ReactNode {
         onBack={() => setNewKey(null)}
         recoveryKey={newKey.recoveryKey}
         submitLabel="Reset my key"
-        onSubmit={handleReset}
+        onSubmit={() => handleReset(newKey)}
       />
     );
   }

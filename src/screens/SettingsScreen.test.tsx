@@ -4,7 +4,7 @@ import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { queueOffline } from '@dev/testing/accessClients';
 import { buildAsset } from '@dev/testing/builders';
 import { createOwner, createUser, getRecoveryKey, type TestClient } from '@dev/testing/clients';
-import { renderApp, renderSignedIn, type RenderedApp } from '@dev/testing/renderApp';
+import { renderApp, renderProject, renderSignedIn, type RenderedApp } from '@dev/testing/renderApp';
 import { fillField, pressButton, selectOption } from '@dev/testing/screenActions';
 
 async function renderSettings(client: TestClient): Promise<RenderedApp> {
@@ -122,4 +122,14 @@ it('does not let an Owner delete their account', async () => {
   await pressButton('Delete account');
 
   expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
+
+it('closes the open project before it opens one to hand over', async () => {
+  const app = await renderProject(await createOwner(createMemoryServer(), { name: 'Soil plots' }));
+  await app.navigate('DeleteAccount');
+
+  await pressButton(/Soil plots/);
+
+  await screen.findByRole('tab', { name: 'Map' });
+  expect(screen.getAllByRole('tab', { name: 'Map', includeHiddenElements: true })).toHaveLength(1);
 });

@@ -1,14 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { createUser } from '@dev/testing/clients';
 import { readSignInCode } from '@dev/testing/mailbox';
 import { renderApp } from '@dev/testing/renderApp';
+import { fillField, pressButton } from '@dev/testing/screenActions';
 
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
-const fillField = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
-
-async function requestCode(email) {
+async function requestCode(email: string): Promise<void> {
   await fillField('Email', email);
   await pressButton('Email me a code');
 }
@@ -19,7 +17,6 @@ it('signs in with the emailed code, whatever the case and spacing of the email',
 
   await requestCode(' Maya@Example.org ');
   await fillField('Code', await readSignInCode(server, 'maya@example.org'));
-  await pressButton('Sign in');
 
   expect(await screen.findByText('Create your first project')).toBeOnTheScreen();
 });
@@ -53,7 +50,6 @@ it('explains an expired code', async () => {
   server.state.signInCodes.clear();
 
   await fillField('Code', '123456');
-  await pressButton('Sign in');
 
   expect(await screen.findByText(/code is wrong or has expired/)).toBeOnTheScreen();
 });
@@ -66,4 +62,17 @@ it('says so when email cannot be sent', async () => {
   await requestCode('maya@example.org');
 
   expect(await screen.findByText(/cannot send email right now/)).toBeOnTheScreen();
+});
+
+it('clears a password error when the user switches to a code', async () => {
+  await renderApp(createMemoryServer());
+  await pressButton('Use a password instead');
+  await fillField('Email', 'maya@example.org');
+  await fillField('Password', 'wrong password');
+  await pressButton('Sign in');
+  await screen.findByText(/do not match/);
+
+  await pressButton('Email me a code instead');
+
+  expect(screen.queryByText(/do not match/)).toBeNull();
 });

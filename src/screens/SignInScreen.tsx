@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CodeForm } from '@/components/auth/CodeForm';
 import { CredentialsForm } from '@/components/auth/CredentialsForm';
 import { SignInHero } from '@/components/auth/SignInHero';
 import { AppText } from '@/components/shared/AppText';
+import { FormScrollView } from '@/components/shared/FormScrollView';
 import { Icon } from '@/components/shared/Icon';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -22,11 +23,9 @@ export function SignInScreen(): ReactNode {
       behavior="padding"
       style={[styles.screen, { backgroundColor: colors.background }]}
     >
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      {/* Keeps the light panel from scrolling under the light status bar. */}
+      <View style={{ height: insets.top, backgroundColor: colors.header }} />
+      <FormScrollView bounces={false} contentContainerStyle={styles.content}>
         <SignInHero onOpenSettings={() => navigation.navigate('Settings')} />
         <View
           style={[
@@ -49,7 +48,7 @@ export function SignInScreen(): ReactNode {
             </AppText>
           </View>
         </View>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
+import { resetKey } from '@dev/testing/accessClients';
 import { createOwner, createUser, getRecoveryKey, signInClient } from '@dev/testing/clients';
 import { renderApp } from '@dev/testing/renderApp';
 import { fillField, pressButton } from '@dev/testing/screenActions';
@@ -43,7 +44,7 @@ it('opens Projects, awaiting approval, after a reset', async () => {
 it('returns to Sign In if the key was reset on another device', async () => {
   const client = await createUser(createMemoryServer());
   const { disk } = await signInClient(client.backend, client.email);
-  await client.user.account.resetKey();
+  await resetKey(client);
 
   await renderApp(client.backend, {}, disk);
 

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
@@ -10,6 +11,7 @@ import { useOverlays } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAction } from '@/hooks/useAction';
 import { useForm } from '@/hooks/useForm';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { CODE_SIGN_IN_SCHEMA } from '@/services/validation/accountSchemas';
 
 interface CodeFormProps {
@@ -20,6 +22,7 @@ interface CodeFormProps {
 export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
   const { auth } = useServices();
   const { showToast } = useOverlays();
+  useHardwareBack(onChangeEmail, useIsFocused());
 
   const form = useForm({
     initialValues: { code: '' },
@@ -30,6 +33,13 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
     await auth.requestCode(email);
     showToast({ message: 'New code sent' });
   });
+
+  // The number pad of iOS has no return key, so a complete code submits itself.
+  const submitCode = useEffectEvent(form.submit);
+  const typedCode = form.values.code;
+  useEffect(() => {
+    if (!CODE_SIGN_IN_SCHEMA.validate({ code: typedCode }).error) submitCode();
+  }, [typedCode]);
 
   return (
     <>

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { EmailField } from '@/components/account/EmailField';
+import { PasswordField } from '@/components/account/PasswordField';
 import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
-import { TextField } from '@/components/shared/TextField';
 import { useServices } from '@/contexts/ServicesContext';
 import { useForm } from '@/hooks/useForm';
 import { CODE_REQUEST_SCHEMA, PASSWORD_SIGN_IN_SCHEMA } from '@/services/validation/accountSchemas';
@@ -32,6 +33,11 @@ export function CredentialsForm({ initialEmail, onCodeSent }: CredentialsFormPro
     },
   });
 
+  function handleSwitchMethod(): void {
+    setUsesPassword(!usesPassword);
+    form.setValue('password', '');
+  }
+
   return (
     <>
       <AppText variant="headline" role="heading">
@@ -49,25 +55,17 @@ export function CredentialsForm({ initialEmail, onCodeSent }: CredentialsFormPro
           message="Your unsynced work is safe on this phone. Sign in to carry on."
         />
       )}
-      <TextField
+      <EmailField
         {...form.getTextProps('email')}
-        label="Email"
-        icon="mail-outline"
         placeholder="you@example.org"
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         onSubmitEditing={form.submit}
       />
       {usesPassword && (
-        <TextField
+        <PasswordField
           {...form.getTextProps('password')}
           label="Password"
-          icon="lock-outline"
-          secureTextEntry
           autoComplete="current-password"
-          autoCapitalize="none"
           onSubmitEditing={form.submit}
         />
       )}
@@ -80,7 +78,7 @@ export function CredentialsForm({ initialEmail, onCodeSent }: CredentialsFormPro
       <Button
         variant="link"
         label={usesPassword ? 'Email me a code instead' : 'Use a password instead'}
-        onPress={() => setUsesPassword(!usesPassword)}
+        onPress={handleSwitchMethod}
       />
     </>
   );

@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import backgroundImage from '@/assets/images/sign-in-background.jpg';
@@ -9,32 +8,24 @@ import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
 import { Logo } from '@/components/shared/Logo';
 import { useTheme } from '@/contexts/ThemeContext';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING } from '@/theme/metrics';
 
 const HEIGHT_FRACTION = 0.4;
 
 export function SignInHero({ onOpenSettings }: { onOpenSettings: () => void }): ReactNode {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
 
   return (
     <View
-      style={[
-        styles.hero,
-        {
-          minHeight: height * HEIGHT_FRACTION,
-          paddingTop: insets.top,
-          backgroundColor: colors.header,
-        },
-      ]}
+      style={[styles.hero, { minHeight: height * HEIGHT_FRACTION, backgroundColor: colors.header }]}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Image source={backgroundImage} contentFit="cover" style={StyleSheet.absoluteFill} />
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Defs>
             <LinearGradient id="shade" x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.header} stopOpacity={0.7} />
+              <Stop offset="0" stopColor={colors.header} />
               <Stop offset="0.25" stopColor={colors.header} stopOpacity={0.1} />
               <Stop offset="0.6" stopColor={colors.header} stopOpacity={0.7} />
               <Stop offset="0.9" stopColor={colors.header} stopOpacity={0.95} />
@@ -49,11 +40,13 @@ export function SignInHero({ onOpenSettings }: { onOpenSettings: () => void }): 
       <View style={styles.brand}>
         <View style={styles.name}>
           <Logo size={48} />
-          <AppText variant="readout" color="onHeader">
+          <AppText variant="readout" color="onHeader" allowFontScaling={false}>
             Quadrat
           </AppText>
         </View>
-        <AppText color="onHeaderMuted">Map it, sample it, share it. Even with no signal.</AppText>
+        <AppText color="onHeaderMuted" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          Map it, sample it, share it. Even with no signal.
+        </AppText>
       </View>
     </View>
   );

@@ -50,7 +50,7 @@ export function FieldListEditor({
       <SectionTitle
         title="Sample fields"
         action={
-          activeFields.length > 1
+          isReordering || activeFields.length > 1
             ? {
                 label: isReordering ? 'Finish' : 'Reorder',
                 onPress: () => setIsReordering(!isReordering),

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
@@ -25,6 +25,9 @@ const TYPE_OPTIONS = (['number', 'text', 'choice', 'boolean'] as const).map((val
   value,
   label: FIELD_TYPE_LABELS[value],
 }));
+
+/** The numeric keypad of iOS has no minus sign. */
+const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface FieldSheetProps {
   field: FieldInput;
@@ -118,7 +121,7 @@ export function FieldSheet({
                 {...form.getTextProps('min')}
                 label="Minimum"
                 placeholder="None"
-                keyboardType="numbers-and-punctuation"
+                keyboardType={SIGNED_NUMBER_KEYBOARD}
               />
             </View>
             <View style={styles.bound}>
@@ -126,7 +129,7 @@ export function FieldSheet({
                 {...form.getTextProps('max')}
                 label="Maximum"
                 placeholder="None"
-                keyboardType="numbers-and-punctuation"
+                keyboardType={SIGNED_NUMBER_KEYBOARD}
               />
             </View>
           </View>

@@ -1,10 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
-import { ConnectionBanner } from '@/components/account/ConnectionBanner';
 import { AccessFields } from '@/components/member/AccessFields';
 import { ActionSheet } from '@/components/shared/ActionSheet';
 import { Button } from '@/components/shared/Button';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { Screen } from '@/components/shared/Screen';
 import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useOverlays } from '@/contexts/OverlayContext';

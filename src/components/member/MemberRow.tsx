@@ -6,9 +6,10 @@ import { RoleBadge } from '@/components/project/RoleBadge';
 import { ListRow } from '@/components/shared/ListRow';
 import { useUser } from '@/contexts/UserSessionContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePermission } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
-import { isExpired } from '@/services/access/permissions';
+import { isExpired, ROLE_LABELS } from '@/services/access/permissions';
 import { describeAccess } from '@/services/members/describeAccess';
 import { getMemberName } from '@/services/members/memberList';
 import { countAssignedAssets } from '@/services/members/visibleRecords';
@@ -20,15 +21,17 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
   const canManage = usePermission('manageMembers');
   const isSelf = member.userId === useUser().userId;
   const assignedCount = useRecords((records) => countAssignedAssets(records, member.assetIds));
+  const isLargeText = useIsLargeText();
   const name = getMemberName(member);
   const isEditable = canManage && !isSelf && member.role !== 'owner';
+  const accessText = describeMember(member, canManage || isSelf ? assignedCount : null);
 
   return (
     <ListRow
-      leading={<Avatar name={name} />}
+      leading={!isLargeText && <Avatar name={name} />}
       title={isSelf ? `${name} (you)` : name}
-      subtitle={describeMember(member, canManage || isSelf ? assignedCount : null)}
-      trailing={<RoleBadge role={member.role} />}
+      subtitle={isLargeText ? `${accessText} · ${ROLE_LABELS[member.role]}` : accessText}
+      trailing={!isLargeText && <RoleBadge role={member.role} />}
       onPress={
         isEditable
           ? () => navigation.navigate('MemberAccess', { membershipId: member.id })

@@ -9,26 +9,31 @@ import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useUser } from '@/contexts/UserSessionContext';
 import { useAction } from '@/hooks/useAction';
-import { useProjectName } from '@/hooks/useProjectSummary';
+import { useProjectSummary } from '@/hooks/useProjectSummary';
+import { matchesConfirmation } from '@/services/validation/matchesConfirmation';
+import { formatCount } from '@/utils/formatNumber';
 
-export function DeleteProjectSheet({
-  onClose,
-  onDeleted,
-}: {
+/** Typed in place of the name, which a device without the keyring cannot decrypt. */
+const FALLBACK_CONFIRMATION = 'delete';
+
+interface DeleteProjectSheetProps {
   onClose: () => void;
   onDeleted: () => void;
-}): ReactNode {
+}
+
+export function DeleteProjectSheet({ onClose, onDeleted }: DeleteProjectSheetProps): ReactNode {
   const project = useOpenProject();
-  const projectName = useProjectName();
-  const { api } = useUser();
+  const { name, assetCount } = useProjectSummary();
+  const { api, projects } = useUser();
   const { showToast } = useOverlays();
-  const [typedName, setTypedName] = useState('');
+  const [typedText, setTypedText] = useState('');
+  const expectedText = name ?? FALLBACK_CONFIRMATION;
 
   const deletion = useAction(async () => {
     await api.deleteProject(project.id);
     onDeleted();
     showToast({ message: 'Project deleted' });
-    await project.refreshAccess();
+    await projects.refreshIfOnline();
   });
 
   return (
@@ -40,7 +45,7 @@ export function DeleteProjectSheet({
           variant="danger"
           icon="delete-forever"
           label="Delete for everyone"
-          isDisabled={typedName.trim() !== projectName}
+          isDisabled={!matchesConfirmation(typedText, expectedText)}
           isLoading={deletion.isRunning}
           onPress={deletion.run}
         />
@@ -49,14 +54,18 @@ export function DeleteProjectSheet({
       <Banner
         tone="warning"
         title="This cannot be undone."
-        message="The whole team loses every asset, sample, shape and photo. Export anything you need first."
+        message={
+          name === null
+            ? `This phone cannot read the project’s name, so check its Members first. The whole team loses ${formatCount(assetCount, 'asset')} and every sample, shape and photo.`
+            : 'The whole team loses every asset, sample, shape and photo. Export anything you need first.'
+        }
       />
-      <AppText>To confirm, type “{projectName}”.</AppText>
+      <AppText>To confirm, type “{expectedText}”.</AppText>
       <TextField
-        label="Type the project name"
+        label={name === null ? `Type ${FALLBACK_CONFIRMATION}` : 'Type the project name'}
         isLabelHidden
-        value={typedName}
-        onChangeText={setTypedName}
+        value={typedText}
+        onChangeText={setTypedText}
         autoCorrect={false}
       />
     </Sheet>

@@ -9,6 +9,7 @@ import { Badge } from '@/components/shared/Badge';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLocation } from '@/hooks/useLocation';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useSyncCounts } from '@/hooks/useSyncCounts';
@@ -27,13 +28,14 @@ export function ProjectCard({
   const { unsyncedCount, needsAttention } = useSyncCounts(project);
   const { units } = usePreferences();
   const { fix } = useLocation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable onPress={onPress}>
       <Card style={styles.card}>
-        <ProjectThumbnail summary={summary} />
+        {!isLargeText && <ProjectThumbnail summary={summary} />}
         <View style={styles.text}>
-          <AppText variant="heading" numberOfLines={2} style={styles.name}>
+          <AppText variant="heading" numberOfLines={3} style={styles.name}>
             {getProjectName(summary)}
           </AppText>
           <AppText variant="caption" color="textMuted">

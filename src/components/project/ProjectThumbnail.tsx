@@ -4,7 +4,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { Icon } from '@/components/shared/Icon';
 import { fitCamera, projectPosition } from '@/services/geo/projection';
-import { LIGHT_COLORS } from '@/theme/colors';
+import { LIGHT_COLORS, MARKER_RING_COLOR } from '@/theme/colors';
 import type { ProjectSummary } from '@/types/projects';
 
 const THUMBNAIL_SIZE_PX = 72;
@@ -13,6 +13,7 @@ const CANVAS = { width: 300, height: 300 };
 /** The project's assets as dots on a quadrat grid. */
 export function ProjectThumbnail({ summary }: { summary: ProjectSummary }): ReactNode {
   const { previewPositions, markerColor, status } = summary;
+  const isLocked = status !== 'ready';
   const viewport = { ...fitCamera(previewPositions, CANVAS), ...CANVAS };
 
   return (
@@ -26,12 +27,23 @@ export function ProjectThumbnail({ summary }: { summary: ProjectSummary }): Reac
         />
         {previewPositions.map((position, index) => {
           const { x, y } = projectPosition(position, viewport);
-          return <Circle key={index} cx={x} cy={y} r={9} fill={markerColor} />;
+          return (
+            <Circle
+              key={index}
+              cx={x}
+              cy={y}
+              r={9}
+              fill={markerColor}
+              stroke={MARKER_RING_COLOR}
+              strokeOpacity={0.55}
+              strokeWidth={2.5}
+            />
+          );
         })}
       </Svg>
-      {status !== 'ready' && (
-        <View style={[StyleSheet.absoluteFill, styles.lock]}>
-          <Icon name="lock" size={28} color="onHeaderMuted" />
+      {(isLocked || previewPositions.length === 0) && (
+        <View style={[StyleSheet.absoluteFill, styles.icon]}>
+          <Icon name={isLocked ? 'lock' : 'place'} size={28} color="onHeaderMuted" />
         </View>
       )}
     </View>
@@ -39,5 +51,5 @@ export function ProjectThumbnail({ summary }: { summary: ProjectSummary }): Reac
 }
 
 const styles = StyleSheet.create({
-  lock: { alignItems: 'center', justifyContent: 'center' },
+  icon: { alignItems: 'center', justifyContent: 'center' },
 });

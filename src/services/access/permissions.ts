@@ -55,8 +55,8 @@ export function isManagerRole(role: Role): boolean {
   return ROLES_BY_ACTION.manageMembers.includes(role);
 }
 
-export function isExpired({ expiresAt }: MemberAccess): boolean {
-  return expiresAt !== null && parseISO(expiresAt).getTime() <= Date.now();
+export function isExpired({ expiresAt }: MemberAccess, nowMs = Date.now()): boolean {
+  return expiresAt !== null && parseISO(expiresAt).getTime() <= nowMs;
 }
 
 export function hasLimitedView({ assetScope, sampleScope }: MemberAccess): boolean {

@@ -1,7 +1,7 @@
 import { attemptAsync } from 'es-toolkit';
 
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
-import { fetchMember, resetKeyOnNewDevice } from '@dev/testing/accessClients';
+import { fetchMember, resetKey, resetKeyOnNewDevice } from '@dev/testing/accessClients';
 import { buildAsset } from '@dev/testing/builders';
 import {
   addMember,
@@ -47,7 +47,7 @@ describe('a new device', () => {
   it('stays locked with a recovery key from before a reset', async () => {
     const client = await createUser(createMemoryServer());
     const earlierKey = getRecoveryKey(client);
-    await client.user.account.resetKey();
+    await resetKey(client);
     const { user } = await signInClient(client.backend, client.email);
 
     await user.account.addRecoveryKey(earlierKey);
@@ -59,11 +59,23 @@ describe('a new device', () => {
 describe('a reset', () => {
   it('publishes the key whose recovery key the user saved', async () => {
     const client = await createUser(createMemoryServer());
-    const { recoveryKey } = await client.user.account.prepareNewKey();
+    const savedKey = await client.user.account.prepareNewKey();
 
-    await client.user.account.resetKey();
+    await client.user.account.resetKey(savedKey);
 
-    expect(getRecoveryKey(client)).toBe(recoveryKey);
+    expect(getRecoveryKey(client)).toBe(savedKey.recoveryKey);
+  });
+
+  it('keeps the saved recovery key when it is repeated after a lost response', async () => {
+    const client = await createUser(createMemoryServer());
+    const savedKey = await client.user.account.prepareNewKey();
+    const { publicKey, encryptedPrivateKey } = savedKey;
+    await client.user.api.setAccountKey({ publicKey, encryptedPrivateKey, isReset: true });
+    await client.user.account.refreshProfile();
+
+    await client.user.account.resetKey(savedKey);
+
+    expect(getRecoveryKey(client)).toBe(savedKey.recoveryKey);
   });
 
   it('takes effect at the next profile refresh if its response was lost', async () => {
@@ -99,7 +111,7 @@ describe('a reset', () => {
   it('needs no approval on an Owner’s device that holds the keyring', async () => {
     const owner = await createOwner(createMemoryServer());
 
-    await owner.user.account.resetKey();
+    await resetKey(owner);
 
     await syncMember(owner);
     expect(await fetchMember(owner, owner.email)).toMatchObject({ isApproved: true });
@@ -111,7 +123,7 @@ describe('a reset', () => {
     owner.device.setState({ isAirplaneMode: true });
 
     for (let attemptIndex = 0; attemptIndex < 8; attemptIndex++) {
-      await attemptAsync(() => owner.user.account.resetKey());
+      await attemptAsync(() => resetKey(owner));
     }
 
     expect(getRecoveryKey(await restartMember(owner))).toBe(recoveryKey);

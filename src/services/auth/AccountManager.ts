@@ -67,7 +67,7 @@ export class AccountManager {
     if (this.profile.value.keys.length > 0) return;
 
     try {
-      await this.publishNewKey({ isReset: false });
+      await this.publishKey(await this.prepareNewKey(), { isReset: false });
     } catch (error) {
       // Another device created the key first, so this one stays locked.
       if (!hasErrorCode(error, 'account_key_exists')) throw error;
@@ -89,11 +89,14 @@ export class AccountManager {
   }
 
   /**
-   * Signs out the user's other devices. The new key needs approval in every project. Call it after
-   * the user has saved the recovery key from `prepareNewKey`.
+   * Publishes `savedKey`, the result of `prepareNewKey` whose recovery key the user has saved. It signs
+   * out their other devices, and the new key needs approval in every project.
    */
-  async resetKey(): Promise<void> {
-    await this.publishNewKey({ isReset: true });
+  async resetKey(savedKey: AccountKey): Promise<void> {
+    // The key is already current if an earlier attempt succeeded and its response was lost.
+    if (this.currentKey.getState()?.publicKey !== savedKey.publicKey) {
+      await this.publishKey(savedKey, { isReset: true });
+    }
     await this.isRecoveryKeySaved.setValue(true);
   }
 
@@ -120,8 +123,10 @@ export class AccountManager {
     throw new UserError('That recovery key does not match this account. Check it and try again.');
   }
 
-  private async publishNewKey({ isReset }: { isReset: boolean }): Promise<void> {
-    const { publicKey, encryptedPrivateKey } = await this.prepareNewKey();
+  private async publishKey(
+    { publicKey, encryptedPrivateKey }: AccountKey,
+    { isReset }: { isReset: boolean },
+  ): Promise<void> {
     await this.updateProfile(() =>
       this.context.api.setAccountKey({ publicKey, encryptedPrivateKey, isReset }),
     );

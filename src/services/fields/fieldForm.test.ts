@@ -21,6 +21,12 @@ it.each([
   expect(schema.validate({ ...validValues, ...changes }).error?.message).toBe(expected);
 });
 
+it('ignores invalid number settings, which are hidden, on a text field', () => {
+  const values = { ...validValues, type: 'text', unit: 'x'.repeat(21), min: 'low' };
+
+  expect(buildFieldSchema([]).validate(values).error).toBeUndefined();
+});
+
 it('keeps a minimum of 0 distinct from no maximum', () => {
   expect(applyFieldFormValues(field, { ...validValues, min: '0', max: '' })).toMatchObject({
     min: 0,

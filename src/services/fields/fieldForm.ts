@@ -65,7 +65,7 @@ export function buildFieldSchema(
   return Joi.object<FieldFormValues>({
     label: addCheck(buildNameSchema('Field name'), (label) => findLabelError(label, otherFields)),
     type: Joi.string(),
-    unit: buildTextSchema('Unit', MAX_UNIT_LENGTH),
+    unit: Joi.when('type', { is: 'number', then: buildTextSchema('Unit', MAX_UNIT_LENGTH) }),
     options: addCheck(
       Joi.any(),
       (text, { type }) => type === 'choice' && findOptionsError(splitOptions(text)),

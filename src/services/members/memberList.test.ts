@@ -1,4 +1,4 @@
-import { getInitials, groupMembers } from '@/services/members/memberList';
+import { getInitials, groupMembers, searchMembers } from '@/services/members/memberList';
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { fetchMember } from '@dev/testing/accessClients';
 import { addUnapprovedMember, changeAccess, createOwner } from '@dev/testing/clients';
@@ -9,6 +9,13 @@ it.each([
   ['𠮷田 太郎', '𠮷太'],
 ])('abbreviates %s to %s', (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);
+});
+
+it.each([' TOMAS ', 'reyes', 'orchard.example'])('finds a member by the query %j', (query) => {
+  const tomas = { displayName: 'Tomás Reyes', email: 'tr@orchard.example' };
+  const invite = { displayName: null, email: 'sam@example.org' };
+
+  expect(searchMembers([tomas, invite], query)).toEqual([tomas]);
 });
 
 it('does not offer an expired member for approval', async () => {

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { deburr, partition } from 'es-toolkit';
 
 import { isExpired } from '@/services/access/permissions';
 import type { Member, MemberKey, Role } from '@/types/api';
@@ -29,6 +29,18 @@ export function groupMembers(members: readonly Member[]): MemberGroups {
   };
 }
 
+/** Matches part of the name or the email, ignoring case and accents. A blank query matches everyone. */
+export function searchMembers<Item extends Pick<Member, 'displayName' | 'email'>>(
+  members: readonly Item[],
+  query: string,
+): Item[] {
+  const foldText = (text: string) => deburr(text).toLowerCase();
+  const foldedQuery = foldText(query.trim());
+  return members.filter(({ displayName, email }) =>
+    foldText(`${displayName ?? ''} ${email}`).includes(foldedQuery),
+  );
+}
+
 export function getMemberName({
   displayName,
   email,
@@ -50,7 +62,7 @@ export function getInitials(name: string): string {
   return `${first}${others.at(-1) ?? ''}`.toUpperCase();
 }
 
-function hasMemberKey(member: Member): member is Member & MemberKey {
+export function hasMemberKey(member: Member): member is Member & MemberKey {
   return member.userId !== null && member.publicKey !== null;
 }
 
