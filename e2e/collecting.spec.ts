@@ -128,7 +128,7 @@ test('a draft with a photo survives a restart', async ({ backend, launchProject 
 
   await app.restartApp();
   await app.openProject(owner.project.id);
-  await app.navigate('SampleForm', { assetId: asset.id });
+  await app.getButton('Continue').click();
 
   await expect(app.getField('Count')).toHaveValue('7');
   await expect(thumbnail).toBeVisible();

@@ -95,7 +95,7 @@ test('sample form warnings', async ({ backend, launchProject }) => {
 
   await app.getButton('Close').click();
   await app.navigate('AssetDetail', { assetId: asset.id });
-  await app.getText('Unsaved sample.').waitFor();
+  await app.getText('Not saved yet.').first().waitFor();
   await captureScreen(app, 'asset-detail-viewer');
 
   await changeAccess(owner, editor, { role: 'editor' });

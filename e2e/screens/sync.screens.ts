@@ -9,7 +9,7 @@ import {
   saveAndSync,
 } from '@dev/testing/clients';
 
-import { saveRecords, takePhoto } from '../support/capture';
+import { getLoadedThumbnails, saveRecords, takePhoto } from '../support/capture';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
@@ -54,6 +54,37 @@ test('sync of 5,000 writes with the server unreachable', async ({ backend, launc
   );
   await app.getText('Could not sync.').first().waitFor();
   await captureScreen(app, 'sync-server-error');
+});
+
+test('drafts after a restart', async ({ backend, launchProject }) => {
+  const { field, asset } = buildTrapRecords();
+  const owner = await createOwner(backend, { records: [field, asset] });
+  const editor = await addMember(owner);
+  const app = await launchProject(editor);
+  await app.navigate('SampleForm', { assetId: asset.id });
+  await app.getField('Fly count').fill('7');
+  await app.getButton('Add photo').click();
+  await app.getButton('Take photo').click();
+  await getLoadedThumbnails(app).waitFor();
+  await app.restartApp();
+  await app.openProject(owner.project.id);
+  await app.getButton('Continue').waitFor();
+  await captureScreen(app, 'map-unsaved-draft');
+
+  await app.navigate('Sync');
+  await app.getButton(/^New sample/).click();
+  await captureScreen(app, 'sync-draft');
+
+  await app.getButton('Close').click();
+  await app.page.route('**/photos', (route) => route.abort());
+  await app.navigate('AssetDetail', { assetId: asset.id });
+  await Promise.all([app.page.waitForRequest('**/photos'), takePhoto(app)]);
+  await changeAccess(owner, editor, { role: 'viewer' });
+  await app.getButton('Review').click();
+  await captureScreen(app, 'sync-draft-and-rejected-image');
+
+  await app.getButton(/^Photo · /).click();
+  await captureScreen(app, 'sync-rejected-image');
 });
 
 test('sync notice', async ({ backend, launchProject }) => {

@@ -12,23 +12,16 @@ import {
   type AssetValues,
 } from '@/services/assets/assetSchema';
 import { suggestAssetName } from '@/services/assets/suggestAssetName';
-import type { FormDraft } from '@/services/records/formDraft';
-import type { Asset } from '@/types/records';
+import { openAssetDraft, type AssetDraftRequest } from '@/services/drafts/openDraft';
 import { UserError } from '@/utils/errors';
 
-export interface AssetFormOptions {
-  /** The asset to edit. */
-  asset: Asset | undefined;
-  draft: FormDraft<AssetValues>;
-  /** The scanned code or pressed position that opened the form. */
-  presetValues: Partial<AssetValues>;
-}
-
 export function useAssetForm(
-  options: AssetFormOptions,
+  request: AssetDraftRequest,
 ): RecordForm<AssetValues> & { isNameSuggested: boolean } {
-  const { asset, draft, presetValues } = options;
-  const { records, context } = useOpenProject();
+  const { asset, presetValues } = request;
+  const project = useOpenProject();
+  const { records, context } = project;
+  const [draft] = useState(() => openAssetDraft(project, request));
   const { locationTracker } = useServices();
   const navigation = useAppNavigation();
   const [defaultValues] = useState(() =>
@@ -37,6 +30,11 @@ export function useAssetForm(
       : { ...EMPTY_ASSET_VALUES, name: suggestAssetName(records.getAssets(), context.userId) },
   );
   const schema = useMemo(() => buildAssetSchema(records, draft.recordId), [records, draft]);
+
+  /** A draft that is continued elsewhere must not move the asset to where the user then stands. */
+  function captureDefaults(): Partial<AssetValues> {
+    return { name: defaultValues.name, position: locationTracker.findFreshFix() };
+  }
 
   async function handleSubmit(
     changes: Partial<AssetValues>,
@@ -59,6 +57,7 @@ export function useAssetForm(
     draft,
     defaultValues,
     presetValues,
+    captureDefaults: asset ? undefined : captureDefaults,
     schema,
     onSubmit: handleSubmit,
   });

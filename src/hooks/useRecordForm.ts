@@ -1,15 +1,16 @@
 import { isEqual, pickBy } from 'es-toolkit';
 import type { FormikValues } from 'formik';
 import type { ObjectSchema } from 'joi';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useAdapters } from '@/contexts/ServicesContext';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useForm, type Form } from '@/hooks/useForm';
 import { usePermission } from '@/hooks/useProjectSummary';
+import { discardDraft } from '@/services/drafts/discardDraft';
+import { hasInput, type FormDraft } from '@/services/drafts/formDraft';
 import type { PhotoDraft } from '@/services/photos/PhotoFiles';
-import { hasInput, type FormDraft } from '@/services/records/formDraft';
 import { buildFormWrites, type FormRecord } from '@/services/records/formWrites';
 import { runInBackground } from '@/utils/errors';
 
@@ -20,8 +21,10 @@ interface RecordFormOptions<Values, Parsed> {
   draft: FormDraft<Values>;
   /** Must keep its identity. */
   defaultValues: Values;
-  /** Read once. They replace a restored draft's values, and alone are not worth a draft. */
+  /** Read once. A form that holds only these stores no draft. */
   presetValues?: Partial<Values>;
+  /** Returns defaults to store with the changes, because they would differ at a restore. */
+  captureDefaults?: () => Partial<Values>;
   schema: ObjectSchema<Parsed>;
   /** `changes` holds the parsed values whose input differs from `defaultValues`. */
   onSubmit: (changes: Partial<Parsed>, saveRecord: SaveRecord) => Promise<void>;
@@ -44,7 +47,7 @@ export interface RecordForm<Values> extends Form<Values>, DraftStatus {
 export function useRecordForm<Values extends FormikValues, Parsed extends FormikValues>(
   options: RecordFormOptions<Values, Parsed>,
 ): RecordForm<Values> {
-  const { draft, defaultValues, schema, onSubmit } = options;
+  const { draft, defaultValues, schema, captureDefaults, onSubmit } = options;
   const project = useOpenProject();
   const { playHaptic } = useAdapters();
   const editedRecord = draft.isNewRecord ? undefined : project.records.findById(draft.recordId);
@@ -68,22 +71,28 @@ export function useRecordForm<Values extends FormikValues, Parsed extends Formik
   const isDirty = photos.length > 0 || !isEqual(changes, presetValues);
   // Without the permission to save, closing keeps the draft.
   const guard = useDiscardGuard(canSave && isDirty, () => {
-    removePhotoFiles();
-    closeDraft();
+    isClosed.current = true;
+    removeDraftAndPhotos();
   });
+
+  const storeDraft = useEffectEvent(() =>
+    project.formDrafts.saveDraft({
+      ...draft,
+      startedAt: restoredDraftAt ?? Date.now(),
+      changes: { ...captureDefaults?.(), ...changes },
+      photos,
+    }),
+  );
 
   useEffect(() => {
     if (isClosed.current) return;
 
-    const nextDraft = { ...draft, startedAt: restoredDraftAt ?? Date.now(), changes, photos };
-    const write = isDirty
-      ? project.drafts.saveDraft(draft.name, nextDraft)
-      : project.drafts.removeDraft(draft.name);
+    const write = isDirty ? storeDraft() : project.formDrafts.removeDraft(draft.recordId);
     write.then(
       () => setHasStorageFailed(false),
       () => setHasStorageFailed(true),
     );
-  }, [project, draft, restoredDraftAt, isDirty, changes, photos]);
+  }, [project, draft, isDirty, changes, photos]);
 
   async function handleSubmit(values: Parsed): Promise<void> {
     if (isClosed.current) return;
@@ -97,24 +106,20 @@ export function useRecordForm<Values extends FormikValues, Parsed extends Formik
   async function saveRecord(record: FormRecord): Promise<void> {
     await project.saveRecords(buildFormWrites(record, photos, project.records.findById(record.id)));
 
-    closeDraft();
+    isClosed.current = true;
+    runInBackground(project.formDrafts.removeDraft(draft.recordId));
     guard.allowLeaving();
     playHaptic('success');
   }
 
-  function closeDraft(): void {
-    isClosed.current = true;
-    runInBackground(project.drafts.removeDraft(draft.name));
-  }
-
-  function removePhotoFiles(): void {
-    for (const { id } of photos) runInBackground(project.photoFiles.removeUnsentImage(id));
+  function removeDraftAndPhotos(): void {
+    runInBackground(discardDraft(project, { recordId: draft.recordId, photos }));
   }
 
   function resetForm(): void {
     const emptyValues = { ...defaultValues, ...presetValues };
     for (const name of Object.keys(form.values)) form.setValue(name, emptyValues[name]);
-    removePhotoFiles();
+    removeDraftAndPhotos();
     setPhotos([]);
     setRestoredDraftAt(null);
   }

@@ -1,7 +1,6 @@
 import { useOpenProject } from '@/contexts/OpenProjectContext';
-import { useOverlays } from '@/contexts/OverlayContext';
-import { useUser } from '@/contexts/UserSessionContext';
 import { useAction } from '@/hooks/useAction';
+import { useDiscardWork } from '@/hooks/useDiscardWork';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePermission, useProjectSummary } from '@/hooks/useProjectSummary';
 import { countUnsynced } from '@/services/sync/countUnsynced';
@@ -22,8 +21,7 @@ export interface RejectedWriteActions {
 
 export function useRejectedWrites(): RejectedWriteActions {
   const project = useOpenProject();
-  const { projects } = useUser();
-  const { requestConfirmation } = useOverlays();
+  const discardWork = useDiscardWork();
   const { status } = useProjectSummary();
   const isOnline = useIsOnline();
   const canRetry = usePermission('create') && status === 'ready';
@@ -42,23 +40,17 @@ export function useRejectedWrites(): RejectedWriteActions {
     }
   });
 
-  const discard = useAction(async (group?: WriteGroup) => {
+  function discardWrites(group?: WriteGroup): void {
     const rejectedEntries = project.outbox.getRejectedWrites();
     const entries = group ? listEntriesToDiscard(group, rejectedEntries) : rejectedEntries;
     const changeCount = countUnsynced(entries.map(({ record }) => record));
     const samplesWarning = group && changeCount > 1 ? 'The samples of this asset go with it. ' : '';
-    const isConfirmed = await requestConfirmation({
+    discardWork({
       title: `Discard ${changeCount === 1 ? 'this change' : formatCount(changeCount, 'change')}?`,
       message: `${samplesWarning}Refused work exists only on this phone, so you cannot get it back.`,
-      confirmLabel: 'Discard',
-      isDestructive: true,
+      removeWork: () => project.discardWrites(entries),
     });
-    if (!isConfirmed) return;
+  }
 
-    await project.discardWrites(entries);
-    // A project with `accessLost` is kept only for its unsent work.
-    await projects.pruneProjects();
-  });
-
-  return { canRetry, retryWrites: retry.run, discardWrites: discard.run };
+  return { canRetry, retryWrites: retry.run, discardWrites };
 }

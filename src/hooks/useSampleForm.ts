@@ -1,5 +1,6 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
+import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useOverlays, type ConfirmOptions } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -7,7 +8,7 @@ import { usePreferences } from '@/hooks/usePreferences';
 import { useRecordForm, type RecordForm, type SaveRecord } from '@/hooks/useRecordForm';
 import { useRecords } from '@/hooks/useRecords';
 import { formatRoundedDistance } from '@/services/geo/formatPosition';
-import type { FormDraft } from '@/services/records/formDraft';
+import { openSampleDraft } from '@/services/drafts/openDraft';
 import {
   applyValueChanges,
   buildSampleSchema,
@@ -24,14 +25,16 @@ export interface SampleFormOptions {
   asset: Asset;
   /** The sample to edit. */
   sample: Sample | undefined;
-  draft: FormDraft<SampleInputs>;
 }
 
-export function useSampleForm({
-  asset,
-  sample,
-  draft,
-}: SampleFormOptions): RecordForm<SampleInputs> & { submitAndScan: () => void } {
+interface SampleFormState extends RecordForm<SampleInputs> {
+  sampleId: string;
+  submitAndScan: () => void;
+}
+
+export function useSampleForm({ asset, sample }: SampleFormOptions): SampleFormState {
+  const project = useOpenProject();
+  const [draft] = useState(() => openSampleDraft(project, asset, sample));
   const { locationTracker } = useServices();
   const { requestConfirmation, showToast } = useOverlays();
   const { units } = usePreferences();
@@ -74,7 +77,12 @@ export function useSampleForm({
     form.submit();
   }
 
-  return { ...form, submit: () => submitForm(false), submitAndScan: () => submitForm(true) };
+  return {
+    ...form,
+    sampleId: draft.recordId,
+    submit: () => submitForm(false),
+    submitAndScan: () => submitForm(true),
+  };
 }
 
 function buildQuestion(warning: StampWarning, asset: Asset, units: UnitSystem): ConfirmOptions {

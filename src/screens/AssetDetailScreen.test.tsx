@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { getSampleDraftName, loadFormDraft } from '@/services/records/formDraft';
+import { openSampleDraft } from '@/services/drafts/openDraft';
 import type { RecordInput } from '@/types/records';
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset, buildField, buildSample } from '@dev/testing/builders';
@@ -137,21 +137,19 @@ describe('with a stored sample draft', () => {
   beforeEach(async () => {
     const owner = await createOwner(createMemoryServer(), { records: [COUNT_FIELD, TRAP] });
     const { project, navigate } = await renderProject(owner);
-    await act(async () => {
-      const draft = await loadFormDraft(project, getSampleDraftName(TRAP.id));
-      await project.drafts.saveDraft(draft.name, { ...draft, changes: { [COUNT_FIELD.id]: '7' } });
-    });
+    const draft = { ...openSampleDraft(project, TRAP), changes: { [COUNT_FIELD.id]: '7' } };
+    await act(() => project.formDrafts.saveDraft(draft));
     await navigate('AssetDetail', { assetId: TRAP.id });
   });
 
   it('opens the draft', async () => {
-    await pressButton('Open');
+    await pressButton('Continue');
 
     expect(await screen.findByLabelText('Count')).toHaveDisplayValue('7');
   });
 
   it('empties the opened form on Clear', async () => {
-    await pressButton('Open');
+    await pressButton('Continue');
 
     await pressButton('Clear');
     await pressButton('Clear draft');

@@ -72,6 +72,16 @@ describe('position', () => {
     expect(await saveNewAsset()).toMatchObject(gps);
   });
 
+  it('stores the GPS position of the last input in the draft', async () => {
+    const gps = { lat: -36.43, lng: 145.36, accuracyM: 6 };
+    const { project } = await renderAssetForm({}, { gps });
+    await screen.findByText('Follows you until you save');
+
+    await fillField('Notes', 'Behind the shed');
+
+    expect(project.formDrafts.listDrafts()).toMatchObject([{ changes: { position: gps } }]);
+  });
+
   it('takes the position of a long press, with no accuracy', async () => {
     const { saveNewAsset } = await renderAssetForm({ position: [145.36, -36.43] });
 

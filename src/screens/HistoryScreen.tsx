@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { ConnectionBanner } from '@/components/account/ConnectionBanner';
 import { CardList } from '@/components/history/CardList';
 import { HistoryEntryCard } from '@/components/history/HistoryEntryCard';
 import { UnavailableRecordScreen } from '@/components/history/UnavailableRecordScreen';
 import { Banner } from '@/components/shared/Banner';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { ListSkeleton } from '@/components/shared/ListSkeleton';
 import { Screen } from '@/components/shared/Screen';
 import { useOverlays } from '@/contexts/OverlayContext';

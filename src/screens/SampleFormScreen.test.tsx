@@ -8,6 +8,8 @@ import { fillField, pressButton, selectOption } from '@dev/testing/screenActions
 
 const waitForAssetDetail = () => screen.findByRole('button', { name: 'Add Sample' });
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('stamp', () => {
   it('shows the live accuracy and the distance from the asset', async () => {
     const app = await renderSampleForm();
@@ -53,7 +55,7 @@ describe('stamp', () => {
     },
   );
 
-  it('warns when the clock is more than 5 minutes off', async () => {
+  it('warns when the clock differs from GPS time by more than 5 minutes', async () => {
     const { services } = await renderSampleForm();
 
     act(() =>
@@ -61,6 +63,16 @@ describe('stamp', () => {
     );
 
     expect(screen.getByText('This phone’s clock is 12 minutes slow.')).toBeOnTheScreen();
+  });
+
+  it('warns when the clock differs from server time by more than 5 minutes', async () => {
+    const { services } = await renderSampleForm({ deviceState: { isAirplaneMode: true } });
+
+    await act(async () =>
+      services.connectivity.setState({ serverClockOffsetMs: minutesToMilliseconds(-12) }),
+    );
+
+    expect(screen.getByText(/^This phone’s clock was 12 minutes fast/)).toBeOnTheScreen();
   });
 });
 
@@ -133,9 +145,14 @@ describe('fields', () => {
   });
 
   it('says that a teammate already sampled the asset today', async () => {
-    await renderSampleForm({ sample: { takenAt: Date.now() } });
+    const takenAt = new Date(2027, 0, 9, 9, 12).getTime();
+    jest.spyOn(Date, 'now').mockReturnValue(takenAt);
 
-    expect(screen.getByText(/^Maya Okafor already sampled this asset today/)).toBeOnTheScreen();
+    await renderSampleForm({ sample: { takenAt } });
+
+    expect(
+      screen.getByText('Maya Okafor already sampled this asset today at 9:12.'),
+    ).toBeOnTheScreen();
   });
 
   it('focuses the first field after a scan', async () => {

@@ -222,6 +222,19 @@ it('uploads a failed photo on Retry', async () => {
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
 
+it('lets a demoted Editor discard an image whose record was uploaded', async () => {
+  const { project, navigate } = await renderProject(editor);
+  await act(() => saveFailedPhoto(project));
+  await act(() => changeAccess(owner, editor, { role: 'viewer' }));
+  await navigate('Sync');
+  await pressButton(/Refused/);
+
+  await pressButton('Discard');
+  await pressButton('Discard');
+
+  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+});
+
 it('lists a corrupt record with its author', async () => {
   const storedAsset = getStoredProject(server, owner).records.get(asset.id);
   if (storedAsset) storedAsset.envelope.ciphertext = 'A'.repeat(64);

@@ -2,7 +2,9 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
+import { DraftSheet } from '@/components/sync/DraftSheet';
 import { NoticeSheet } from '@/components/sync/NoticeSheet';
+import { RejectedImageSheet } from '@/components/sync/RejectedImageSheet';
 import { RejectedWriteSheet } from '@/components/sync/RejectedWriteSheet';
 import { SyncList } from '@/components/sync/SyncList';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -23,7 +25,9 @@ export function SyncScreen(): ReactNode {
 
   // The sheet closes when its item leaves the list, and stays closed if the item returns.
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
-  const selectedItem = report.attentionItems.find(({ key }) => key === selectedKey);
+  const selectedItem = [...report.draftItems, ...report.attentionItems].find(
+    ({ key }) => key === selectedKey,
+  );
   if (selectedKey !== null && !selectedItem) setSelectedKey(null);
   const closeSheet = () => setSelectedKey(null);
 
@@ -33,7 +37,7 @@ export function SyncScreen(): ReactNode {
   const discardAllAction = {
     icon: 'delete-sweep',
     label: 'Discard all refused work',
-    onPress: rejectedWrites.discardWrites,
+    onPress: () => rejectedWrites.discardWrites(),
   } as const;
 
   return (
@@ -58,9 +62,15 @@ export function SyncScreen(): ReactNode {
         report={report}
         isSyncing={syncNow.isRunning}
         onShowDetails={setSelectedKey}
-        onRetryAll={canRetryAll ? rejectedWrites.retryWrites : undefined}
+        onRetryAll={canRetryAll ? () => rejectedWrites.retryWrites() : undefined}
         onSyncNow={canSync ? syncNow.run : undefined}
       />
+      {selectedItem?.kind === 'draft' && (
+        <DraftSheet draft={selectedItem.draft} onClose={closeSheet} />
+      )}
+      {selectedItem?.kind === 'rejectedImage' && (
+        <RejectedImageSheet photo={selectedItem.photo} onClose={closeSheet} />
+      )}
       {selectedItem?.kind === 'rejected' && (
         <RejectedWriteSheet {...rejectedWrites} group={selectedItem.group} onClose={closeSheet} />
       )}

@@ -7,7 +7,7 @@ import { RecentSamples } from '@/components/asset/RecentSamples';
 import { TrendCard } from '@/components/asset/TrendCard';
 import { RecordMenu } from '@/components/record/RecordMenu';
 import { SavedPhotos } from '@/components/record/SavedPhotos';
-import { UnsavedSampleBanner } from '@/components/sample/UnsavedSampleBanner';
+import { UnsavedDraftBanner } from '@/components/record/UnsavedDraftBanner';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
@@ -63,7 +63,7 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactNode {
       <AssetLocatorMap asset={asset} />
       <AssetSummary asset={asset} />
       <CodeConflictBanner asset={asset} onFix={canEdit ? openAssetForm : undefined} />
-      <UnsavedSampleBanner assetId={assetId} onOpen={openSampleForm} />
+      <UnsavedDraftBanner assetId={assetId} />
       <ButtonRow>
         <Button
           variant="secondary"

@@ -12,19 +12,19 @@ import { SavedPhotos } from '@/components/record/SavedPhotos';
 import { ScanCodeSheet } from '@/components/scanner/ScanCodeSheet';
 import { IconButton } from '@/components/shared/IconButton';
 import { Screen } from '@/components/shared/Screen';
-import type { ScreenHeaderProps } from '@/components/shared/ScreenHeader';
 import { TextField } from '@/components/shared/TextField';
-import { useAssetForm, type AssetFormOptions } from '@/hooks/useAssetForm';
+import { useAssetForm } from '@/hooks/useAssetForm';
+import { useProjectName } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
+import type { AssetDraftRequest } from '@/services/drafts/openDraft';
 import { SPACING } from '@/theme/metrics';
 
 const TEXT_FIELD_NAMES = ['name', 'code', 'notes'] as const;
 
-export function AssetForm({
-  header,
-  ...options
-}: AssetFormOptions & { header: ScreenHeaderProps }): ReactNode {
-  const form = useAssetForm(options);
+export function AssetForm(props: AssetDraftRequest): ReactNode {
+  const { asset } = props;
+  const projectName = useProjectName();
+  const form = useAssetForm(props);
   const { color, position } = form.values;
   const defaultColor = useRecords((records) => records.getDefaultMarkerColor());
   const [isScanning, setIsScanning] = useState(false);
@@ -37,9 +37,14 @@ export function AssetForm({
   );
 
   return (
-    <Screen {...header} footer={footer}>
+    <Screen
+      title={asset ? 'Edit asset' : 'New asset'}
+      subtitle={projectName}
+      leading="close"
+      footer={footer}
+    >
       <DraftBanners status={form} restoreHint="Check the position before you save." />
-      <DeletedRecordBanner record={options.asset} message="Saving restores it with your changes." />
+      <DeletedRecordBanner record={asset} message="Saving restores it with your changes." />
       <View style={styles.fields}>
         <TextField
           label="Name"
@@ -82,7 +87,7 @@ export function AssetForm({
         />
         <PhotoDraftField drafts={form.photos} onChange={form.setPhotos} />
       </View>
-      {options.asset && <SavedPhotos title="Saved photos" record={options.asset} />}
+      {asset && <SavedPhotos title="Saved photos" record={asset} />}
       {isScanning && (
         <ScanCodeSheet
           title="Scan the tag"

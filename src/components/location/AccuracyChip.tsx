@@ -18,7 +18,7 @@ export function AccuracyChip({ accuracyM }: { accuracyM: number | null }): React
   return <Badge {...getAccuracyAppearance(accuracyM)} label={formatAccuracy(accuracyM, units)} />;
 }
 
-export function getAccuracyAppearance(accuracyM: number): { tone: Tone; icon: IconName } {
+function getAccuracyAppearance(accuracyM: number): { tone: Tone; icon: IconName } {
   if (accuracyM <= MAX_GOOD_ACCURACY_M) return { tone: 'success', icon: 'gps-fixed' };
   if (accuracyM <= MAX_FAIR_ACCURACY_M) return { tone: 'warning', icon: 'gps-not-fixed' };
   return { tone: 'danger', icon: 'warning-amber' };

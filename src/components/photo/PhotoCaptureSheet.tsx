@@ -41,8 +41,13 @@ export function PhotoCaptureSheet({ onImages, onClose }: PhotoCaptureSheetProps)
     return cameraRef.current ? [await cameraRef.current.capturePhoto()] : [];
   }
 
+  function handleClose(): void {
+    // Otherwise the form could be saved while its photo is still being resized, and lose it.
+    if (!addImages.isRunning) onClose();
+  }
+
   return (
-    <Sheet title="Add a photo" onClose={onClose} isScrollable={false}>
+    <Sheet title="Add a photo" onClose={handleClose} isScrollable={false}>
       <CameraPreview
         ref={cameraRef}
         camera={camera}

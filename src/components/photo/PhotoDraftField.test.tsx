@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 
 import type { FakeDeviceState } from '@dev/fakes/device';
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
@@ -32,6 +33,16 @@ it('adds several photos from the library without camera access', async () => {
   await pressButton('Choose from library');
 
   expect(await screen.findByRole('button', { name: 'Photo 2', busy: false })).toBeOnTheScreen();
+});
+
+it('keeps the sheet open while an image is being processed', async () => {
+  const { project } = await renderCaptureSheet();
+  jest.spyOn(project.photoFiles, 'storeImage').mockReturnValue(new Promise(noop));
+  await takePhoto();
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('button', { name: 'Take photo', busy: true })).toBeOnTheScreen();
 });
 
 it('releases the camera after a photo', async () => {

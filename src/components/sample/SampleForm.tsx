@@ -13,29 +13,23 @@ import { StampCard } from '@/components/sample/StampCard';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
-import type { ScreenHeaderProps } from '@/components/shared/ScreenHeader';
 import { useRecords } from '@/hooks/useRecords';
 import { useSampleForm, type SampleFormOptions } from '@/hooks/useSampleForm';
+import { describeAsset } from '@/services/assets/describeAsset';
 import { listVisibleFields, toFieldInput } from '@/services/samples/sampleSchema';
 import { SPACING } from '@/theme/metrics';
 
 interface SampleFormProps extends SampleFormOptions {
-  header: ScreenHeaderProps;
   isFirstFieldFocused: boolean;
 }
 
-export function SampleForm({
-  header,
-  isFirstFieldFocused,
-  ...options
-}: SampleFormProps): ReactNode {
-  const { asset, sample, draft } = options;
-  const form = useSampleForm(options);
+export function SampleForm({ asset, sample, isFirstFieldFocused }: SampleFormProps): ReactNode {
+  const form = useSampleForm({ asset, sample });
   const savedValues = sample?.values ?? {};
   const allFields = useRecords((records) => records.getFields());
   const fields = listVisibleFields(allFields, { ...savedValues, ...form.values });
   const earlierSamples = useRecords((records) => records.getAssetSamples(asset.id)).filter(
-    ({ id, takenAt }) => id !== draft.recordId && takenAt <= (sample?.takenAt ?? Infinity),
+    ({ id, takenAt }) => id !== form.sampleId && takenAt <= (sample?.takenAt ?? Infinity),
   );
 
   const footer = (
@@ -56,7 +50,12 @@ export function SampleForm({
   );
 
   return (
-    <Screen {...header} footer={footer}>
+    <Screen
+      title={sample ? 'Edit sample' : 'New sample'}
+      subtitle={describeAsset(asset)}
+      leading="close"
+      footer={footer}
+    >
       <DraftBanners
         status={form}
         restoreHint={

@@ -7,6 +7,7 @@ import type { IconName } from '@/components/shared/Icon';
 import { IconTile } from '@/components/shared/IconTile';
 import { TextButton } from '@/components/shared/TextButton';
 import { MAX_CODE_LENGTH } from '@/constants/limits';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePermission, useProjectSummary } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
@@ -92,6 +93,8 @@ interface ResultRowProps {
 }
 
 function ResultRow({ icon, tone, title, subtitle, children }: ResultRowProps): ReactNode {
+  useAnnouncement(title);
+
   return (
     <View style={styles.row}>
       <IconTile icon={icon} tone={tone} />

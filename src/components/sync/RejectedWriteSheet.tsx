@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/shared/Banner';
-import { Button } from '@/components/shared/Button';
-import { ButtonRow } from '@/components/shared/ButtonRow';
-import { Sheet } from '@/components/shared/Sheet';
+import { UnsentWorkSheet } from '@/components/sync/UnsentWorkSheet';
 import { WriteContent } from '@/components/sync/WriteContent';
 import type { RejectedWriteActions } from '@/hooks/useRejectedWrites';
 import { getGroupTitle, REASON_BY_STATUS } from '@/services/syncReport/describeSyncItem';
@@ -14,27 +12,15 @@ interface RejectedWriteSheetProps extends RejectedWriteActions {
   onClose: () => void;
 }
 
-export function RejectedWriteSheet({
-  group,
-  canRetry,
-  retryWrites,
-  discardWrites,
-  onClose,
-}: RejectedWriteSheetProps): ReactNode {
+export function RejectedWriteSheet(props: RejectedWriteSheetProps): ReactNode {
+  const { group, canRetry, retryWrites, discardWrites, onClose } = props;
+
   return (
-    <Sheet
+    <UnsentWorkSheet
       title={getGroupTitle(group)}
+      action={canRetry ? { label: 'Retry', onPress: () => retryWrites(group) } : undefined}
+      onDiscard={() => discardWrites(group)}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button variant="danger" label="Discard" onPress={() => discardWrites(group)} />
-          {canRetry ? (
-            <Button icon="refresh" label="Retry" onPress={() => retryWrites(group)} />
-          ) : (
-            <Button label="Keep it" onPress={onClose} />
-          )}
-        </ButtonRow>
-      }
     >
       <Banner
         tone="danger"
@@ -42,6 +28,6 @@ export function RejectedWriteSheet({
         message={`It is kept on this phone${canRetry ? '' : ', so you can retry if your access returns'}.`}
       />
       <WriteContent group={group} />
-    </Sheet>
+    </UnsentWorkSheet>
   );
 }

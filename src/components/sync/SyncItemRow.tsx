@@ -25,7 +25,7 @@ const TONE_BY_KIND = { waiting: 'info', rejected: 'danger', notice: 'warning' } 
 
 interface SyncItemRowProps {
   item: SyncItem;
-  /** Called for a rejected write or a notice. */
+  /** Called for a draft, rejected work or a notice. */
   onShowDetails: (key: string) => void;
 }
 
@@ -35,6 +35,7 @@ export function SyncItemRow({ item, onShowDetails }: SyncItemRowProps): ReactNod
   const hasRecordRoutes = useProjectSummary().status === 'ready';
   const retryUpload = useAction((photoId: string) => photoUploader.retryUpload(photoId));
   const text = describeSyncItem(item, records, useMemberName());
+  const showDetails = () => onShowDetails(item.key);
 
   function renderAction(label: string, onPress: () => void): ReactNode {
     return (
@@ -68,6 +69,10 @@ export function SyncItemRow({ item, onShowDetails }: SyncItemRowProps): ReactNod
       const retryButton = renderAction('Retry', () => retryUpload.run(item.photo.id));
       return <ListRow {...text} icon="broken-image" tone="danger" trailing={retryButton} />;
     }
+    case 'rejectedImage':
+      return <ListRow {...text} icon="photo-camera" tone="danger" onPress={showDetails} />;
+    case 'draft':
+      return <ListRow {...text} icon="edit-note" tone="warning" onPress={showDetails} />;
     case 'corruptRecord':
       return <ListRow {...text} icon="report" tone="warning" />;
     default:
@@ -76,11 +81,7 @@ export function SyncItemRow({ item, onShowDetails }: SyncItemRowProps): ReactNod
           {...text}
           icon={ICON_BY_COLLECTION[item.group.subject.record.collection]}
           tone={TONE_BY_KIND[item.kind]}
-          onPress={
-            item.kind === 'waiting'
-              ? findOpenHandler(item.group.ownerId)
-              : () => onShowDetails(item.key)
-          }
+          onPress={item.kind === 'waiting' ? findOpenHandler(item.group.ownerId) : showDetails}
         />
       );
   }

@@ -3,13 +3,13 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/shared/Button';
+import { ListCell } from '@/components/shared/ListCell';
 import { SectionTitle } from '@/components/shared/SectionTitle';
 import { AllSyncedState } from '@/components/sync/AllSyncedState';
 import { SyncItemRow } from '@/components/sync/SyncItemRow';
 import { SyncStateBanner } from '@/components/sync/SyncStateBanner';
-import { useTheme } from '@/contexts/ThemeContext';
 import type { SyncReport } from '@/services/syncReport/syncItems';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 import { formatNumber } from '@/utils/formatNumber';
 
 interface SyncListProps {
@@ -29,9 +29,9 @@ export function SyncList({
   onSyncNow,
   isSyncing,
 }: SyncListProps): ReactNode {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sections = [
+    { key: 'Not saved yet', data: report.draftItems, action: undefined },
     {
       key: 'Needs your attention',
       data: report.attentionItems,
@@ -52,8 +52,10 @@ export function SyncList({
       onPress={onSyncNow}
     />
   );
-  const hasOnlyAttentionItems =
-    report.attentionItems.length > 0 && report.waitingItems.length === 0;
+  const isSyncButtonInFooter = sections.length > 0 && report.waitingItems.length === 0;
+  const hasRejectedWork = report.attentionItems.some(
+    ({ kind }) => kind === 'rejected' || kind === 'rejectedImage',
+  );
 
   return (
     <SectionList
@@ -61,11 +63,11 @@ export function SyncList({
       stickySectionHeadersEnabled={false}
       windowSize={7}
       contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + insets.bottom }]}
-      ListHeaderComponent={<SyncStateBanner hasRejectedWrites={report.rejectedItemCount > 0} />}
+      ListHeaderComponent={<SyncStateBanner hasRejectedWork={hasRejectedWork} />}
       ListEmptyComponent={
         <AllSyncedState canSync={Boolean(onSyncNow)}>{syncButton}</AllSyncedState>
       }
-      ListFooterComponent={hasOnlyAttentionItems ? syncButton : null}
+      ListFooterComponent={isSyncButtonInFooter ? syncButton : null}
       ListFooterComponentStyle={styles.footer}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
@@ -76,16 +78,9 @@ export function SyncList({
         </View>
       )}
       renderItem={({ item, index, section }) => (
-        <View
-          style={[
-            styles.row,
-            { backgroundColor: colors.surface, borderColor: colors.border },
-            index === 0 && styles.firstRow,
-            index === section.data.length - 1 && styles.lastRow,
-          ]}
-        >
+        <ListCell index={index} count={section.data.length}>
           <SyncItemRow item={item} onShowDetails={onShowDetails} />
-        </View>
+        </ListCell>
       )}
     />
   );
@@ -95,11 +90,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
   sectionHeader: { paddingVertical: SPACING.md },
   footer: { marginTop: SPACING.lg },
-  row: { borderWidth: 1, borderTopWidth: 0 },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 });

@@ -34,8 +34,8 @@ const DEMOTED_BANNER: BannerProps = {
 };
 
 /** Says why work is not syncing. It renders nothing while sync works. */
-export function SyncStateBanner({ hasRejectedWrites }: { hasRejectedWrites: boolean }): ReactNode {
-  const bannerProps = useBannerProps(hasRejectedWrites);
+export function SyncStateBanner({ hasRejectedWork }: { hasRejectedWork: boolean }): ReactNode {
+  const bannerProps = useBannerProps(hasRejectedWork);
   if (!bannerProps) return null;
 
   return (
@@ -45,7 +45,7 @@ export function SyncStateBanner({ hasRejectedWrites }: { hasRejectedWrites: bool
   );
 }
 
-function useBannerProps(hasRejectedWrites: boolean): BannerProps | null {
+function useBannerProps(hasRejectedWork: boolean): BannerProps | null {
   const projectName = useProjectName();
   const { status } = useProjectSummary();
   const canCreate = usePermission('create');
@@ -57,8 +57,7 @@ function useBannerProps(hasRejectedWrites: boolean): BannerProps | null {
       tone: 'danger',
       icon: 'lock',
       title: `You no longer have access to ${projectName}.`,
-      message:
-        'Your unsent work is kept on this phone. Share it now, or retry if your access returns.',
+      message: 'Your unsent work is kept on this phone, so you can send it if your access returns.',
     };
   }
   if (!isOnline) return OFFLINE_BANNER;
@@ -67,7 +66,7 @@ function useBannerProps(hasRejectedWrites: boolean): BannerProps | null {
     const message = `${getErrorMessage(error)} Your work is safe on this phone.`;
     return { tone: 'danger', icon: 'sync-problem', title: 'Could not sync.', message };
   }
-  return hasRejectedWrites && !canCreate ? DEMOTED_BANNER : null;
+  return hasRejectedWork && !canCreate ? DEMOTED_BANNER : null;
 }
 
 const styles = StyleSheet.create({

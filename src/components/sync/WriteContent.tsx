@@ -1,12 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { PhotoGrid } from '@/components/photo/PhotoGrid';
-import { PhotoPreviewSheet } from '@/components/photo/PhotoPreviewSheet';
-import { ValueRow } from '@/components/sample/ValueRow';
-import { ListGroup } from '@/components/shared/ListGroup';
+import { EnteredValues } from '@/components/sync/EnteredValues';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useRecords } from '@/hooks/useRecords';
-import type { PhotoDraft } from '@/services/photos/PhotoFiles';
 import { listWriteValues } from '@/services/syncReport/listWriteValues';
 import { listGroupPhotos, type WriteGroup } from '@/services/syncReport/writeGroups';
 
@@ -14,20 +10,11 @@ import { listGroupPhotos, type WriteGroup } from '@/services/syncReport/writeGro
 export function WriteContent({ group }: { group: WriteGroup }): ReactNode {
   const { units } = usePreferences();
   const fields = useRecords((records) => records.getFields());
-  const [selectedPhoto, setSelectedPhoto] = useState<PhotoDraft | null>(null);
-  const photos = listGroupPhotos(group);
 
   return (
-    <>
-      <ListGroup>
-        {listWriteValues(group, { fields, units }).map((row, index) => (
-          <ValueRow key={index} {...row} />
-        ))}
-      </ListGroup>
-      {photos.length > 0 && <PhotoGrid photos={photos} onSelect={setSelectedPhoto} />}
-      {selectedPhoto && (
-        <PhotoPreviewSheet photo={selectedPhoto} onClose={() => setSelectedPhoto(null)} />
-      )}
-    </>
+    <EnteredValues
+      values={listWriteValues(group, { fields, units })}
+      photos={listGroupPhotos(group)}
+    />
   );
 }

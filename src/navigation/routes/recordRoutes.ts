@@ -9,8 +9,11 @@ import type { LngLat } from '@/types/geo';
 
 export type RecordParamList = {
   AssetDetail: { assetId: string };
-  /** Edits `assetId`, or creates an asset at `position` or, without one, at the GPS position. */
-  AssetForm: { assetId?: string; position?: LngLat; code?: string };
+  /**
+   * Edits `assetId`, continues the new asset of `draftId`, or creates an asset at `position` or,
+   * without one, at the GPS position.
+   */
+  AssetForm: { assetId?: string; draftId?: string; position?: LngLat; code?: string };
   SampleDetail: { sampleId: string };
   /** Edits `sampleId`, or creates a sample. */
   SampleForm: { assetId: string; sampleId?: string; isFromScan?: boolean };

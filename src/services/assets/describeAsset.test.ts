@@ -1,7 +1,19 @@
-import { describeAssetOffset, describeAssetPosition } from '@/services/assets/describeAsset';
+import {
+  describeAsset,
+  describeAssetOffset,
+  describeAssetPosition,
+} from '@/services/assets/describeAsset';
 import { buildAsset } from '@dev/testing/builders';
 
 const asset = buildAsset({ lat: 0, lng: 0 });
+
+it.each([
+  [{ name: 'Weir north', code: 'T-014' }, 'Weir north · T-014'],
+  [{ name: 'Weir north', code: null }, 'Weir north'],
+  [{ name: 'GV-01', code: 'GV-01' }, 'GV-01'],
+])('describes the asset %j as "%s"', (properties, expected) => {
+  expect(describeAsset(properties)).toBe(expected);
+});
 
 it.each([
   [3, '0.000000, 0.000000 · ± 3 m'],

@@ -7,9 +7,9 @@ import type { Asset, RecordPosition } from '@/types/records';
 
 const MAX_ARRIVAL_DISTANCE_M = 10;
 
-/** Example: `Packhouse east · T-014`. */
+/** Example: `Packhouse east · T-014`. A code that repeats the name is omitted. */
 export function describeAsset({ name, code }: Pick<Asset, 'name' | 'code'>): string {
-  return code ? `${name} · ${code}` : name;
+  return code && code !== name ? `${name} · ${code}` : name;
 }
 
 /** Example: `−36.420300, 145.350700 · ± 3 m`. */

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
+import { NO_FIX_ACCURACY_M } from '@/constants/records';
 import { formatLength } from '@/services/geo/formatMeasurement';
 import { formatAccuracy, formatCoordinates } from '@/services/geo/formatPosition';
 import type { VersionedRecord } from '@/services/history/loadVersions';
@@ -59,11 +60,12 @@ function listProperties(record: VersionedRecord, { fields, units }: FormatContex
 }
 
 function listAssetProperties(asset: Asset, units: UnitSystem): Property[] {
+  const hasFix = asset.accuracyM !== NO_FIX_ACCURACY_M;
   return [
     { label: 'Name', text: asset.name },
     { label: 'Code', text: asset.code ?? '' },
     { label: 'Position', text: formatCoordinates(asset) },
-    { label: 'Accuracy', text: formatAccuracy(asset.accuracyM, units) },
+    { label: 'Accuracy', text: hasFix ? formatAccuracy(asset.accuracyM, units) : 'Not from GPS' },
     { label: 'Colour', text: getColorName(asset.color) },
     { label: 'Notes', text: asset.notes },
   ];

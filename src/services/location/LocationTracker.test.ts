@@ -106,6 +106,36 @@ describe('freshness', () => {
     expect(tracker.findFreshFix()).toBeNull();
   });
 
+  it('rejects a stale fix that a stationary receiver delivers after a long pause', async () => {
+    const { tracker, emitLiveStream, emitFix } = await startTracker();
+    emitLiveStream(0);
+    jest.advanceTimersByTime(TEN_MINUTES_MS);
+
+    emitFix({ timestamp: Date.now() - 30_001 });
+
+    expect(tracker.findFreshFix()).toBeNull();
+  });
+
+  it('accepts a current fix that a stationary receiver delivers after a long pause', async () => {
+    const { tracker, emitLiveStream, emitFix } = await startTracker();
+    emitLiveStream(0);
+    jest.advanceTimersByTime(TEN_MINUTES_MS);
+
+    emitFix();
+
+    expect(tracker.findFreshFix()).not.toBeNull();
+  });
+
+  it('expires a single cached fix 30 s after it was taken, even if the clock is set back', async () => {
+    const { tracker, emitFix } = await startTracker();
+    emitFix({ timestamp: Date.now() - 25_000 });
+
+    jest.setSystemTime(Date.now() - 20_000);
+    jest.advanceTimersByTime(5_001);
+
+    expect(tracker.findFreshFix()).toBeNull();
+  });
+
   it.each([null, -1, 0])('ignores a fix whose accuracy is %p', async (accuracyM) => {
     const { tracker, emitFix } = await startTracker();
 
@@ -126,6 +156,26 @@ describe('wrong device clock', () => {
       expect(tracker.state.getState()).toMatchObject({ fix: { accuracyM: 3 }, clockOffsetMs });
     },
   );
+
+  it.each([TEN_MINUTES_MS, -TEN_MINUTES_MS])(
+    'rejects a single fix that is offset by %d ms',
+    async (clockOffsetMs) => {
+      const { tracker, emitFix } = await startTracker();
+
+      emitFix({ timestamp: Date.now() + clockOffsetMs });
+
+      expect(tracker.findFreshFix()).toBeNull();
+    },
+  );
+
+  it('expires the last fix 30 s after an offset stream stops', async () => {
+    const { tracker, emitLiveStream } = await startTracker();
+    emitLiveStream(TEN_MINUTES_MS);
+
+    jest.advanceTimersByTime(30_001);
+
+    expect(tracker.findFreshFix()).toBeNull();
+  });
 
   it('does not treat a batch of cached fixes as a live stream', async () => {
     const { tracker, emitFix } = await startTracker();

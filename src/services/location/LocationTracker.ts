@@ -7,6 +7,7 @@ import { coalesceCalls } from '@/utils/coalesceCalls';
 import { runInBackground } from '@/utils/errors';
 
 const MAX_FIX_AGE_MS = 30_000;
+const MAX_DELIVERY_JITTER_MS = 2_000;
 
 export interface LocationState {
   permission: PermissionStatus;
@@ -24,7 +25,7 @@ export class LocationTracker {
   private readonly consumers = new Set<symbol>();
   private stopWatch: Unsubscribe | null = null;
   private previousDelivery: { timestamp: number; uptimeMs: number } | null = null;
-  /** When the current fix arrived, on the monotonic clock. */
+  /** When the current fix was taken, on the monotonic clock. */
   private fixUptimeMs = 0;
   private expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -93,8 +94,9 @@ export class LocationTracker {
 
     const fix = { ...rawFix, accuracyM };
     const isNewest = isLive || fix.timestamp >= (this.findFreshFix()?.timestamp ?? -Infinity);
-    if (isNewest && this.getAgeMs(fix) <= MAX_FIX_AGE_MS) {
-      this.fixUptimeMs = performance.now();
+    const ageMs = this.getWallClockAgeMs(fix);
+    if (isNewest && ageMs <= MAX_FIX_AGE_MS) {
+      this.fixUptimeMs = performance.now() - ageMs;
       this.state.setState({ fix });
     }
     this.scheduleExpiry();
@@ -105,7 +107,9 @@ export class LocationTracker {
     if (!this.previousDelivery) return false;
 
     const elapsedMs = performance.now() - this.previousDelivery.uptimeMs;
-    return Math.abs(timestamp - this.previousDelivery.timestamp - elapsedMs) < elapsedMs / 2;
+    const jitterMs = Math.abs(timestamp - this.previousDelivery.timestamp - elapsedMs);
+    // A stationary receiver can pause for minutes. Its late fix must not count as a clock offset.
+    return jitterMs < Math.min(elapsedMs / 2, MAX_DELIVERY_JITTER_MS);
   }
 
   private scheduleExpiry(): void {
@@ -123,10 +127,10 @@ export class LocationTracker {
 
   /** The wall clock can be set back, and the monotonic clock stops while the device sleeps. */
   private getCurrentFixAgeMs(fix: LocationFix): number {
-    return Math.max(this.getAgeMs(fix), performance.now() - this.fixUptimeMs);
+    return Math.max(this.getWallClockAgeMs(fix), performance.now() - this.fixUptimeMs);
   }
 
-  private getAgeMs(fix: LocationFix): number {
+  private getWallClockAgeMs(fix: LocationFix): number {
     return Math.abs(Date.now() + this.state.getState().clockOffsetMs - fix.timestamp);
   }
 }

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_BYTES } from '@/constants/limits';
 import { attachImages } from '@/services/photos/attachImages';
 import { loadPhotoImage } from '@/services/photos/loadPhotoImage';
+import { openSampleDraft } from '@/services/drafts/openDraft';
 import { removeOrphanImages } from '@/services/photos/removeOrphanImages';
 import { toBase64 } from '@/utils/bytes';
 import { StorageError } from '@/utils/errors';
@@ -135,7 +136,8 @@ describe('removing orphan images', () => {
 
   it('keeps the image of a stored draft', async () => {
     const photo = await owner.project.photoFiles.storeImage(FAKE_IMAGE);
-    await owner.project.drafts.saveDraft('sample/new', { photos: [photo] });
+    const draft = openSampleDraft(owner.project, asset);
+    await owner.project.formDrafts.saveDraft({ ...draft, photos: [photo] });
 
     await restartAndRemoveOrphans();
 

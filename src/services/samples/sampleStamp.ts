@@ -1,4 +1,4 @@
-import { formatDistanceStrict, minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns';
 
 import { NO_FIX_ACCURACY_M } from '@/constants/records';
 import { toLngLat } from '@/services/geo/coordinates';
@@ -10,7 +10,6 @@ import type { Asset, RecordPosition, Sample } from '@/types/records';
 import { formatDate } from '@/utils/formatDate';
 
 const MAX_ASSET_DISTANCE_M = 100;
-const MAX_CLOCK_OFFSET_MS = minutesToMilliseconds(5);
 
 export type SampleStamp = Pick<Sample, keyof RecordPosition | 'takenAt' | 'utcOffsetMinutes'>;
 
@@ -61,12 +60,6 @@ export async function takeConfirmedStamp(
 export function describeStampOrigin(stamp: SampleStamp, asset: Asset, units: UnitSystem): string {
   if (stamp.accuracyM === NO_FIX_ACCURACY_M) return 'Asset’s position';
   return `${formatRoundedDistance(getAssetDistanceM(stamp, asset), units)} from asset`;
-}
-
-/** Example: `12 minutes slow`. Returns null if the clock is within 5 minutes of GPS time. */
-export function describeClockError(clockOffsetMs: number): string | null {
-  if (Math.abs(clockOffsetMs) <= MAX_CLOCK_OFFSET_MS) return null;
-  return `${formatDistanceStrict(0, clockOffsetMs)} ${clockOffsetMs > 0 ? 'slow' : 'fast'}`;
 }
 
 /**

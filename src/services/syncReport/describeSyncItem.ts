@@ -1,6 +1,9 @@
 import { format, isToday } from 'date-fns';
 import { compact, upperFirst } from 'es-toolkit';
 
+import { getDraftTitle, listDraftValues } from '@/services/drafts/describeDraft';
+import type { FormDraft } from '@/services/drafts/formDraft';
+import { getRecordTitle } from '@/services/history/describeRecord';
 import { MAX_UPLOAD_RETRY_COUNT } from '@/services/photos/PhotoUploader';
 import type { RecordIndex } from '@/services/records/RecordIndex';
 import { describeSample } from '@/services/samples/describeSample';
@@ -43,9 +46,13 @@ export function describeSyncItem(
     }
     case 'failedPhoto':
       return {
-        title: joinParts(['Photo', records.findRecord('asset', item.photo.assetId)?.name]),
+        title: getRecordTitle(item.photo, records),
         subtitle: `Upload failed after ${MAX_UPLOAD_RETRY_COUNT} retries`,
       };
+    case 'rejectedImage':
+      return { title: getRecordTitle(item.photo, records), subtitle: REASON_BY_STATUS.forbidden };
+    case 'draft':
+      return { title: getDraftTitle(item.draft), subtitle: summarizeDraft(item.draft, records) };
     case 'corruptRecord': {
       const { collection, updatedBy, updatedAt } = item.record;
       return {
@@ -83,18 +90,27 @@ function describeChange(group: WriteGroup): string {
   return collection === 'sample' ? 'Sample' : `New ${collection}`;
 }
 
-/** Example: `7 flies · with 1 photo · 9:12`. */
 function summarizeGroup(group: WriteGroup, records: RecordIndex): string {
   const { record, queuedAt } = group.subject;
   const photoCount = record.collection === 'photo' ? 0 : listGroupPhotos(group).length;
-
-  const values = record.collection === 'sample' && describeSample(record, records.getFields());
-  const photos = photoCount > 0 ? `with ${formatCount(photoCount, 'photo')}` : '';
-  const time = isToday(queuedAt) ? format(queuedAt, 'H:mm') : formatDateTime(queuedAt);
-  if (values) return joinParts([values, photos, time]);
-  return joinParts([upperFirst(photos) || 'Saved', time]);
+  const values = record.collection === 'sample' ? describeSample(record, records.getFields()) : '';
+  return formatSummary(values, photoCount, queuedAt);
 }
 
-function joinParts(parts: (string | false | undefined)[]): string {
+function summarizeDraft(draft: FormDraft, records: RecordIndex): string {
+  const values = draft.collection === 'sample' ? listDraftValues(draft, records.getFields()) : [];
+  return formatSummary(values[0]?.value ?? '', draft.photos.length, draft.startedAt);
+}
+
+/** Examples: `7 flies · with 1 photo · 9:12`, `With 2 photos · 9:12`, `Today, 9:12`. */
+function formatSummary(values: string, photoCount: number, instantMs: number): string {
+  if (values === '' && photoCount === 0) return formatDateTime(instantMs);
+
+  const photos = photoCount > 0 ? `with ${formatCount(photoCount, 'photo')}` : '';
+  const time = isToday(instantMs) ? format(instantMs, 'H:mm') : formatDateTime(instantMs);
+  return joinParts(values ? [values, photos, time] : [upperFirst(photos), time]);
+}
+
+function joinParts(parts: (string | undefined)[]): string {
   return compact(parts).join(' · ');
 }

@@ -3,7 +3,7 @@ import { listLatestVersions, type WriteGroup } from '@/services/syncReport/write
 import type { ProjectRecord } from '@/types/records';
 import { formatDateTime } from '@/utils/formatDate';
 
-interface LabelledValue {
+export interface LabelledValue {
   label: string;
   value: string;
 }

@@ -3,8 +3,10 @@ import { buildSyncReport, listConflictingAssets } from '@/services/syncReport/sy
 import { buildAsset, buildMembership, buildPhoto } from '@dev/testing/builders';
 
 const NO_SOURCES = {
+  drafts: [],
   entries: [],
   uploads: [],
+  canUpload: true,
   conflictingAssets: [],
   corruptRecords: [],
   records: new RecordIndex(),
@@ -41,6 +43,16 @@ it('lists a failed upload only as needing attention', () => {
   });
 
   expect(report).toMatchObject({ attentionItems: [{ kind: 'failedPhoto' }], waitingItems: [] });
+});
+
+it('lists an image as rejected if its record was sent and the user cannot upload', () => {
+  const report = buildSyncReport({
+    ...NO_SOURCES,
+    uploads: [{ photo: buildPhoto(), state: 'pending' }],
+    canUpload: false,
+  });
+
+  expect(report).toMatchObject({ attentionItems: [{ kind: 'rejectedImage' }], waitingItems: [] });
 });
 
 it('omits a duplicate code that the member cannot edit', () => {

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import { hasPermission } from '@/services/access/permissions';
+import type { FormDraft } from '@/services/drafts/formDraft';
 import type { PhotoUpload } from '@/services/photos/PhotoUploader';
 import { buildResendEntry } from '@/services/records/buildOutboxEntries';
 import type { RecordIndex } from '@/services/records/RecordIndex';
@@ -17,14 +18,23 @@ interface WriteItem {
   group: WriteGroup;
 }
 
+/** The record of a `rejectedImage` is on the server, but the user may no longer upload its file. */
+interface PhotoItem {
+  key: string;
+  kind: 'failedPhoto' | 'rejectedImage';
+  photo: Photo;
+}
+
 /** One row of the Sync screen. */
 export type SyncItem =
   | WriteItem
   | { key: string; kind: 'duplicateCode'; asset: Asset }
-  | { key: string; kind: 'failedPhoto'; photo: Photo }
+  | PhotoItem
+  | { key: string; kind: 'draft'; draft: FormDraft }
   | { key: string; kind: 'corruptRecord'; record: CorruptRecord };
 
 export interface SyncReport {
+  draftItems: SyncItem[];
   attentionItems: SyncItem[];
   waitingItems: SyncItem[];
   rejectedItemCount: number;
@@ -33,8 +43,10 @@ export interface SyncReport {
 }
 
 interface SyncSources {
+  drafts: readonly FormDraft[];
   entries: readonly OutboxEntry[];
   uploads: readonly PhotoUpload[];
+  canUpload: boolean;
   conflictingAssets: readonly Asset[];
   corruptRecords: readonly CorruptRecord[];
   records: RecordIndex;
@@ -42,23 +54,28 @@ interface SyncSources {
 
 /** Builds no text: only the rows on screen are described, so a long queue stays cheap. */
 export function buildSyncReport(sources: SyncSources): SyncReport {
-  const { entries, uploads, conflictingAssets, corruptRecords, records } = sources;
+  const { drafts, entries, uploads, canUpload, conflictingAssets, corruptRecords, records } =
+    sources;
   const [pendingEntries, settledEntries] = partition(entries, isPending);
   const [rejectedEntries, noticeEntries] = partition(settledEntries, isRejected);
-  const [failedUploads, activeUploads] = partition(uploads, ({ state }) => state === 'failed');
+  const pendingIds = new Set(pendingEntries.map(({ record }) => record.id));
+  const [stoppedUploads, activeUploads] = partition(uploads, ({ photo, state }) =>
+    canUpload ? state === 'failed' : !pendingIds.has(photo.id),
+  );
   const uploadEntries = activeUploads.map(({ photo }) => buildResendEntry(photo, records));
   const rejectedItems = buildWriteItems('rejected', rejectedEntries);
 
   return {
+    draftItems: drafts.map((draft) => ({ key: `draft/${draft.recordId}`, kind: 'draft', draft })),
     attentionItems: [
       ...conflictingAssets.map((asset): SyncItem => ({
         key: asset.id,
         kind: 'duplicateCode',
         asset,
       })),
-      ...failedUploads.map(({ photo }): SyncItem => ({
+      ...stoppedUploads.map(({ photo }): SyncItem => ({
         key: photo.id,
-        kind: 'failedPhoto',
+        kind: canUpload ? 'failedPhoto' : 'rejectedImage',
         photo,
       })),
       ...rejectedItems,
