@@ -15,6 +15,12 @@ const COUNTS_CSV = [
   'T-900;03/02/2026;lots;Good',
 ].join('\n');
 
+const REGISTER_CSV = `Trap register
+Name,Latitude,Longitude,Property,Host
+Mill Road,-36.4192,145.3495,Riverbend,Peach
+Frost logger at the northern boundary of the old packhouse block behind the dam,-36.4209,145.3468,Riverbend,Pear
+Weir,36.4212,145.3518,Hillside,Plum`;
+
 async function chooseFile(app: AppPage, name: string, text: string): Promise<void> {
   await app.setDeviceState({ fileToPick: buildTextFile(name, text) });
   await app.getButton('Choose a CSV file').click();
@@ -46,6 +52,17 @@ test('import of assets', async ({ backend, launchProject }) => {
   await chooseFile(app, 'plots.csv', 'gps,east,north\n1,681200.786,3535287.252');
   await app.getHeading('Match your columns').waitFor();
   await captureScreen(app, 'import-projected');
+});
+
+test('import of an untidy file', async ({ backend, launchProject }) => {
+  const app = await launchProject(await createOwner(backend));
+  await app.navigate('Import');
+  await chooseFile(app, 'register.csv', REGISTER_CSV);
+  await app.page.getByRole('switch', { name: 'Add other columns to Notes' }).click();
+  await captureScreen(app, 'import-other-columns');
+
+  await app.getButton('Preview 3 rows').click();
+  await captureScreen(app, 'import-warnings');
 });
 
 test('import of samples', async ({ backend, launchProject }) => {

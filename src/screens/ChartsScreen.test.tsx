@@ -110,7 +110,7 @@ describe('by asset', () => {
 
     touchChart(/^Bar chart/, 10_000);
 
-    expect(screen.getByText(/^17–20 of 20/)).toBeOnTheScreen();
+    expect(screen.getByText('Ranked 17–20 of 20')).toBeOnTheScreen();
   });
 });
 

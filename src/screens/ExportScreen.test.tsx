@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { EMPTY_FILTER } from '@/services/filters/recordFilter';
 import { readFileText } from '@dev/fakes/documents';
@@ -6,6 +6,7 @@ import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset } from '@dev/testing/builders';
 import { addMember, createOwner } from '@dev/testing/clients';
 import { renderProject } from '@dev/testing/renderApp';
+import { pressButton, selectOption } from '@dev/testing/screenActions';
 
 const WEIR = buildAsset({ name: 'Weir' });
 const PROJECT = { records: [WEIR, buildAsset({ name: 'Mill' })] };
@@ -17,10 +18,20 @@ it('shares only the records that match the filter', async () => {
     filter: { ...EMPTY_FILTER, assets: { kind: 'selected', assetIds: [WEIR.id] } },
   });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Share 1 asset' }));
+  await pressButton('Share 1 asset');
 
   const text = await waitFor(() => readFileText(app.device.getState().sharedFiles[0]));
   expect(text.match(/Weir|Mill/g)).toEqual(['Weir']);
+});
+
+it('passes its filter to the heatmap export', async () => {
+  const app = await renderProject(await createOwner(createMemoryServer(), PROJECT));
+  await app.navigate('Export', { filter: { ...EMPTY_FILTER, dateRange: { kind: 'thisYear' } } });
+
+  await selectOption('What to export', 'Heatmap');
+
+  await screen.findByRole('button', { name: 'Share PNG' });
+  expect(screen.getByRole('button', { name: /This year/ })).toBeOnTheScreen();
 });
 
 it('says when there is nothing to export', async () => {

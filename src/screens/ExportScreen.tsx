@@ -36,7 +36,7 @@ export function ExportScreen(): ReactNode {
   const hasRows = plan.rowCount > 0;
 
   function handleKindChange(nextKind: ExportKind | 'heatmap'): void {
-    if (nextKind === 'heatmap') navigation.navigate('HeatmapExport');
+    if (nextKind === 'heatmap') navigation.navigate('HeatmapExport', { filter });
     else setKind(nextKind);
   }
 

@@ -7,12 +7,9 @@ import { buildAsset, buildField } from '@dev/testing/builders';
 import { addMember, createOwner } from '@dev/testing/clients';
 import { NEW_TRAPS_CSV } from '@dev/testing/importFiles';
 import { renderProject } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/screenActions';
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function selectOption(name: string | RegExp) {
+async function pressRadio(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
@@ -21,7 +18,7 @@ async function chooseFile(kind: 'Assets' | 'Samples', text: string, records: Rec
   const fileToPick = buildTextFile('traps.csv', text);
   const app = await renderProject(owner, { fileToPick, isAirplaneMode: true });
   await app.navigate('Import');
-  await selectOption(kind);
+  await pressRadio(kind);
   await pressButton('Choose a CSV file');
   return app;
 }
@@ -42,7 +39,7 @@ it('reads the column that the user chooses', async () => {
   await chooseFile('Assets', 'what,lat,lng\nWeir,1,2');
 
   await pressButton('Name: Choose');
-  await selectOption(/what/);
+  await pressRadio(/what/);
   await pressButton('Preview 1 row');
 
   expect(await screen.findByLabelText('1 valid')).toBeOnTheScreen();
@@ -52,6 +49,29 @@ it('lists the columns that will not be imported', async () => {
   await chooseFile('Assets', 'name,lat,lng,depth\nWeir,1,2,3');
 
   expect(await screen.findByText('Not imported: depth')).toBeOnTheScreen();
+});
+
+it('adds the unmapped columns to the notes on request', async () => {
+  const { project } = await chooseFile(
+    'Assets',
+    'name,lat,lng,notes,Host,Owner\nWeir,1,2,Shaded,Peach,NA',
+  );
+  await userEvent.press(await screen.findByRole('switch', { name: /Add other columns/ }));
+  await pressButton('Preview 1 row');
+
+  await pressButton('Import 1 asset');
+
+  await screen.findByText('1 asset imported');
+  expect(project.records.getAssets()).toMatchObject([{ notes: 'Shaded\nHost: Peach' }]);
+});
+
+it('says how many rows were skipped', async () => {
+  await chooseFile('Assets', NEW_TRAPS_CSV);
+  await pressButton('Preview 10 rows');
+
+  await pressButton('Import 8 assets');
+
+  expect(await screen.findByText(/2 rows were skipped/)).toBeOnTheScreen();
 });
 
 it('swaps latitude and longitude in one tap', async () => {
@@ -71,7 +91,7 @@ describe('with ambiguous dates', () => {
   });
 
   it('reads them in the chosen order', async () => {
-    await selectOption(/Month first/);
+    await pressRadio(/Month first/);
     await pressButton('Preview 1 row');
 
     expect(await screen.findByText('2 Jan 2024, 0:00 · Count: 7')).toBeOnTheScreen();

@@ -17,7 +17,7 @@ import type { ImportKind } from '@/services/import/targets';
 type ImportState =
   | { step: 'file' }
   | { step: 'columns' | 'preview'; draft: ImportDraft }
-  | { step: 'result'; completedImport: CompletedImport };
+  | { step: 'result'; completedImport: CompletedImport; invalidRowCount: number };
 
 export function ImportScreen(): ReactNode {
   const { records } = useOpenProject();
@@ -65,10 +65,18 @@ export function ImportScreen(): ReactNode {
           draft={state.draft}
           onChange={showPreviewStep}
           onRestart={showFileStep}
-          onImported={(completedImport) => setState({ step: 'result', completedImport })}
+          onImported={(completedImport, invalidRowCount) =>
+            setState({ step: 'result', completedImport, invalidRowCount })
+          }
         />
       );
     case 'result':
-      return <ImportResult completedImport={state.completedImport} onRestart={showFileStep} />;
+      return (
+        <ImportResult
+          completedImport={state.completedImport}
+          invalidRowCount={state.invalidRowCount}
+          onRestart={showFileStep}
+        />
+      );
   }
 }

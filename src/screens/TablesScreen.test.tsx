@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset, buildField, buildSample, buildShape } from '@dev/testing/builders';
@@ -131,12 +132,33 @@ describe('filtering', () => {
     expect(screen.getByRole('button', { name: /Last sampled: / })).toHaveAccessibleName(/^T-2,/);
   });
 
+  it('shows the table in the kind parameter', async () => {
+    const app = await renderTable('Assets');
+
+    await app.navigate('Tabs', { screen: 'Tables', params: { kind: 'samples' } });
+
+    expect(screen.getByRole('radio', { name: /^Samples/ })).toBeChecked();
+  });
+
   it('shows the samples of the asset in the assetId parameter', async () => {
     const app = await renderTable('Assets');
 
     await app.navigate('Tabs', { screen: 'Tables', params: { assetId: trap2.id } });
 
     expect(screen.getByRole('button', { name: /Fly count: / })).toHaveAccessibleName(/^T-2,/);
+  });
+});
+
+describe('with the keyboard open', () => {
+  afterEach(() => act(async () => DeviceEventEmitter.emit('keyboardDidHide')));
+
+  it('hides the filters if little height is left for rows', async () => {
+    await renderTable('Samples');
+    const endCoordinates = { height: Dimensions.get('window').height - 308 };
+
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+
+    expect(screen.queryByRole('button', { name: /^Filter by/ })).not.toBeOnTheScreen();
   });
 });
 

@@ -53,7 +53,9 @@ export function TagLabelsScreen(): ReactNode {
           <Button
             variant="secondary"
             label="See the assets"
-            onPress={() => navigation.popTo('Tabs', { screen: 'Tables' })}
+            onPress={() =>
+              navigation.popTo('Tabs', { screen: 'Tables', params: { kind: 'assets' } })
+            }
           />
         </EmptyState>
       </Screen>

@@ -103,7 +103,7 @@ function BarPager({ bars, metric, widthPx, pageIndex, onPageChange }: BarPagerPr
       </ChartCanvas>
       <View style={styles.pager}>
         <AppText variant="captionStrong" color="textMuted" aria-live="polite" style={styles.ranks}>
-          {`${rankText} of ${formatNumber(bars.length)}, highest first`}
+          {`Ranked ${rankText} of ${formatNumber(bars.length)}`}
         </AppText>
         <IconButton
           icon="chevron-left"

@@ -37,7 +37,7 @@ export function ChartAxes({ layout, widthPx }: ChartAxesProps): ReactNode {
         strokeOpacity={0.6}
       />
       {dateTicks.map(({ x, label }) => (
-        <Text key={label} x={x} y={plot.bottom + DATE_BASELINE_OFFSET_PX} textAnchor="middle">
+        <Text key={x} x={x} y={plot.bottom + DATE_BASELINE_OFFSET_PX} textAnchor="middle">
           {label}
         </Text>
       ))}

@@ -39,7 +39,9 @@ export function ChartPanel({ view }: { view: ChartView }): ReactNode {
       <ChartControls view={view} share={share} />
       {summary ? (
         <>
-          {grouping === 'time' && <TimeChartCard {...cardProps} period={view.period} />}
+          {grouping === 'time' && (
+            <TimeChartCard {...cardProps} period={view.period} dateRange={view.filter.dateRange} />
+          )}
           {grouping === 'asset' && <AssetChartCard {...cardProps} assets={view.assets} />}
           <ChartSummary summary={summary} field={metric.field} />
         </>

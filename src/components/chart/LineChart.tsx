@@ -77,7 +77,7 @@ export function LineChart({ series, metric, period, widthPx }: LineChartProps): 
       </ChartCanvas>
       {selectedPoint && (
         <ChartTooltip
-          title={upperFirst(describePeriod(period, selectedPoint.startMs))}
+          title={upperFirst(describePeriod(period, selectedPoint))}
           text={describeAggregate(metric, selectedPoint)}
           point={selectedPoint}
           chartWidthPx={widthPx}

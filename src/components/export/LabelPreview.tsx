@@ -37,9 +37,11 @@ export function LabelPreview({ asset, projectName }: LabelPreviewProps): ReactNo
             <AppText variant="title" numberOfLines={2}>
               {asset.code}
             </AppText>
-            <AppText variant="note" numberOfLines={4}>
-              {asset.name}
-            </AppText>
+            {asset.name !== asset.code && (
+              <AppText variant="note" numberOfLines={4}>
+                {asset.name}
+              </AppText>
+            )}
             <AppText variant="caption" color="textMuted" numberOfLines={2}>
               {projectName}
             </AppText>

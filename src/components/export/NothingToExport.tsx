@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { NoMatchesState } from '@/components/filter/NoMatchesState';
 import { Button } from '@/components/shared/Button';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -19,17 +20,11 @@ export function NothingToExport({ kind, filter, onFilterChange }: NothingToExpor
 
   if (hasAssetFilter || hasDateFilter) {
     return (
-      <EmptyState
-        icon="search-off"
-        title="Nothing matches"
-        message={`No ${kind} fit these filters.`}
-      >
-        <Button
-          variant="secondary"
-          label="Clear filters"
-          onPress={() => onFilterChange(EMPTY_FILTER)}
-        />
-      </EmptyState>
+      <NoMatchesState
+        kind={kind}
+        message="Try wider filters."
+        onClear={() => onFilterChange(EMPTY_FILTER)}
+      />
     );
   }
 

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsCompactSearch } from '@/components/filter/useIsCompactSearch';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { CheckboxRow } from '@/components/shared/CheckboxRow';
@@ -24,6 +25,7 @@ export function AssetChecklist({ assets, shapes, selection }: AssetChecklistProp
   const { selectedIds, setSelected } = selection;
   const { showToast } = useOverlays();
   const [query, setQuery] = useState('');
+  const isCompact = useIsCompactSearch(query);
   const matches = useMemo(() => searchAssets(assets, query), [assets, query]);
   const areAllSelected = matches.length > 0 && matches.every(({ id }) => selectedIds.has(id));
 
@@ -36,30 +38,32 @@ export function AssetChecklist({ assets, shapes, selection }: AssetChecklistProp
   return (
     <>
       <SearchField label="Search by code or name" value={query} onChangeText={setQuery} />
-      <View style={styles.shortcutBar}>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.shortcuts}
-        >
-          <Chip
-            icon={areAllSelected ? 'remove-done' : 'done-all'}
-            label={areAllSelected ? 'Select none' : 'Select all'}
-            onPress={() => setSelected(matches, !areAllSelected)}
-          />
-          {shapes.map((shape) => (
+      {!isCompact && (
+        <View style={styles.shortcutBar}>
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.shortcuts}
+          >
             <Chip
-              key={shape.id}
-              icon="add"
-              label={`Inside ${shape.name}`}
-              aria-label={`Select everything inside ${shape.name}`}
-              onPress={() => selectInside(shape)}
-              style={styles.shapeChip}
+              icon={areAllSelected ? 'remove-done' : 'done-all'}
+              label={areAllSelected ? 'Select none' : 'Select all'}
+              onPress={() => setSelected(matches, !areAllSelected)}
             />
-          ))}
-        </ScrollView>
-      </View>
+            {shapes.map((shape) => (
+              <Chip
+                key={shape.id}
+                icon="add"
+                label={`Inside ${shape.name}`}
+                aria-label={`Select everything inside ${shape.name}`}
+                onPress={() => selectInside(shape)}
+                style={styles.shapeChip}
+              />
+            ))}
+          </ScrollView>
+        </View>
+      )}
       <Card style={styles.list}>
         <FlashList
           key={query}
@@ -70,7 +74,7 @@ export function AssetChecklist({ assets, shapes, selection }: AssetChecklistProp
           renderItem={({ item: asset }) => (
             <CheckboxRow
               title={asset.name}
-              subtitle={asset.code ?? undefined}
+              subtitle={asset.code === asset.name ? undefined : (asset.code ?? undefined)}
               isChecked={selectedIds.has(asset.id)}
               onChange={(isChecked) => setSelected([asset], isChecked)}
             />

@@ -3,6 +3,7 @@ import { Fragment, useMemo, type ReactNode } from 'react';
 import { ImportStepScreen } from '@/components/import/ImportStepScreen';
 import { MappingRow } from '@/components/import/MappingRow';
 import { PositionProblemBanner } from '@/components/import/PositionProblemBanner';
+import { UnmappedColumns } from '@/components/import/UnmappedColumns';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { FieldMessage } from '@/components/shared/FieldMessage';
@@ -10,7 +11,6 @@ import { ListGroup } from '@/components/shared/ListGroup';
 import { RadioRow } from '@/components/shared/RadioRow';
 import { SectionTitle } from '@/components/shared/SectionTitle';
 import { detectColumnFormats } from '@/services/import/columnFormats';
-import { listUnusedHeaders } from '@/services/import/describeColumn';
 import type { ImportDraft } from '@/services/import/importDraft';
 import { listTargets, listUnmappedTargets } from '@/services/import/targets';
 import { formatCount } from '@/utils/formatNumber';
@@ -29,8 +29,6 @@ export function ColumnStep({ draft, onChange, onContinue }: ColumnStepProps): Re
     () => detectColumnFormats(table, mapping, project.fields),
     [table, mapping, project],
   );
-
-  const unusedHeaders = listUnusedHeaders(table, mapping);
 
   function findInstruction(): string | undefined {
     if (unmappedTargets[0]) return `Choose a column for ${unmappedTargets[0].label} to continue.`;
@@ -74,6 +72,11 @@ export function ColumnStep({ draft, onChange, onContinue }: ColumnStepProps): Re
       ))}
 
       <SectionTitle title="Match your columns" />
+      {table.headerLineNumber > 1 && (
+        <FieldMessage
+          hint={`The column names are in row ${table.headerLineNumber}. Everything above it is skipped.`}
+        />
+      )}
       <ListGroup>
         {targets.map((target) => (
           <MappingRow
@@ -88,9 +91,7 @@ export function ColumnStep({ draft, onChange, onContinue }: ColumnStepProps): Re
           />
         ))}
       </ListGroup>
-      {unusedHeaders.length > 0 && (
-        <FieldMessage hint={`Not imported: ${unusedHeaders.join(', ')}`} />
-      )}
+      <UnmappedColumns draft={draft} onChange={onChange} />
     </ImportStepScreen>
   );
 }

@@ -45,6 +45,7 @@ export function FileStep({ kind, onKindChange, onRead }: FileStepProps): ReactNo
   const project = useOpenProject();
   const { pickFile } = useAdapters();
   const hasAssets = useRecords((records) => records.getAssets().length > 0);
+  const hasFields = useRecords((records) => records.getActiveFields().length > 0);
   const latestImport = useAsyncResult(useCallback(() => loadLatestImport(project), [project]));
   const [failure, setFailure] = useState<{ title: string; message: string } | null>(null);
 
@@ -85,6 +86,13 @@ export function FileStep({ kind, onKindChange, onRead }: FileStepProps): ReactNo
           tone="warning"
           title="No assets yet."
           message="Every sample belongs to an asset, so import or add those first."
+        />
+      )}
+      {kind === 'samples' && !hasFields && (
+        <Banner
+          tone="warning"
+          title="No sample fields yet."
+          message="A column’s values are imported only into a field. The Owner or an Admin can add fields in Project settings."
         />
       )}
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useUndoImport } from '@/components/import/useUndoImport';
+import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { EmptyState } from '@/components/shared/EmptyState';
@@ -8,38 +9,55 @@ import { Screen } from '@/components/shared/Screen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatRecordCount, type CompletedImport } from '@/services/import/commitImport';
-
-const DESTINATIONS = {
-  assets: { screen: 'Map', label: 'Open the map' },
-  samples: { screen: 'Tables', label: 'Open the tables' },
-} as const;
+import { formatCount } from '@/utils/formatNumber';
 
 interface ImportResultProps {
   completedImport: CompletedImport;
+  invalidRowCount: number;
   onRestart: () => void;
 }
 
-export function ImportResult({ completedImport, onRestart }: ImportResultProps): ReactNode {
+export function ImportResult({
+  completedImport,
+  invalidRowCount,
+  onRestart,
+}: ImportResultProps): ReactNode {
   const { kind, fileName, recordIds } = completedImport;
-  const { screen, label } = DESTINATIONS[kind];
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const undo = useUndoImport(completedImport, onRestart);
+
+  function openRecords(): void {
+    if (kind === 'assets') navigation.popTo('Tabs', { screen: 'Map' });
+    else navigation.popTo('Tabs', { screen: 'Tables', params: { kind } });
+  }
 
   return (
     <Screen
       title={`Import ${kind}`}
       subtitle={fileName}
-      footer={<Button label={label} onPress={() => navigation.popTo('Tabs', { screen })} />}
+      footer={
+        <Button
+          label={kind === 'assets' ? 'Open the map' : 'Open the tables'}
+          onPress={openRecords}
+        />
+      }
     >
+      {invalidRowCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(invalidRowCount, 'row was', 'rows were')} skipped.`}
+          message="Correct the file and import it again."
+        />
+      )}
       <EmptyState
         icon="check"
         tone="success"
         title={`${formatRecordCount(recordIds.length, kind)} imported`}
         message={
           isOnline
-            ? 'Everything is saved on this phone and is on its way to your team.'
-            : 'Everything is saved on this phone. Your team gets it when you are back online.'
+            ? 'Saved on this phone and on the way to your team.'
+            : 'Saved on this phone. Your team gets them when you are back online.'
         }
       >
         <ButtonRow>

@@ -12,12 +12,14 @@ import { Button } from '@/components/shared/Button';
 import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useAdapters } from '@/contexts/ServicesContext';
 import { useCancellableAction } from '@/hooks/useCancellableAction';
+import { useToday } from '@/hooks/useToday';
 import {
   commitImport,
   formatRecordCount,
   type CompletedImport,
 } from '@/services/import/commitImport';
 import type { ImportDraft } from '@/services/import/importDraft';
+import { listImportWarnings } from '@/services/import/importWarnings';
 import { previewImport } from '@/services/import/previewImport';
 import { SPACING } from '@/theme/metrics';
 import { formatCount } from '@/utils/formatNumber';
@@ -26,7 +28,7 @@ interface PreviewStepProps {
   draft: ImportDraft;
   onChange: (draft: ImportDraft) => void;
   onRestart: () => void;
-  onImported: (completedImport: CompletedImport) => void;
+  onImported: (completedImport: CompletedImport, invalidRowCount: number) => void;
 }
 
 export function PreviewStep({
@@ -40,6 +42,11 @@ export function PreviewStep({
   const { playHaptic } = useAdapters();
   const preview = useMemo(() => previewImport(draft), [draft]);
   const { validRows, invalidRows, duplicateRows } = preview;
+  const todayMs = useToday();
+  const warnings = useMemo(
+    () => listImportWarnings(validRows, draft.project, todayMs),
+    [validRows, draft.project, todayMs],
+  );
   const recordCountText = formatRecordCount(validRows.length, kind);
 
   const commit = useCancellableAction(async (progress) => {
@@ -47,7 +54,7 @@ export function PreviewStep({
     if (!result) return;
 
     playHaptic('success');
-    onImported(result);
+    onImported(result, invalidRows.length);
   });
 
   function renderFooter(): ReactNode {
@@ -71,6 +78,9 @@ export function PreviewStep({
       </View>
 
       <PositionProblemBanner draft={draft} onChange={onChange} />
+      {warnings.map((message) => (
+        <Banner key={message} tone="warning" message={message} />
+      ))}
       {duplicateRows.length > 0 && (
         <Banner
           tone="warning"

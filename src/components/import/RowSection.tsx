@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Badge } from '@/components/shared/Badge';
+import { ListCell } from '@/components/shared/ListCell';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { SectionTitle } from '@/components/shared/SectionTitle';
@@ -52,7 +53,11 @@ export function RowSection({ title, rows, project }: RowSectionProps): ReactNode
           <FlashList
             data={rows}
             keyExtractor={({ lineNumber }) => String(lineNumber)}
-            renderItem={({ item }) => renderRow(item)}
+            renderItem={({ item, index }) => (
+              <ListCell index={index} count={rows.length}>
+                {renderRow(item)}
+              </ListCell>
+            )}
           />
         </Sheet>
       )}

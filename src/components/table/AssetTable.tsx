@@ -40,6 +40,7 @@ export function AssetTable({ selection, ...tableProps }: AssetTableProps): React
   return (
     <DataTable
       {...tableProps}
+      allRows={assets}
       columns={columns}
       defaultSort={DEFAULT_ASSET_SORT}
       getMarkerColor={({ color }) => color ?? defaultColor}

@@ -5,10 +5,10 @@ import Animated from 'react-native-reanimated';
 
 import { TableHeader, type SortProps } from '@/components/table/TableHeader';
 import { TableRow } from '@/components/table/TableRow';
-import { useSortedRows } from '@/components/table/useSortedRows';
+import { useSortedRows, type SortedRowOptions } from '@/components/table/useSortedRows';
 import { useTableLayout } from '@/components/table/useTableLayout';
 import { useTheme } from '@/contexts/ThemeContext';
-import type { Columns, TableSort } from '@/services/tables/columns';
+import { useToday } from '@/hooks/useToday';
 
 // FlashList would otherwise insert a teammate's new first row above the viewport.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -19,9 +19,7 @@ export interface TableProps<Row> extends SortProps {
   scrollResetKey: unknown;
 }
 
-interface DataTableProps<Row> extends TableProps<Row> {
-  columns: Columns<Row>;
-  defaultSort: TableSort;
+interface DataTableProps<Row> extends TableProps<Row>, SortedRowOptions<Row> {
   getMarkerColor: (row: Row) => string;
   /** If given, the rows are checkboxes. */
   selectedIds?: ReadonlySet<string>;
@@ -31,11 +29,12 @@ interface DataTableProps<Row> extends TableProps<Row> {
 
 /** A table with a fixed header and first column, virtualised in both directions. */
 export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>): ReactNode {
-  const { rows, columns, sort, defaultSort, scrollResetKey, selectedIds } = props;
+  const { columns, sort, scrollResetKey, selectedIds } = props;
   const { getMarkerColor, onSortChange, onRowPress, onRowLongPress } = props;
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<Row>>(null);
-  const sortedRows = useSortedRows(rows, columns, sort, defaultSort);
+  const sortedRows = useSortedRows(props);
+  const todayMs = useToday();
   const { layout, scrollX, scrollProps } = useTableLayout(columns, selectedIds !== undefined);
 
   useEffect(() => {
@@ -54,6 +53,8 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
       <View style={{ width: layout.totalWidthPx }}>
         <TableHeader layout={layout} scrollX={scrollX} sort={sort} onSortChange={onSortChange} />
         <FlashList
+          // Remounts the memoised rows after midnight, when `Today` becomes `Yesterday`.
+          key={todayMs}
           ref={listRef}
           data={sortedRows}
           keyExtractor={({ id }) => id}

@@ -31,6 +31,7 @@ export function SampleTable(tableProps: TableProps<Sample>): ReactNode {
   return (
     <DataTable
       {...tableProps}
+      allRows={samples}
       columns={columns}
       defaultSort={DEFAULT_SAMPLE_SORT}
       getMarkerColor={({ assetId }) =>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { FilterBar } from '@/components/filter/FilterBar';
+import { useIsCompactSearch } from '@/components/filter/useIsCompactSearch';
 import { LimitedViewBanner } from '@/components/project/LimitedViewBanner';
 import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
@@ -11,28 +12,69 @@ import { SelectionBar } from '@/components/table/SelectionBar';
 import type { AssetSelection } from '@/components/table/useAssetSelection';
 import type { TableView } from '@/components/table/useTableView';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useRecords } from '@/hooks/useRecords';
 import type { AssetFilter } from '@/services/filters/recordFilter';
 import { SPACING } from '@/theme/metrics';
 import { formatCount, formatNumber } from '@/utils/formatNumber';
-
-/** Below this width, two filter chips leave no room for the row count. */
-const MIN_FULL_TOOLBAR_WIDTH_PX = 360;
 
 interface TableToolbarProps {
   view: TableView;
   selection: AssetSelection;
 }
 
-export function TableToolbar({ view, selection }: TableToolbarProps): ReactNode {
-  const { kind, filter, query } = view.criteria;
-  const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
+export function TableToolbar(props: TableToolbarProps): ReactNode {
+  const { criteria, updateCriteria } = props.view;
+  const isCompact = useIsCompactSearch(criteria.query);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      scrollsToTop={false}
+      style={styles.frame}
+      contentContainerStyle={isCompact ? styles.compactToolbar : styles.toolbar}
+    >
+      {!isCompact && <TableModeBar {...props} />}
+      <SearchField
+        label="Search by code or name"
+        value={criteria.query}
+        onChangeText={(query) => updateCriteria({ query })}
+      />
+      {!isCompact && <TableFilterBar {...props} />}
+      {!isCompact && <LimitedViewBanner />}
+    </ScrollView>
+  );
+}
+
+function TableModeBar({ view, selection }: TableToolbarProps): ReactNode {
   const assetCount = useRecords((records) => records.getAssets().length);
   const sampleCount = useRecords((records) => records.getSamples().length);
+
+  if (view.criteria.kind === 'assets' && selection.isSelecting) {
+    return <SelectionBar selection={selection} assets={view.assets} />;
+  }
+  return (
+    <SegmentedControl
+      label="Table"
+      options={[
+        { value: 'assets', label: `Assets · ${formatNumber(assetCount)}` },
+        { value: 'samples', label: `Samples · ${formatNumber(sampleCount)}` },
+      ]}
+      value={view.criteria.kind}
+      onChange={(kind) => view.updateCriteria({ kind })}
+    />
+  );
+}
+
+function TableFilterBar({ view, selection }: TableToolbarProps): ReactNode {
+  const { kind, filter, query } = view.criteria;
+  const navigation = useAppNavigation();
+  const isCompactWidth = useIsCompactWidth();
   const rowCount = view[kind].length;
   const isAssetTable = kind === 'assets';
-  const hasRowCount = isAssetTable || width / fontScale >= MIN_FULL_TOOLBAR_WIDTH_PX;
+  // On a narrow phone, two filter chips leave no room for the row count.
+  const hasRowCount = isAssetTable || !isCompactWidth;
 
   function openExport(): void {
     // Export has no search box, so the matches become its asset filter.
@@ -42,61 +84,43 @@ export function TableToolbar({ view, selection }: TableToolbarProps): ReactNode 
   }
 
   return (
-    <View style={styles.toolbar}>
-      {isAssetTable && selection.isSelecting ? (
-        <SelectionBar selection={selection} assets={view.assets} />
-      ) : (
-        <SegmentedControl
-          label="Table"
-          options={[
-            { value: 'assets', label: `Assets · ${formatNumber(assetCount)}` },
-            { value: 'samples', label: `Samples · ${formatNumber(sampleCount)}` },
-          ]}
-          value={kind}
-          onChange={(nextKind) => view.updateCriteria({ kind: nextKind })}
-        />
-      )}
-      <SearchField
-        label="Search by code or name"
-        value={query}
-        onChangeText={(nextQuery) => view.updateCriteria({ query: nextQuery })}
-      />
-      <FilterBar
-        filter={filter}
-        onChange={(nextFilter) => view.updateCriteria({ filter: nextFilter })}
-        hasDateFilter={!isAssetTable}
-        trailing={
-          <>
-            {hasRowCount && (
-              <AppText variant="caption" color="textMuted" aria-live="polite" style={styles.count}>
-                {formatCount(rowCount, 'row')}
-              </AppText>
-            )}
-            {isAssetTable && !selection.isSelecting && (
-              <IconButton
-                icon="checklist"
-                label="Select assets"
-                color="link"
-                isDisabled={rowCount === 0}
-                onPress={selection.startSelecting}
-              />
-            )}
+    <FilterBar
+      filter={filter}
+      onChange={(nextFilter) => view.updateCriteria({ filter: nextFilter })}
+      hasDateFilter={!isAssetTable}
+      trailing={
+        <>
+          {hasRowCount && (
+            <AppText variant="caption" color="textMuted" aria-live="polite" style={styles.count}>
+              {formatCount(rowCount, 'row')}
+            </AppText>
+          )}
+          {isAssetTable && !selection.isSelecting && (
             <IconButton
-              icon="ios-share"
-              label="Export these rows"
+              icon="checklist"
+              label="Select assets"
               color="link"
               isDisabled={rowCount === 0}
-              onPress={openExport}
+              onPress={selection.startSelecting}
             />
-          </>
-        }
-      />
-      <LimitedViewBanner />
-    </View>
+          )}
+          <IconButton
+            icon="ios-share"
+            label="Export these rows"
+            color="link"
+            isDisabled={rowCount === 0}
+            onPress={openExport}
+          />
+        </>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  // With large text the toolbar scrolls, so the table keeps part of the screen.
+  frame: { flexGrow: 0, flexShrink: 0, maxHeight: '65%' },
+  compactToolbar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   toolbar: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.md },
   count: { marginRight: -SPACING.xs },
 });

@@ -29,7 +29,7 @@ export interface TableView {
   samples: readonly Sample[];
 }
 
-/** The state of the Tables screen. A navigation with `assetId` or `shapeId` replaces it. */
+/** The state of the Tables screen. A navigation with parameters replaces it. */
 export function useTableView(): TableView {
   const { params } = useRoute<RouteProp<TabParamList, 'Tables'>>();
   const [appliedParams, setAppliedParams] = useState(params);
@@ -63,10 +63,10 @@ export function useTableView(): TableView {
 }
 
 function buildRouteCriteria(params: TabParamList['Tables']): TableCriteria | null {
-  if (params?.assetId)
-    return buildCriteria('samples', { kind: 'selected', assetIds: [params.assetId] });
-  if (params?.shapeId) return buildCriteria('assets', { kind: 'shape', shapeId: params.shapeId });
-  return null;
+  const { kind, assetId, shapeId } = params ?? {};
+  if (assetId) return buildCriteria('samples', { kind: 'selected', assetIds: [assetId] });
+  if (shapeId) return buildCriteria('assets', { kind: 'shape', shapeId });
+  return kind ? buildCriteria(kind, ALL_ASSETS) : null;
 }
 
 function buildCriteria(kind: TableKind, assets: AssetFilter): TableCriteria {

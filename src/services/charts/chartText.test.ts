@@ -36,7 +36,15 @@ it.each([
   ['month', '2026-11-01', 'November 2026'],
   ['day', '2027-01-10', '10 Jan 2027'],
 ] as const)('names the %s of %s as "%s" on 9 January 2027', (period, day, expected) => {
-  expect(describeRecentPeriod(period, parseDay(day), parseDay('2027-01-09'))).toBe(expected);
+  expect(describeRecentPeriod(period, { startMs: parseDay(day) }, parseDay('2027-01-09'))).toBe(
+    expected,
+  );
+});
+
+it('names a period that the date filter cuts short', () => {
+  const point = { startMs: parseDay('2026-12-01'), isPartial: true };
+
+  expect(describeRecentPeriod('month', point, parseDay('2027-01-09'))).toBe('part of last month');
 });
 
 it('summarises a line chart by its first, last and extreme points', () => {

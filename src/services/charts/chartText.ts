@@ -30,6 +30,8 @@ const METRIC_PREFIXES: Record<Statistic, string> = {
   count: 'Samples with',
 };
 
+type PointPeriod = Pick<TimePoint, 'startMs' | 'isPartial'>;
+
 /** What a chart plots. */
 export interface Metric {
   field: SampleField;
@@ -66,16 +68,24 @@ export function describeAggregate(metric: Metric, { value, sampleCount }: Aggreg
     : `${valueText} · ${formatCount(sampleCount, 'sample')}`;
 }
 
-/** Examples: `21 Dec 2026`, `week of 21 Dec 2026`, `December 2026`. */
-export function describePeriod(period: Period, startMs: number): string {
+/** Examples: `21 Dec 2026`, `week of 21 Dec 2026`, `part of December 2026`. */
+export function describePeriod(period: Period, point: PointPeriod): string {
+  return qualifyPeriodName(formatPeriod(period, point.startMs), point);
+}
+
+/** Like `describePeriod`, but names the current and the previous period, as in `this week`. */
+export function describeRecentPeriod(period: Period, point: PointPeriod, nowMs: number): string {
+  const name = RECENT_PERIOD_NAMES[period][countPeriodsBetween(period, point.startMs, nowMs)];
+  return name ? qualifyPeriodName(name, point) : describePeriod(period, point);
+}
+
+function formatPeriod(period: Period, startMs: number): string {
   if (period === 'month') return format(startMs, 'MMMM yyyy');
   return period === 'week' ? `week of ${formatDate(startMs)}` : formatDate(startMs);
 }
 
-/** Like `describePeriod`, but names the current and the previous period, as in `this week`. */
-export function describeRecentPeriod(period: Period, startMs: number, nowMs: number): string {
-  const age = countPeriodsBetween(period, startMs, nowMs);
-  return RECENT_PERIOD_NAMES[period][age] ?? describePeriod(period, startMs);
+function qualifyPeriodName(name: string, { isPartial }: PointPeriod): string {
+  return isPartial ? `part of ${name}` : name;
 }
 
 /** The text alternative of the line chart. */
@@ -92,8 +102,7 @@ export function describeTimeSeries(
       Highest: maxBy(points, ({ value }) => value),
       Lowest: minBy(points, ({ value }) => value),
     },
-    ({ value, startMs }) =>
-      `${formatMetricValue(metric, value)}, ${describePeriod(period, startMs)}`,
+    (point) => `${formatMetricValue(metric, point.value)}, ${describePeriod(period, point)}`,
   );
 }
 

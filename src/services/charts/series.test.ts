@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 
 import type { Period } from '@/services/charts/periods';
-import { buildAssetSeries, buildTimeSeries } from '@/services/charts/series';
+import { buildAssetSeries, buildTimeSeries, markPartialPeriods } from '@/services/charts/series';
 import type { Observation } from '@/services/charts/statistics';
 import type { Asset } from '@/types/records';
 import { buildAsset, buildSample } from '@dev/testing/builders';
@@ -49,6 +49,31 @@ describe('buildTimeSeries', () => {
       [`${nextDay} 00:00`, 1],
     ]);
   });
+});
+
+describe('markPartialPeriods', () => {
+  const getJanuaryDay = (day: number) => new Date(2027, 0, day).getTime();
+
+  it.each([
+    { firstDay: 4, lastDay: 10, today: 20, expected: false },
+    { firstDay: 5, lastDay: 10, today: 20, expected: true },
+    { firstDay: 4, lastDay: 9, today: 20, expected: true },
+    { firstDay: 4, lastDay: 9, today: 9, expected: false },
+  ])(
+    'gives $expected for days $firstDay to $lastDay of the week from day 4, on day $today',
+    ({ firstDay, lastDay, today, expected }) => {
+      const points = [{ startMs: getJanuaryDay(4), value: 1, sampleCount: 1 }];
+      const range = {
+        kind: 'custom',
+        firstDayMs: getJanuaryDay(firstDay),
+        lastDayMs: getJanuaryDay(lastDay),
+      } as const;
+
+      const [point] = markPartialPeriods(points, 'week', range, getJanuaryDay(today));
+
+      expect(point?.isPartial).toBe(expected);
+    },
+  );
 });
 
 describe('buildAssetSeries', () => {

@@ -8,12 +8,15 @@ import {
   type Observation,
   type Statistic,
 } from '@/services/charts/statistics';
+import { resolveDateRange, type DateRange } from '@/services/filters/dateRange';
 import { groupByKey } from '@/services/tables/groupByKey';
 import { sortRows } from '@/services/tables/sortRows';
 import type { Asset } from '@/types/records';
 
 export interface TimePoint extends Aggregate {
   startMs: number;
+  /** True if the date filter excludes some days of the period. */
+  isPartial?: boolean;
 }
 
 export interface AssetBar extends Aggregate {
@@ -33,6 +36,23 @@ export function buildTimeSeries(
     ...aggregateObservations(group, statistic),
   }));
   return sortRows(points, ({ startMs }) => startMs);
+}
+
+/** Sets `isPartial`. The days after `todayMs` do not count as excluded. */
+export function markPartialPeriods(
+  points: readonly TimePoint[],
+  period: Period,
+  range: DateRange,
+  todayMs: number,
+): TimePoint[] {
+  const { fromMs, toMs } = resolveDateRange(range, todayMs);
+  const endsEarly = (startMs: number) =>
+    toMs < todayMs && toMs + 1 < getPeriodStart(period, startMs, 1);
+
+  return points.map((point) => ({
+    ...point,
+    isPartial: point.startMs < fromMs || endsEarly(point.startMs),
+  }));
 }
 
 /** Highest first, and ties by code or name. An asset without observations has no bar. */

@@ -7,6 +7,8 @@ const SCANNED_ROW_COUNT = 100;
 const SCANNED_CHARACTER_COUNT = 100_000;
 
 const LABEL_PATTERN = /^[^\d+\-−.]/;
+/** The start of a decimal number, a date or an angle. */
+const VALUE_PATTERN = /^[+-]?\d+[.,/°-]\d/;
 
 export interface Layout {
   delimiter: string;
@@ -27,11 +29,17 @@ export function detectLayout(text: string, isKnownHeader: (cell: string) => bool
       const labels = uniq(cells.filter((cell) => LABEL_PATTERN.test(cell)));
       // A sentence with many commas cannot score above the width of the table under it.
       const columnCount = Math.max(0, ...rows.slice(index + 1).map((row) => row.cells.length));
-      const score = Math.min(labels.length, columnCount) + labels.filter(isKnownHeader).length;
+      // In a row of data, `North` or `Trap` is a value and not a column name.
+      const knownCount = hasMeasuredValue(cells) ? 0 : labels.filter(isKnownHeader).length;
+      const score = Math.min(labels.length, columnCount) + knownCount;
       return { delimiter, headerOffset: offset, score };
     });
   });
   return maxBy(candidates, ({ score }) => score) ?? { delimiter: ',', headerOffset: 0 };
+}
+
+export function hasMeasuredValue(cells: readonly string[]): boolean {
+  return cells.some((cell) => VALUE_PATTERN.test(cell));
 }
 
 function parseLeadingRows(text: string, delimiter: string): { cells: string[]; offset: number }[] {

@@ -2,14 +2,12 @@ import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 
 import { MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
-import { detectLayout, type Layout } from '@/services/csv/detectLayout';
+import { detectLayout, hasMeasuredValue, type Layout } from '@/services/csv/detectLayout';
 import { unescapeText } from '@/services/csv/textEscape';
 import { UserError } from '@/utils/errors';
 import { formatNumber } from '@/utils/formatNumber';
 
 const MAX_COLUMN_COUNT = 500;
-/** The start of a decimal number, a date or an angle. */
-const VALUE_PATTERN = /^[+-]?\d+[.,/°-]\d/;
 
 export interface CsvRow {
   /** The 1-based line of the file on which the row starts. */
@@ -20,6 +18,7 @@ export interface CsvRow {
 
 export interface CsvTable {
   delimiter: string;
+  headerLineNumber: number;
   headers: string[];
   rows: CsvRow[];
 }
@@ -36,12 +35,12 @@ export function readCsv(bytes: Uint8Array, isKnownHeader: (cell: string) => bool
   if (!headerRow) throw new UserError('This file is empty.');
 
   const headers = headerRow.cells.map(unescapeText);
-  if (headers.some((cell) => VALUE_PATTERN.test(cell)) && !headers.some(isKnownHeader)) {
+  if (hasMeasuredValue(headers) && !headers.some(isKnownHeader)) {
     throw new UserError('This file has no header row. Add a first line that names each column.');
   }
   if (rows.length === 0) throw new UserError('This file has no rows under its header.');
 
-  return { delimiter: layout.delimiter, headers, rows };
+  return { delimiter: layout.delimiter, headerLineNumber: headerRow.lineNumber, headers, rows };
 }
 
 function parseRows(text: string, { delimiter, headerOffset }: Layout): CsvRow[] {

@@ -1,6 +1,7 @@
-import type { Feature } from 'geojson';
+import { once } from 'es-toolkit';
 
 import { writeCsv, type Column } from '@/services/csv/writeCsv';
+import { buildAssetReferences } from '@/services/export/assetReferences';
 import {
   ASSET_COLUMNS,
   buildExtraColumns,
@@ -8,14 +9,12 @@ import {
   deduplicateHeaders,
 } from '@/services/export/columns';
 import { buildFileName } from '@/services/export/fileName';
-import { toLngLat } from '@/services/geo/coordinates';
-import { buildFeatureCollection, buildPointFeature } from '@/services/map/geojson';
+import { buildRowFeature, writeGeoJson } from '@/services/export/writeGeoJson';
 import type { RecordIndex } from '@/services/records/RecordIndex';
 import { buildShapeFeature } from '@/services/shapes/shapeGeoJson';
 import { sortRows } from '@/services/tables/sortRows';
 import type { SharedFile } from '@/types/documentAdapters';
 import type { Asset, Sample, Shape } from '@/types/records';
-import { encodeJson } from '@/utils/bytes';
 
 const MIME_TYPES = { csv: 'text/csv', geojson: 'application/geo+json' };
 
@@ -68,19 +67,19 @@ export function planExport(
 function planContent(kind: ExportKind, source: ExportSource, options: ExportOptions) {
   const { records, assets, samples, shapes, getMemberName } = source;
   if (kind === 'shapes') {
-    return { headers: [], buildBytes: () => writeGeoJson(shapes.map(buildShapeFeature)) };
+    return { headers: [], buildBytes: () => writeGeoJson(shapes, buildShapeFeature) };
   }
 
   const extraColumns = options.hasExtraColumns
     ? buildExtraColumns(kind, records.getPhotos(), getMemberName)
     : [];
   if (kind === 'assets') {
-    const listAssets = () => sortRows(assets, ({ code, name }) => code ?? name);
-    return planTable<Asset>([...ASSET_COLUMNS, ...extraColumns], listAssets, options);
+    return planTable<Asset>([...ASSET_COLUMNS, ...extraColumns], () => sortAssets(assets), options);
   }
 
-  const columns = buildSampleColumns(records.getFields(), (id) => records.findRecord('asset', id));
-  const listSamples = () => [...samples].sort((a, b) => a.takenAt - b.takenAt);
+  const getReferences = once(() => buildAssetReferences(records.getAssets()));
+  const columns = buildSampleColumns(records.getFields(), (id) => getReferences().get(id));
+  const listSamples = () => sortRows(samples, ({ takenAt }) => takenAt);
   return planTable<Sample>([...columns, ...extraColumns], listSamples, options);
 }
 
@@ -91,20 +90,17 @@ function planTable<Row extends Asset | Sample>(
 ) {
   const columns = deduplicateHeaders(sourceColumns);
 
-  function buildRowFeature(row: Row): Feature {
-    const properties = columns.map(({ header, getValue }) => [header, getValue(row) ?? null]);
-    return buildPointFeature(toLngLat(row), Object.fromEntries(properties));
-  }
-
   return {
     headers: columns.map(({ header }) => header),
     buildBytes: () =>
       format === 'csv'
         ? writeCsv(columns, listRows(), hasBom)
-        : writeGeoJson(listRows().map(buildRowFeature)),
+        : writeGeoJson(listRows(), (row) => buildRowFeature(columns, row)),
   };
 }
 
-function writeGeoJson(features: Feature[]): Uint8Array {
-  return encodeJson(buildFeatureCollection(features));
+/** A code's owner precedes an asset in conflict with it, as an import gives it to the first row. */
+function sortAssets(assets: readonly Asset[]): Asset[] {
+  const ownersFirst = sortRows(assets, ({ hasCodeConflict }) => (hasCodeConflict ? 1 : 0));
+  return sortRows(ownersFirst, ({ code, name }) => (code ?? name).toLowerCase());
 }

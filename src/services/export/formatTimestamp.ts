@@ -1,4 +1,7 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { memoize } from 'es-toolkit';
+
+const formatCachedOffset = memoize(formatUtcOffset);
 
 /**
  * Example: `2027-01-09T09:12:00+11:00`. The offset defaults to the device's at that instant.
@@ -11,7 +14,7 @@ export function formatTimestamp(
   const offsetMinutes = Math.round(utcOffsetMinutes);
   const localTime = new Date(timestampMs + offsetMinutes * millisecondsInMinute).toISOString();
   const suffix = timestampMs % millisecondsInSecond === 0 ? '.000Z' : 'Z';
-  return localTime.slice(0, -suffix.length) + formatUtcOffset(offsetMinutes);
+  return localTime.slice(0, -suffix.length) + formatCachedOffset(offsetMinutes);
 }
 
 function formatUtcOffset(offsetMinutes: number): string {

@@ -1,7 +1,9 @@
 import { NO_FIX_ACCURACY_M } from '@/constants/records';
 import type { CsvRow } from '@/services/csv/readCsv';
-import { getCell, isMissingValue } from '@/services/import/cells';
+import { getCell, isMissingValue, readText } from '@/services/import/cells';
 import type { ColumnFormats, FormatAnswers } from '@/services/import/columnFormats';
+import type { UnmappedColumn } from '@/services/import/describeColumn';
+import { EXPORTED_ID_COLUMN_INDEX } from '@/services/import/exportLayout';
 import { parseCoordinate, type Axis } from '@/services/import/parseCoordinate';
 import { parseFieldValue, parseNumberCell } from '@/services/import/parseFieldValue';
 import type { DecimalSeparator } from '@/services/import/parseNumber';
@@ -17,12 +19,17 @@ import type { RecordPosition, SampleField, SampleValue } from '@/types/records';
 import { formatNumber } from '@/utils/formatNumber';
 
 const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
+/** `09:00-10:00`, whose end would be parsed as a UTC offset. */
+const TIME_RANGE_PATTERN = /^\d\d?:\d\d ?[-–] ?\d\d?:\d\d$/;
 
 interface ReadOptions {
   mapping: ColumnMapping;
   formats: ColumnFormats;
   /** Must answer every question in `formats`. */
   answers: FormatAnswers;
+  isAppExport: boolean;
+  /** The columns that `readNotes` appends. */
+  noteColumns: readonly UnmappedColumn[];
 }
 
 /** Reads one row by target. A read that fails returns null and adds a sentence to `reasons`. */
@@ -37,6 +44,16 @@ export class RowReader {
 
   getCell(key: TargetKey): string {
     return getCell(this.row, this.options.mapping[key]);
+  }
+
+  /** Returns the record's id if this app exported the row. */
+  findExportedId(): string | undefined {
+    if (!this.options.isAppExport) return undefined;
+    return getCell(this.row, EXPORTED_ID_COLUMN_INDEX) || undefined;
+  }
+
+  isMapped(key: TargetKey): boolean {
+    return this.options.mapping[key] !== undefined;
   }
 
   hasValue(key: TargetKey): boolean {
@@ -54,6 +71,14 @@ export class RowReader {
     }
   }
 
+  readNotes(): string {
+    const columnLines = this.options.noteColumns.map(({ header, index }) => {
+      const text = readText(getCell(this.row, index));
+      return text && `${header}: ${text}`;
+    });
+    return [readText(this.getCell('notes')), ...columnLines].filter(Boolean).join('\n');
+  }
+
   readPosition(): RecordPosition | null {
     const lat = this.readCoordinate('lat', 'Latitude');
     const lng = this.readCoordinate('lng', 'Longitude');
@@ -68,9 +93,14 @@ export class RowReader {
   readTimestamp(key: 'takenAt' | 'createdAt'): Timestamp | null {
     if (!this.hasValue(key)) return this.addReason('Date is missing');
 
+    const timeText = this.getCell('timeOfDay');
+    if (TIME_RANGE_PATTERN.test(timeText)) {
+      return this.addReason(`Time ${quoteText(timeText)} looks like a range. Keep only one time`);
+    }
+
     const { formats, answers } = this.options;
     const text = this.hasValue('timeOfDay')
-      ? combineDateAndTime(this.getCell(key), this.getCell('timeOfDay'))
+      ? combineDateAndTime(this.getCell(key), timeText)
       : this.getCell(key);
     // Without a detected or an answered order, both orders give the same date.
     const timestamp = parseTimestamp(text, formats.dateOrder ?? answers.dateOrder ?? 'dayFirst');
@@ -93,7 +123,8 @@ export class RowReader {
 
   private readCoordinate(axis: Axis, label: string): number | null {
     const cell = this.hasValue(axis) ? this.getCell(axis) : '';
-    const { value, error } = parseCoordinate(cell, axis);
+    const hemisphere = cell && this.options.formats.getHemisphere(this.row, axis);
+    const { value, error } = parseCoordinate(cell + hemisphere, axis);
     if (error !== undefined) return this.addReason(error);
 
     if (cell.includes(',') && !this.options.formats.allowsCommaInCoordinates) {

@@ -35,6 +35,8 @@ it.each([
   ['decimalSeparator', 'count;mass\n1.234;2'],
   ['decimalSeparator', 'count;mass\n1,234;2.5'],
   ['decimalSeparator', 'count;mass\n1,234;2\n1.5;2\n1,5;2'],
+  ['decimalSeparator', 'count;mass\n1,234;2\n2,345;2\n0.5;2'],
+  ['decimalSeparator', 'count,mass\n1.234,2\n2.345,2\n"0,5",2'],
 ])('asks for %s in %j', async (expected, text) => {
   const { questions } = await detectFormats(text);
 
@@ -43,7 +45,7 @@ it.each([
 
 it.each([
   [',', 'count;mass\n1,234;2\n0,5;2'],
-  ['.', 'count;mass\n1,234;2\n0.5;2'],
+  ['.', 'count,mass\n"1,234",2\n0.5,2'],
   [',', 'count;mass\n1,234;2,5'],
   ['.', 'count;mass\n1,234;2,000.5'],
   ['.', 'count,mass\n1.234,2'],

@@ -3,6 +3,7 @@ import { isNotNil, uniq } from 'es-toolkit';
 
 import type { CsvTable } from '@/services/csv/readCsv';
 import { listFilledCells } from '@/services/import/cells';
+import { detectHemispheres, type HemisphereLookup } from '@/services/import/hemispheres';
 import {
   detectDecimalSeparator,
   isAmbiguousNumber,
@@ -18,6 +19,9 @@ import {
 import { getFieldKey, type ColumnMapping, type TargetKey } from '@/services/import/targets';
 import type { SampleField } from '@/types/records';
 import { formatDate } from '@/utils/formatDate';
+
+/** Matches `1,234.5` and `1.234.567`. */
+const GROUPED_NUMBER_PATTERN = /[.,]\d{3}[.,]\d/;
 
 export interface FormatAnswers {
   dateOrder?: DateOrder;
@@ -37,6 +41,7 @@ export interface ColumnFormats {
   /** A number column whose values do not show the separator has no entry. */
   decimalSeparators: Partial<Record<TargetKey, DecimalSeparator>>;
   allowsCommaInCoordinates: boolean;
+  getHemisphere: HemisphereLookup;
   /** One for each undecided format that changes the reading of a value. */
   questions: FormatQuestion[];
 }
@@ -62,6 +67,7 @@ export function detectColumnFormats(
     // In a comma-separated file, a stray decimal comma is a sign of a shifted row.
     allowsCommaInCoordinates:
       table.delimiter !== ',' || hasMostlyCommas([...listCells('lat'), ...listCells('lng')]),
+    getHemisphere: detectHemispheres(table, mapping),
     questions: [dates.question, numbers.question].filter(isNotNil),
   };
 }
@@ -78,8 +84,9 @@ function detectDateOrder(cells: FilledCell[]): { order?: DateOrder; question?: F
 
   const needsDayFirst = readings.some(({ monthFirstMs }) => monthFirstMs === undefined);
   const needsMonthFirst = readings.some(({ dayFirstMs }) => dayFirstMs === undefined);
-  if (needsDayFirst !== needsMonthFirst)
+  if (needsDayFirst !== needsMonthFirst) {
     return { order: needsDayFirst ? 'dayFirst' : 'monthFirst' };
+  }
 
   const example =
     readings.find(({ dayFirstMs, monthFirstMs }) => dayFirstMs && monthFirstMs) ?? readings[0];
@@ -111,22 +118,23 @@ function detectSeparators(
   const fileCells = [...numberKeys.flatMap(listCells), ...listCells('lat')];
   const [firstSeparator = defaultSeparator, secondSeparator] = listSeparators(fileCells);
   const fileSeparator = secondSeparator ? undefined : firstSeparator;
-  // A mark is read as grouping thousands only if the file has a number such as 1,234.5.
-  const groupsThousands = fileCells.some(({ cell }) => /[.,]\d{3}[.,]\d/.test(cell));
-  const isUndecided = ({ cell }: FilledCell) =>
-    isAmbiguousNumber(cell) &&
-    !(fileSeparator && (groupsThousands || cell.includes(fileSeparator)));
+  const groupsThousands = fileCells.some(({ cell }) => GROUPED_NUMBER_PATTERN.test(cell));
 
   const separators: ColumnFormats['decimalSeparators'] = {};
   let question: FormatQuestion | undefined;
   for (const key of numberKeys) {
     const cells = listCells(key);
     const columnSeparators = listSeparators(cells);
-    const undecidedCell = cells.find(isUndecided);
+    const hasOwnSeparator = columnSeparators.length === 1;
+    const separator = hasOwnSeparator ? columnSeparators[0] : fileSeparator;
+    // Thousands need evidence, so that one mistyped `1,5` cannot multiply every `1.234` by 1,000.
+    const allowsThousands = groupsThousands || (hasOwnSeparator && separator === defaultSeparator);
+    const undecidedCell = cells
+      .filter(({ cell }) => isAmbiguousNumber(cell))
+      .find(({ cell }) => !separator || !(allowsThousands || cell.includes(separator)));
 
-    if (columnSeparators.length === 1) separators[key] = columnSeparators[0];
-    else if (undecidedCell) question ??= buildNumberQuestion(undecidedCell);
-    else separators[key] = fileSeparator;
+    if (undecidedCell) question ??= buildNumberQuestion(undecidedCell);
+    else separators[key] = separator;
   }
   return { separators, question };
 }

@@ -22,7 +22,18 @@ export function describeColumn(
   };
 }
 
-export function listUnusedHeaders({ headers }: CsvTable, mapping: ColumnMapping): string[] {
-  const usedIndexes = Object.values(mapping);
-  return headers.filter((header, index) => header && !usedIndexes.includes(index)).map(shortenText);
+export interface UnmappedColumn {
+  header: string;
+  index: number;
+}
+
+/** Omits the columns that have no header. */
+export function listUnmappedColumns(
+  { headers }: CsvTable,
+  mapping: ColumnMapping,
+): UnmappedColumn[] {
+  const mappedIndexes = Object.values(mapping);
+  return headers
+    .map((header, index) => ({ header, index }))
+    .filter(({ header, index }) => header && !mappedIndexes.includes(index));
 }

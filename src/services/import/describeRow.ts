@@ -1,5 +1,6 @@
 import { format } from 'date-fns';
 
+import { describeAsset } from '@/services/assets/describeAsset';
 import { formatCoordinates } from '@/services/geo/formatPosition';
 import type { ImportProject } from '@/services/import/importProject';
 import type { InvalidRow, ValidRow } from '@/services/import/previewImport';
@@ -14,7 +15,7 @@ export function describeRow(
   const { content } = row;
   const asset = content.collection === 'asset' ? content : project.findAssetById(content.assetId);
   return {
-    title: [asset?.name, asset?.code].filter(Boolean).join(' · '),
+    title: asset ? describeAsset(asset) : '',
     subtitle:
       content.collection === 'asset'
         ? formatCoordinates(content)

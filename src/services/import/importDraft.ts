@@ -14,6 +14,8 @@ export interface ImportDraft {
   project: ImportProject;
   mapping: ColumnMapping;
   answers: FormatAnswers;
+  /** True appends the unmapped columns to each asset's notes. */
+  keepsUnmappedColumns?: boolean;
 }
 
 export async function createImportDraft(

@@ -14,6 +14,7 @@ describe('assets', () => {
   it.each([
     ['Mill,007,1,2', { code: '007', lat: 1, lng: 2, accuracyM: -1, color: null }],
     ['Mill,="007",1,2', { code: '007' }],
+    ['Mill,A,1,2,', { lng: 2 }],
     ['NA,NA,1,2', { name: 'NA', code: null }],
     ['Mill,,"1,5","2,5"', { lat: 1.5, lng: 2.5 }],
   ])('reads the row %j', async (row, expected) => {
@@ -30,10 +31,29 @@ describe('assets', () => {
     ['Mill,,145,-36', [expect.any(String), 'Latitude and longitude look swapped']],
     ['Mill,,1,5,2,5', [expect.stringContaining('more cells than the header')]],
     ['Mill,,1.5,2.5\nShed,,"1,5",2.5', [expect.stringContaining('has a decimal comma')]],
+    ['Mill,9.31234E+12,1,2', [expect.stringContaining('rounded by a spreadsheet')]],
   ])('gives the reasons for skipping %j', async (rows, expected) => {
     const { invalidRows } = await previewRows(rows);
 
     expect(invalidRows).toMatchObject([{ reasons: expected }]);
+  });
+
+  it('skips a shifted row whose last cell is blank', async () => {
+    const draft = await readDraft('assets', 'name,lat,lng,notes\nWeir,51.2,4.3,\nMill,51,5,4.3,');
+
+    expect(previewImport(draft).invalidRows).toMatchObject([{ lineNumber: 3 }]);
+  });
+
+  it.each([
+    ['name,lat,N/S,lng,E/W\nMill,36.4,S,145.3,E', { lat: -36.4, lng: 145.3 }],
+    ['name,Lat (°S),Longitude_W\nMill,36.4,71.2', { lat: -36.4, lng: -71.2 }],
+    ['name,lat,Longitude (W)\nMill,51.4,0.2\nWeir,51.4,-0.1', { lng: 0.2 }],
+    ['name,Lat (d m s),lng\nMill,36 30 0,71.2', { lat: 36.5 }],
+    ['name,lat,lng,aspect\nMill,36.4,71.2,W', { lng: 71.2 }],
+  ])('reads the hemisphere of %j', async (text, expected) => {
+    const { validRows } = previewImport(await readDraft('assets', text));
+
+    expect(validRows[0]?.content).toMatchObject(expected);
   });
 
   it('does not reserve the code of an invalid row', async () => {
@@ -109,6 +129,14 @@ describe('samples', () => {
     const { validRows } = await previewText('code,date,lat,lng,value\nT-1,2024-05-14,,,7');
 
     expect(validRows).toMatchObject([{ content: { lat: -36, lng: 145, accuracyM: -1 } }]);
+  });
+
+  it('does not read the end of a time range as a UTC offset', async () => {
+    const { invalidRows } = await previewText('code,date,time,value\nT-1,2024-05-14,09:00-10:00,7');
+
+    expect(invalidRows).toMatchObject([
+      { reasons: [expect.stringContaining('looks like a range')] },
+    ]);
   });
 
   it('combines a date column and a time column in local time', async () => {

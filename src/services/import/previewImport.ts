@@ -1,10 +1,12 @@
 import type { CsvRow, CsvTable } from '@/services/csv/readCsv';
 import { detectColumnFormats } from '@/services/import/columnFormats';
+import { listUnmappedColumns } from '@/services/import/describeColumn';
 import {
   buildImportKey,
   createDuplicateMatcher,
   type ImportedContent,
 } from '@/services/import/duplicates';
+import { hasExportLayout } from '@/services/import/exportLayout';
 import type { ImportDraft } from '@/services/import/importDraft';
 import type { ImportProject } from '@/services/import/importProject';
 import { readAssetRow } from '@/services/import/readAssetRow';
@@ -60,16 +62,23 @@ export function previewImport(draft: ImportDraft): ImportPreview {
   return { validRows, invalidRows, duplicateRows, hasLocalTimes };
 }
 
-function parseRows({ kind, table, project, mapping, answers }: ImportDraft) {
-  const formats = detectColumnFormats(table, mapping, project.fields);
+function parseRows({ kind, table, project, mapping, answers, keepsUnmappedColumns }: ImportDraft) {
+  const readOptions = {
+    mapping,
+    answers,
+    formats: detectColumnFormats(table, mapping, project.fields),
+    isAppExport: hasExportLayout(table, kind),
+    noteColumns: keepsUnmappedColumns ? listUnmappedColumns(table, mapping) : [],
+  };
+  const hasExtraCells = createExtraCellCheck(table);
   const parsedRows: ValidRow[] = [];
   const invalidRows: InvalidRow[] = [];
   let hasLocalTimes = false;
 
   for (const row of table.rows) {
     const { lineNumber } = row;
-    const reader = new RowReader(row, { mapping, formats, answers });
-    if (hasExtraCells(row, table)) {
+    const reader = new RowReader(row, readOptions);
+    if (hasExtraCells(row)) {
       reader.addReason(
         'This row has more cells than the header. Put quotation marks around text that contains the separator',
       );
@@ -87,8 +96,14 @@ function parseRows({ kind, table, project, mapping, answers }: ImportDraft) {
   return { parsedRows, invalidRows, hasLocalTimes };
 }
 
-function hasExtraCells({ cells }: CsvRow, { headers }: CsvTable): boolean {
-  return cells.slice(headers.length).some(Boolean);
+/** An unquoted delimiter shifts the later cells, so the row's last cell falls past the header. */
+function createExtraCellCheck({ headers, rows }: CsvTable): (row: CsvRow) => boolean {
+  const columnCount = headers.length;
+  const canEndBlank = rows.some(({ cells }) => cells.length === columnCount && !cells.at(-1));
+  // If that cell can be blank, only the value shifted into the last column shows the error.
+  const firstCheckedIndex = canEndBlank ? columnCount - 1 : columnCount;
+
+  return ({ cells }) => cells.length > columnCount && cells.slice(firstCheckedIndex).some(Boolean);
 }
 
 /** Leaves out the samples that cannot match, as a key for each of 50,000 is slow to build. */

@@ -6,6 +6,9 @@ import type { RowReader } from '@/services/import/RowReader';
 import { MARKER_COLORS } from '@/theme/colors';
 import type { AssetContent } from '@/types/records';
 
+/** `9.31234E+12`, which is how a spreadsheet saves a barcode that it took for a number. */
+const ROUNDED_CODE_PATTERN = /^\d[.,]\d+E\+\d\d$/;
+
 /** The result is valid only if `reader.reasons` is empty. */
 export function readAssetRow(reader: RowReader): AssetContent | null {
   // `NA` is a valid name.
@@ -17,8 +20,13 @@ export function readAssetRow(reader: RowReader): AssetContent | null {
 
   const code = readText(reader.getCell('code'));
   reader.checkLength('Code', code, MAX_CODE_LENGTH);
+  if (ROUNDED_CODE_PATTERN.test(code)) {
+    reader.addReason(
+      `Code ${quoteText(code)} was rounded by a spreadsheet. Format the column as text and enter it again`,
+    );
+  }
 
-  const notes = readText(reader.getCell('notes'));
+  const notes = reader.readNotes();
   reader.checkLength('Notes', notes, MAX_TEXT_LENGTH);
 
   const color = reader.hasValue('color') ? readColor(reader) : null;
@@ -26,7 +34,16 @@ export function readAssetRow(reader: RowReader): AssetContent | null {
   const createdAt = timestamp?.timestampMs ?? Date.now();
 
   if (!position) return null;
-  return { collection: 'asset', name, code: code || null, ...position, color, notes, createdAt };
+  return {
+    collection: 'asset',
+    name,
+    code: code || null,
+    ...position,
+    color,
+    notes,
+    createdAt,
+    sourceId: reader.findExportedId(),
+  };
 }
 
 /** Accepts `#RRGGBB` or the name of a marker colour. */

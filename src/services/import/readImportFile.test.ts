@@ -35,6 +35,15 @@ it('numbers each row by the line on which it starts', async () => {
   expect(rows.map(({ lineNumber }) => lineNumber)).toEqual([3, 6]);
 });
 
+it('does not take a data row with words such as North for the header', async () => {
+  const text =
+    'Sensor,When,Aspect,Kind\nA,2024-05-14,South,Post\nB,2024-05-14,North,Tree\nC,2024-05-14,West,Post';
+
+  const { headerLineNumber } = await readImportFile(buildPickedFile(text));
+
+  expect(headerLineNumber).toBe(1);
+});
+
 it('accepts exactly 5,000 rows', async () => {
   const { rows } = await readImportFile(buildPickedFile(`name,lat\n${'A,1\n'.repeat(5_000)}`));
 

@@ -4,6 +4,7 @@ import { readText } from '@/services/import/cells';
 import type { ImportProject } from '@/services/import/importProject';
 import { quoteText } from '@/services/import/parseResult';
 import type { RowReader } from '@/services/import/RowReader';
+import { getFieldKey } from '@/services/import/targets';
 import type { Asset, RecordPosition, SampleContent, SampleField } from '@/types/records';
 
 /** The result is valid only if `reader.reasons` is empty. */
@@ -27,9 +28,9 @@ export function readSampleRow(reader: RowReader, project: ImportProject): Sample
 function readAsset(reader: RowReader, project: ImportProject): Asset | null {
   const code = readText(reader.getCell('assetCode'));
   if (code) {
-    return (
-      project.findAssetByCode(code) ?? reader.addReason(`No asset has the code ${quoteText(code)}`)
-    );
+    // An export has the id in this column if neither the code nor the name identifies the asset.
+    const asset = project.findAssetByCode(code) ?? project.findAssetById(code);
+    return asset ?? reader.addReason(`No asset has the code ${quoteText(code)}`);
   }
 
   const id = readText(reader.getCell('assetId'));
@@ -54,8 +55,18 @@ function readValues(reader: RowReader, fields: readonly SampleField[]): SampleCo
   }
 
   const isBlank = Object.keys(values).length === 0 && reader.reasons.length === initialReasonCount;
-  if (isBlank && fields.length > 0) reader.addReason('Every sample value is missing');
+  if (isBlank && !allowsBlankSample(reader, fields)) {
+    reader.addReason('Every sample value is missing');
+  }
   return values;
+}
+
+/** An exported row is a sample that someone saved, even if it holds only a photo. */
+function allowsBlankSample(reader: RowReader, fields: readonly SampleField[]): boolean {
+  if (fields.length === 0) return true;
+
+  const hasMappedField = fields.some((field) => reader.isMapped(getFieldKey(field)));
+  return hasMappedField && reader.findExportedId() !== undefined;
 }
 
 function readSamplePosition(reader: RowReader, asset: Asset | null): RecordPosition | null {

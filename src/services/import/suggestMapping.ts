@@ -2,6 +2,12 @@ import { meanBy, uniq } from 'es-toolkit';
 
 import type { CsvTable } from '@/services/csv/readCsv';
 import { listFilledCells, readText } from '@/services/import/cells';
+import {
+  EXPORTED_ID_COLUMN_INDEX,
+  hasExportLayout,
+  isLeadingSampleHeader,
+  SAMPLE_EXPORT_MAPPING,
+} from '@/services/import/exportLayout';
 import type { ImportProject } from '@/services/import/importProject';
 import { parseCoordinate } from '@/services/import/parseCoordinate';
 import { parseNumber } from '@/services/import/parseNumber';
@@ -36,6 +42,7 @@ const VALUE_DEPENDENT_KEYS: TargetKey[] = [
 ];
 const SMALL_INTEGER_PATTERN = /^\d{1,5}$/;
 const NON_MIDNIGHT_TIME_PATTERN = /[T ](?!00?:00)\d\d?:\d\d/i;
+const COORDINATE_HEADER_PATTERN = /itud|(lat|lng|long?)(dd|deg|[nsew])?$/;
 const PRECISE_ANGLE_PATTERN = /[.,]\d{4}|[°º]/;
 
 interface ColumnSample {
@@ -51,8 +58,10 @@ export function suggestMapping(
   project: ImportProject,
   fixedMapping: ColumnMapping = {},
 ): ColumnMapping {
-  const columns = sampleColumns(table);
-  const mapping = { ...fixedMapping };
+  const isSampleExport =
+    targets.some(({ key }) => key === 'takenAt') && hasExportLayout(table, 'samples');
+  const columns = isSampleExport ? sampleExportedColumns(table) : sampleColumns(table);
+  const mapping = { ...(isSampleExport && SAMPLE_EXPORT_MAPPING), ...fixedMapping };
   const isUnused = ({ index }: ColumnSample) => !Object.values(mapping).includes(index);
 
   const matches = targets
@@ -89,9 +98,19 @@ function sampleColumns({ headers, rows }: CsvTable): ColumnSample[] {
   }));
 }
 
+/** Omits the id, and restores the label of a field whose header the export numbered. */
+function sampleExportedColumns(table: CsvTable): ColumnSample[] {
+  return sampleColumns(table)
+    .filter(({ index }) => index !== EXPORTED_ID_COLUMN_INDEX)
+    .map((column) => {
+      const label = column.header.replace(/ \(2\)$/, '');
+      return isLeadingSampleHeader(label) ? { ...column, header: label } : column;
+    });
+}
+
 function scoreColumn(column: ColumnSample, target: ImportTarget, project: ImportProject): number {
   const headerScore = scoreHeader(column.header, target);
-  if (headerScore === 0) return 0;
+  if (headerScore === 0 || isUnlikelyPosition(column, target)) return 0;
 
   // Repeated values under the header `code` are conflicts to report, not a reason to ignore it.
   const isNamedCode = target.key === 'code' && headerScore === ALIAS_SCORE;
@@ -100,8 +119,18 @@ function scoreColumn(column: ColumnSample, target: ImportTarget, project: Import
   return headerScore + fit * VALUE_SCORE;
 }
 
+/** In a file of samples, `x` and `y` are often row numbers or metres within a plot. */
+function isUnlikelyPosition({ header, cells }: ColumnSample, target: ImportTarget): boolean {
+  const isOptionalCoordinate = (target.key === 'lat' || target.key === 'lng') && !target.isRequired;
+  if (!isOptionalCoordinate || COORDINATE_HEADER_PATTERN.test(normalizeHeader(header)))
+    return false;
+
+  return !cells.some((cell) => PRECISE_ANGLE_PATTERN.test(cell));
+}
+
 function scoreHeader(header: string, { aliases, keywords = [] }: ImportTarget): number {
-  const aliasIndex = aliases.indexOf(normalizeHeader(header));
+  const spellings = [header, normalizeHeader(header)];
+  const aliasIndex = aliases.findIndex((alias) => spellings.includes(alias));
   if (aliasIndex >= 0) return ALIAS_SCORE - aliasIndex * RANK_PENALTY;
 
   const words = splitHeaderWords(header);

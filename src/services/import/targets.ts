@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr, uniq } from 'es-toolkit';
 
 import type { SampleField } from '@/types/records';
 
@@ -30,17 +30,19 @@ export interface ImportTarget {
   isRequired?: boolean;
   /** Shown while the target has no column. */
   hint?: string;
-  /** Normalised headers that name this target, best first. */
+  /** Headers that name this target, exactly or after `normalizeHeader`, best first. */
   aliases: readonly string[];
   /** Words that suggest this target as part of a longer header, best first. */
   keywords?: readonly string[];
 }
 
+const MAX_UNIT_SYMBOL_LENGTH = 3;
+
 const SITE_NOUNS = ['asset', 'site', 'trap', 'plot', 'station', 'point', 'tree', 'location'];
-const CODE_ALIASES = [
-  ...['code', 'tag', 'tagcode', 'tagid', 'barcode', 'codigo'],
-  ...SITE_NOUNS.flatMap((noun) => [`${noun}code`, `${noun}id`, `${noun}no`, `${noun}number`]),
-];
+const CODE_NOUNS = ['code', 'tag', 'tagcode', 'tagid', 'barcode', 'codigo'];
+const SITE_CODE_ALIASES = SITE_NOUNS.flatMap((noun) =>
+  ['code', 'id', 'no', 'number'].map((suffix) => noun + suffix),
+);
 const NAME_ALIASES = ['name', ...SITE_NOUNS.map((noun) => `${noun}name`), 'nombre', 'nom', 'naam'];
 
 const LATITUDE: ImportTarget = {
@@ -67,7 +69,12 @@ const ASSET_TARGETS: readonly ImportTarget[] = [
   },
   { ...LATITUDE, isRequired: true },
   { ...LONGITUDE, isRequired: true },
-  { key: 'code', label: 'Code', aliases: CODE_ALIASES, keywords: ['code', 'tag', 'id'] },
+  {
+    key: 'code',
+    label: 'Code',
+    aliases: [...CODE_NOUNS, ...SITE_CODE_ALIASES],
+    keywords: ['code', 'tag', 'id'],
+  },
   {
     key: 'notes',
     label: 'Notes',
@@ -83,8 +90,14 @@ const SAMPLE_TARGETS: readonly ImportTarget[] = [
   {
     key: 'assetCode',
     label: 'Asset code',
-    aliases: ['assetcode', ...CODE_ALIASES, ...SITE_NOUNS],
+    aliases: ['assetcode', ...CODE_NOUNS, ...SITE_NOUNS, ...SITE_CODE_ALIASES],
     keywords: ['code', 'tag'],
+  },
+  {
+    key: 'assetName',
+    label: 'Asset name',
+    hint: 'For rows with no code',
+    aliases: ['assetname', ...NAME_ALIASES, ...SITE_NOUNS],
   },
   {
     key: 'takenAt',
@@ -107,17 +120,17 @@ const SAMPLE_DETAIL_TARGETS: readonly ImportTarget[] = [
   LONGITUDE,
   ACCURACY,
   { key: 'assetId', label: 'Asset id', hint: 'For rows with no code', aliases: ['assetid'] },
-  {
-    key: 'assetName',
-    label: 'Asset name',
-    hint: 'For rows with no code or id',
-    aliases: ['assetname', ...NAME_ALIASES, ...SITE_NOUNS],
-  },
 ];
 
 const KNOWN_HEADERS = new Set(
   [...ASSET_TARGETS, ...SAMPLE_TARGETS].flatMap(({ aliases }) => aliases),
 );
+
+/** Headers that only a field's whole label may match. */
+const RESERVED_HEADERS = new Set([
+  'id',
+  ...[...SAMPLE_TARGETS, ...SAMPLE_DETAIL_TARGETS].flatMap(({ aliases }) => aliases),
+]);
 
 /** In the order in which the mapping step lists them. */
 export function listTargets(
@@ -125,7 +138,10 @@ export function listTargets(
   fields: readonly SampleField[],
 ): readonly ImportTarget[] {
   if (kind === 'assets') return ASSET_TARGETS;
-  return [...SAMPLE_TARGETS, ...fields.map(buildFieldTarget), ...SAMPLE_DETAIL_TARGETS];
+
+  const nouns = fields.flatMap(listNouns);
+  const fieldTargets = fields.map((field) => buildFieldTarget(field, nouns));
+  return [...SAMPLE_TARGETS, ...fieldTargets, ...SAMPLE_DETAIL_TARGETS];
 }
 
 export function getFieldKey({ id }: SampleField): TargetKey {
@@ -160,17 +176,24 @@ export function isKnownHeader(header: string): boolean {
   return KNOWN_HEADERS.has(normalizeHeader(header));
 }
 
-function buildFieldTarget(field: SampleField): ImportTarget {
+function buildFieldTarget(field: SampleField, allNouns: readonly string[]): ImportTarget {
   const { label, unit, required } = field;
-  return {
-    key: getFieldKey(field),
-    label,
-    isRequired: required,
-    aliases: [
-      normalizeHeader(label),
-      normalizeHeader(`${label} ${unit ?? ''}`),
-      // `Count` names the field `Fly count`.
-      ...splitHeaderWords(label).slice(-1),
-    ],
-  };
+  // `Count` names the field `Fly count`, unless the project also has `Moth count`.
+  const uniqueNouns = listNouns(field).filter(
+    (noun) => allNouns.indexOf(noun) === allNouns.lastIndexOf(noun),
+  );
+  const labelWithUnit = `${label} ${unit ?? ''}`;
+  const aliases = [label, normalizeHeader(label), normalizeHeader(labelWithUnit), ...uniqueNouns];
+
+  return { key: getFieldKey(field), label, isRequired: required, aliases };
+}
+
+/** The label's last word and the unit. Example: `Fly count (adults)` in flies gives `count`, `flies`. */
+function listNouns({ label, unit }: SampleField): string[] {
+  const lastWord = splitHeaderWords(label.replace(/\(.*\)/, '')).at(-1) ?? '';
+  // A symbol such as `min` is too likely to mean something else as a header.
+  const unitWord = unit && unit.length > MAX_UNIT_SYMBOL_LENGTH ? normalizeHeader(unit) : '';
+  return uniq([lastWord, unitWord]).filter(
+    (noun) => noun.length > 1 && !RESERVED_HEADERS.has(noun),
+  );
 }

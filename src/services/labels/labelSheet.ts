@@ -54,6 +54,6 @@ function renderLabel({ code, name }: LabelledAsset, projectName: string): string
   const { size, path } = encodeDataMatrix(code);
   return `<article>
     <svg viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges"><path d="${path}"/></svg>
-    <div><h1>${escape(code)}</h1><p>${escape(name)}</p><small>${escape(projectName)}</small></div>
+    <div><h1>${escape(code)}</h1><p>${name === code ? '' : escape(name)}</p><small>${escape(projectName)}</small></div>
   </article>`;
 }

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format, isThisYear } from 'date-fns';
 
 import { NO_FIX_ACCURACY_M } from '@/constants/records';
 import { formatAccuracy } from '@/services/geo/formatPosition';
@@ -25,9 +25,8 @@ const TAKEN_AT_COLUMN: Column<Sample> = {
   id: 'takenAt',
   title: 'Taken',
   type: 'date',
-  widthPx: 104,
-  // Two lines leave room for the first field on a narrow phone.
-  getText: ({ takenAt }) => `${formatDay(takenAt)}\n${format(takenAt, 'H:mm')}`,
+  widthPx: 128,
+  getText: ({ takenAt }) => formatTakenAt(takenAt),
   getSortKey: ({ takenAt }) => takenAt,
 };
 
@@ -62,6 +61,12 @@ export function buildSampleColumns(sources: SampleColumnSources): Columns<Sample
     ...COORDINATE_COLUMNS,
     buildAccuracyColumn(units),
   ];
+}
+
+/** Examples: `Today 9:12`, `26 Dec ’26 15:22`. The short year leaves room for the first field. */
+function formatTakenAt(takenAt: number): string {
+  const dayText = isThisYear(takenAt) ? formatDay(takenAt) : format(takenAt, 'd MMM ’yy');
+  return `${dayText} ${format(takenAt, 'H:mm')}`;
 }
 
 function buildFieldColumn(field: SampleField, measuredSamples: readonly Sample[]): Column<Sample> {

@@ -4,6 +4,8 @@ import { sortIndexes } from '@/services/tables/sortIndexes';
 
 const DIGIT_RUNS = /\d+/g;
 const PADDED_DIGIT_COUNT = 20;
+/** Sorts before every other character, so a text precedes the texts that start with it. */
+const INDEX_SEPARATOR = '\0';
 
 export type SortDirection = 'ascending' | 'descending';
 
@@ -49,24 +51,32 @@ function sortByNumber<Row>(
     .concat(blankRows);
 }
 
-/** Builds one collation key per distinct text, and sorts the keys with the built-in comparison. */
+/** Sorts each distinct text once. */
 function sortByText<Row>(
   rows: readonly Row[],
   getSortKey: (row: Row) => SortKey,
   direction: SortDirection,
 ): Row[] {
   const rowsByText = groupByKey(rows, getSortKey);
-  const texts = [...rowsByText.keys()].filter((key) => typeof key === 'string');
-  const textsByKey = groupByKey(texts, buildCollationKey);
-  const sortedTexts = [...textsByKey.keys()].sort().flatMap((key) => textsByKey.get(key) ?? []);
-  if (direction === 'descending') sortedTexts.reverse();
+  const blankRows = rowsByText.get(undefined) ?? [];
+  rowsByText.delete(undefined);
+
+  const groups = Array.from(rowsByText.values());
+  const groupIndexes = sortTextIndexes(Array.from(rowsByText.keys(), String));
+  if (direction === 'descending') groupIndexes.reverse();
 
   // Faster than `flatMap` for 50,000 rows.
   const sortedRows: Row[] = [];
-  for (const text of [...sortedTexts, undefined]) {
-    rowsByText.get(text)?.forEach((row) => sortedRows.push(row));
-  }
-  return sortedRows;
+  groupIndexes.forEach((index) => groups[index]?.forEach((row) => sortedRows.push(row)));
+  return sortedRows.concat(blankRows);
+}
+
+/** Appends each index to its collation key, so the built-in string sort carries it along. */
+function sortTextIndexes(texts: readonly string[]): number[] {
+  return texts
+    .map((text, index) => [buildCollationKey(text), index].join(INDEX_SEPARATOR))
+    .sort()
+    .map((key) => Number(key.slice(key.lastIndexOf(INDEX_SEPARATOR) + 1)));
 }
 
 function buildCollationKey(text: string): string {
