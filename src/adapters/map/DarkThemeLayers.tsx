@@ -1,7 +1,12 @@
 import { BackgroundLayer, LineLayer, VectorSource } from '@rnmapbox/maps';
 import { memo } from 'react';
 
-import { DARK_CONTOUR_COLOR, IMAGERY_DIMMING_COLOR } from '@/theme/mapColors';
+import { toLayerStyle } from '@/adapters/map/layerStyle';
+import {
+  DARK_CONTOUR_LAYER,
+  IMAGERY_DIMMING_LAYER,
+  TERRAIN_SOURCE_URL,
+} from '@/services/map/baseStyles';
 import type { BaseLayer } from '@/types/mapAdapters';
 
 /** Mapbox has no dark Satellite or Terrain style: this dims the one and adds contours for the other. */
@@ -12,17 +17,17 @@ export const DarkThemeLayers = memo(function DarkThemeLayers({
 }) {
   if (baseLayer === 'satellite') {
     return (
-      <BackgroundLayer id="imagery-dimming" style={{ backgroundColor: IMAGERY_DIMMING_COLOR }} />
+      <BackgroundLayer id={IMAGERY_DIMMING_LAYER.id} style={toLayerStyle(IMAGERY_DIMMING_LAYER)} />
     );
   }
   if (baseLayer !== 'terrain') return null;
 
   return (
-    <VectorSource id="dark-terrain" url="mapbox://mapbox.mapbox-terrain-v2">
+    <VectorSource id={DARK_CONTOUR_LAYER.source} url={TERRAIN_SOURCE_URL}>
       <LineLayer
-        id="dark-contours"
-        sourceLayerID="contour"
-        style={{ lineColor: DARK_CONTOUR_COLOR }}
+        id={DARK_CONTOUR_LAYER.id}
+        sourceLayerID={DARK_CONTOUR_LAYER['source-layer']}
+        style={toLayerStyle(DARK_CONTOUR_LAYER)}
       />
     </VectorSource>
   );

@@ -6,9 +6,9 @@ import {
   ShapeSource,
   SymbolLayer,
 } from '@rnmapbox/maps';
-import { camelCase, mapKeys } from 'es-toolkit';
 import { memo, type ComponentType } from 'react';
 
+import { toLayerStyle } from '@/adapters/map/layerStyle';
 import type { MapSource } from '@/types/mapAdapters';
 
 interface LayerProps {
@@ -57,9 +57,7 @@ export const MapboxSource = memo(function MapboxSource({
             id={layer.id}
             filter={layer.filter}
             minZoomLevel={layer.minzoom}
-            style={mapKeys({ ...layer.layout, ...layer.paint }, (_value, name) =>
-              camelCase(String(name)),
-            )}
+            style={toLayerStyle(layer)}
           />
         );
       })}

@@ -1,5 +1,5 @@
 import '@rnmapbox/maps/setup-jest';
-import { BackgroundLayer, MapView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
+import { BackgroundLayer, LineLayer, MapView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { NativeModules } from 'react-native';
@@ -62,6 +62,15 @@ describe('style', () => {
     expect(screen.UNSAFE_queryAllByType(BackgroundLayer)).toHaveLength(1);
   });
 
+  it('adds contours to the dark style for Terrain', () => {
+    renderMap({ baseLayer: 'terrain', colorScheme: 'dark' });
+
+    expect(screen.UNSAFE_getByType(LineLayer).props).toMatchObject({
+      sourceLayerID: 'contour',
+      style: { lineColor: expect.any(String) },
+    });
+  });
+
   it('omits text layers on the plain background, which has no glyphs', () => {
     renderMap({ baseLayer: null });
 
@@ -69,11 +78,11 @@ describe('style', () => {
   });
 });
 
-describe('offline', () => {
+describe('an unavailable style', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  it('replaces a style that does not load with the plain background', () => {
+  it('is replaced by the plain background after 3 s offline', () => {
     renderMap({ isOnline: false });
 
     act(() => jest.advanceTimersByTime(3_000));
@@ -81,7 +90,7 @@ describe('offline', () => {
     expect(JSON.parse(getLibraryProps().styleJSON).layers).toMatchObject([{ type: 'background' }]);
   });
 
-  it('keeps a style that loads from the cache', () => {
+  it('is not replaced if it loads from the cache', () => {
     renderMap({ isOnline: false });
 
     getLibraryProps().onDidFinishLoadingStyle();
@@ -90,7 +99,24 @@ describe('offline', () => {
     expect(getLibraryProps().styleURL).toBe(STREET_URL);
   });
 
-  it('requests the style again when the connection returns', () => {
+  it('is replaced by the plain background after 15 s online', () => {
+    renderMap();
+
+    act(() => jest.advanceTimersByTime(15_000));
+
+    expect(getLibraryProps().styleURL).toBeUndefined();
+  });
+
+  it('is requested again after 3 minutes online', () => {
+    renderMap();
+    act(() => jest.advanceTimersByTime(15_000));
+
+    act(() => jest.advanceTimersByTime(180_000));
+
+    expect(getLibraryProps().styleURL).toBe(STREET_URL);
+  });
+
+  it('is requested again when the connection returns', () => {
     renderMap({ isOnline: false });
     act(() => jest.advanceTimersByTime(3_000));
 

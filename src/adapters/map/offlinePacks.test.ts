@@ -106,6 +106,17 @@ it('resolves from the polled status when no event arrives', async () => {
   expect(onResolved).toHaveBeenCalled();
 });
 
+it('does not list the native packs on each poll', async () => {
+  jest.spyOn(nativeModule, 'getPackStatus').mockResolvedValue(buildStatus(10, 40));
+  await startDownload();
+  await jest.advanceTimersByTimeAsync(2_000);
+  const getPack = jest.spyOn(offlineManager, 'getPack');
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(getPack).not.toHaveBeenCalled();
+});
+
 it('rejects on a native error', async () => {
   const { emitEvent, onRejected } = await startDownload('full');
 

@@ -19,6 +19,7 @@ type ErrorListener = (pack: unknown, error: { message: string }) => void;
 export const offlinePacks: OfflinePacks = {
   downloadPack(definition, onProgress, signal) {
     const { name } = definition;
+    const readStatus = createStatusReader(name);
     let pollTimer: ReturnType<typeof setInterval> | undefined;
 
     return new Promise<void>((resolve, reject) => {
@@ -48,10 +49,7 @@ export const offlinePacks: OfflinePacks = {
 
       // A pack whose tiles are already stored can finish without an event. The status request
       // rejects until the native region exists; download failures arrive through handleError.
-      pollTimer = setInterval(
-        () => readStatus(name).then(reportStatus, noop),
-        STATUS_POLL_INTERVAL_MS,
-      );
+      pollTimer = setInterval(() => readStatus().then(reportStatus, noop), STATUS_POLL_INTERVAL_MS);
       startDownload(definition, handleStatus, handleError, signal).catch(reject);
     }).finally(() => {
       clearInterval(pollTimer);
@@ -87,7 +85,12 @@ async function startDownload(
   if (signal.aborted) await offlineManager.deletePack(name);
 }
 
-async function readStatus(name: string): Promise<PackStatus> {
-  const pack = await offlineManager.getPack(name);
-  return pack ? pack.status() : {};
+/** Keeps the pack, because `getPack` lists every pack and blocks Android's UI thread meanwhile. */
+function createStatusReader(name: string): () => Promise<PackStatus> {
+  let pack: Awaited<ReturnType<typeof offlineManager.getPack>>;
+
+  return async () => {
+    pack ??= await offlineManager.getPack(name);
+    return pack ? pack.status() : {};
+  };
 }
