@@ -5,10 +5,11 @@ import { round } from 'es-toolkit';
 import type { NewProject } from '@/services/projects/sendNewProject';
 import type { LngLat } from '@/types/geo';
 import type { Asset, Sample, Shape } from '@/types/records';
-import { buildAsset, buildSample } from '@dev/testing/builders';
+import { buildAsset, buildSample, buildShape } from '@dev/testing/builders';
 
 const GPS_SCATTER_DEG = 0.00006;
 const PROJECT_AGE_DAYS = 90;
+const SHAPE_AGE_DAYS = 20;
 
 export interface DemoProject extends NewProject {
   assets: Asset[];
@@ -21,6 +22,10 @@ export const getRandom = randomLcg(0.42);
 export function buildDemoAsset([lng, lat]: LngLat, overrides: Partial<Asset>): Asset {
   const createdAt = subDays(Date.now(), PROJECT_AGE_DAYS).getTime();
   return buildAsset({ lng: round(lng, 6), lat: round(lat, 6), createdAt, ...overrides });
+}
+
+export function buildDemoShape(overrides: Partial<Shape>): Shape {
+  return buildShape({ createdAt: subDays(Date.now(), SHAPE_AGE_DAYS).getTime(), ...overrides });
 }
 
 /** A sample taken beside `asset` in working hours. `dayOffset` counts back from today, from 1. */

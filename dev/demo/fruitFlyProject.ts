@@ -2,38 +2,70 @@ import { randomPoisson } from 'd3-random';
 import { minBy, range, sortBy } from 'es-toolkit';
 
 import { toLngLat } from '@/services/geo/coordinates';
-import { getDistanceM } from '@/services/geo/measurement';
+import { getDestination, getDistanceM } from '@/services/geo/measurement';
 import { DEFAULT_MARKER_COLOR } from '@/theme/colors';
 import type { LngLat } from '@/types/geo';
 import type { Asset } from '@/types/records';
 import {
   buildDemoAsset,
   buildDemoSample,
+  buildDemoShape,
   formatCode,
   getRandom,
   type DemoProject,
 } from '@dev/demo/demoRecords';
 import { listParcelSites, listRoadVertices } from '@dev/demo/sites';
-import { buildField, buildShape } from '@dev/testing/builders';
+import { buildField } from '@dev/testing/builders';
 
 const TRAP_COUNT = 96;
+const MIN_TRAP_SPACING_M = 100;
 const WEEK_COUNT = 12;
 const PEAK_WEEK_OFFSET = 1.5;
 const OUTBREAK_CENTER: LngLat = [145.3512, -36.4158];
+const OUTBREAK_RADIUS_M = 210;
+const SECOND_DETECTION_CENTER: LngLat = [145.3445, -36.4243];
+const DELIMITING_TRAP_COUNT = 12;
+const DELIMITING_SPIRAL_STEP_M = 54;
+const GOLDEN_ANGLE_DEG = 137.5;
 const OUTBREAK_COLOR = '#D7362B';
 const SENTINEL_COLOR = '#7B54C9';
 const PACKHOUSE_INDEX = 13;
 const PACKHOUSE_SITE: LngLat = [145.3507, -36.4203];
 
+/** The extra traps that are set around a detection, evenly spread on a spiral. */
+function listDelimitingSites(): LngLat[] {
+  return range(DELIMITING_TRAP_COUNT).map((index) =>
+    getDestination(
+      OUTBREAK_CENTER,
+      index * GOLDEN_ANGLE_DEG,
+      DELIMITING_SPIRAL_STEP_M * Math.sqrt(index + 0.5),
+    ),
+  );
+}
+
+/** From north to south, except for the packhouse trap. */
+function listTrapSites(): LngLat[] {
+  const delimitingSites = listDelimitingSites();
+  const orchardSites = listParcelSites('orchard').filter((site) =>
+    [PACKHOUSE_SITE, ...delimitingSites].every(
+      (other) => getDistanceM(site, other) > MIN_TRAP_SPACING_M,
+    ),
+  );
+  const sites = [
+    ...delimitingSites,
+    ...sortBy(orchardSites, [(site) => getDistanceM(site, PACKHOUSE_SITE)]),
+  ]
+    .slice(0, TRAP_COUNT - 1)
+    .sort((site, other) => other[1] - site[1]);
+  sites.splice(PACKHOUSE_INDEX, 0, PACKHOUSE_SITE);
+  return sites;
+}
+
 function buildTraps(): Asset[] {
   const roadVertices = listRoadVertices();
   const countByRoad = new Map<string, number>();
-  const sites = sortBy(listParcelSites('orchard'), [(site) => getDistanceM(site, PACKHOUSE_SITE)])
-    .slice(0, TRAP_COUNT - 1)
-    .sort((a, b) => b[1] - a[1]);
-  sites.splice(PACKHOUSE_INDEX, 0, PACKHOUSE_SITE);
 
-  return sites.map((site, index) => {
+  return listTrapSites().map((site, index) => {
     const code = formatCode('T', index);
     if (index === PACKHOUSE_INDEX) {
       return buildDemoAsset(site, {
@@ -56,15 +88,19 @@ function buildTraps(): Asset[] {
 }
 
 function getTrapColor(site: LngLat, index: number): string | null {
-  if (getDistanceM(site, OUTBREAK_CENTER) < 300) return OUTBREAK_COLOR;
+  if (getDistanceM(site, OUTBREAK_CENTER) < OUTBREAK_RADIUS_M) return OUTBREAK_COLOR;
   return index % 11 === 0 ? SENTINEL_COLOR : null;
 }
 
-/** A background catch plus an outbreak that is Gaussian in distance and in time. */
+/** A background catch plus an outbreak and a smaller detection, Gaussian in distance and in time. */
 function getExpectedCatch(trap: Asset, weekOffset: number): number {
-  const distanceFactor = Math.exp(-((getDistanceM(toLngLat(trap), OUTBREAK_CENTER) / 650) ** 2));
+  const getFalloff = (center: LngLat) =>
+    Math.exp(-((getDistanceM(toLngLat(trap), center) / OUTBREAK_RADIUS_M) ** 2));
   const timeFactor = Math.exp(-(((weekOffset - PEAK_WEEK_OFFSET) / 4) ** 2));
-  return 0.4 + timeFactor * (2 + 28 * distanceFactor);
+  return (
+    0.4 +
+    timeFactor * (2 + 34 * getFalloff(OUTBREAK_CENTER) + 26 * getFalloff(SECOND_DETECTION_CENTER))
+  );
 }
 
 export function buildFruitFlyProject(): DemoProject {
@@ -108,8 +144,8 @@ export function buildFruitFlyProject(): DemoProject {
     assets,
     samples,
     shapes: [
-      buildShape({ name: 'Outbreak zone', coords: [OUTBREAK_CENTER], radiusM: 400 }),
-      buildShape({
+      buildDemoShape({ name: 'Outbreak zone', coords: [OUTBREAK_CENTER], radiusM: 300 }),
+      buildDemoShape({
         name: 'Packhouse block',
         kind: 'polygon',
         radiusM: null,
@@ -120,7 +156,7 @@ export function buildFruitFlyProject(): DemoProject {
           [145.348, -36.4218],
         ],
       }),
-      buildShape({
+      buildDemoShape({
         name: 'Fruit inspection transect',
         kind: 'line',
         radiusM: null,

@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { EMPTY_FILTER } from '@/services/filters/recordFilter';
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset, buildField, buildSample } from '@dev/testing/builders';
 import { createOwner } from '@dev/testing/clients';
-import { layOutMap } from '@dev/testing/mapActions';
+import { layOutMap, listMapFeatures } from '@dev/testing/mapActions';
 import { renderProject } from '@dev/testing/renderApp';
 import { pressButton } from '@dev/testing/screenActions';
 
@@ -29,9 +30,30 @@ it('captions the image with a title, dates, a legend and attribution', async () 
   await renderExport([2, 31]);
 
   expect(screen.getByText('Fly count · Orchards')).toBeOnTheScreen();
-  expect(screen.getByText('9 Mar 2026 · 2 samples')).toBeOnTheScreen();
+  expect(screen.getByText('9 Mar 2026 · All assets')).toBeOnTheScreen();
   expect(screen.getByLabelText('Legend: 0 to 16.5 flies')).toBeOnTheScreen();
   expect(screen.getByText('© Mapbox © OpenStreetMap')).toBeOnTheScreen();
+});
+
+it('says that the colours stand for means', async () => {
+  await renderExport([2, 31]);
+
+  expect(screen.getByText('Mean at each spot · 2 samples')).toBeOnTheScreen();
+});
+
+it('draws only the samples of the assets in the filter parameter', async () => {
+  const [weir, mill] = [buildAsset(), buildAsset()];
+  const samples = [weir, mill, mill].map(({ id }) => buildSample({ assetId: id }));
+  const app = await renderProject(
+    await createOwner(createMemoryServer(), { records: [weir, mill, ...samples] }),
+  );
+
+  await app.navigate('HeatmapExport', {
+    filter: { ...EMPTY_FILTER, assets: { kind: 'selected', assetIds: [weir.id] } },
+  });
+  await layOutMap('Heatmap preview');
+
+  expect(listMapFeatures('heatmap')).toMatchObject([{ properties: { value: 1 } }]);
 });
 
 it('shares a PNG named after the project', async () => {

@@ -16,7 +16,7 @@ export function HeatmapExportScreen(): ReactNode {
       isScrollable={false}
     >
       <MapStateLoader>
-        {({ options }) => <HeatmapExporter mapOptions={options.value} camera={params?.camera} />}
+        {({ options }) => <HeatmapExporter mapOptions={options.value} {...params} />}
       </MapStateLoader>
     </Screen>
   );

@@ -16,7 +16,8 @@ import { usePreferences } from '@/hooks/usePreferences';
 import { useProjectPositions } from '@/hooks/useProjectPositions';
 import { useProjectName } from '@/hooks/useProjectSummary';
 import { buildFileName } from '@/services/export/fileName';
-import type { MapOptions } from '@/services/map/mapOptions';
+import type { RecordFilter } from '@/services/filters/recordFilter';
+import type { HeatmapOptions, MapOptions } from '@/services/map/mapOptions';
 import { ViewportTracker } from '@/services/map/ViewportTracker';
 import { SPACING } from '@/theme/metrics';
 import type { MapCamera } from '@/types/mapAdapters';
@@ -24,15 +25,17 @@ import type { MapCamera } from '@/types/mapAdapters';
 interface HeatmapExporterProps {
   /** The Map tab's options. Changes made for the export are not stored. */
   mapOptions: MapOptions;
+  /** Replaces the dates in `mapOptions`, and limits the assets. */
+  filter?: RecordFilter;
   camera?: MapCamera;
 }
 
-export function HeatmapExporter({ mapOptions, camera }: HeatmapExporterProps): ReactNode {
+export function HeatmapExporter({ mapOptions, filter, camera }: HeatmapExporterProps): ReactNode {
   const { captureView, shareFile } = useAdapters();
   const insets = useSafeAreaInsets();
   const projectName = useProjectName();
   const projectPositions = useProjectPositions();
-  const [options, setOptions] = useState(mapOptions.heatmap);
+  const [options, setOptions] = useState<HeatmapOptions>({ ...mapOptions.heatmap, ...filter });
   const [tracker] = useState(() => new ViewportTracker());
   const figureRef = useRef<View>(null);
 
@@ -56,12 +59,7 @@ export function HeatmapExporter({ mapOptions, camera }: HeatmapExporterProps): R
     <View style={[styles.body, { paddingBottom: SPACING.md + insets.bottom }]}>
       <View style={styles.preview}>
         <HeatmapPickers heatmap={heatmap} options={options} onChange={setOptions} />
-        <HeatmapFigure
-          ref={figureRef}
-          heatmap={heatmap}
-          dateRange={options.dateRange}
-          baseLayer={baseLayer}
-        >
+        <HeatmapFigure ref={figureRef} heatmap={heatmap} options={options} baseLayer={baseLayer}>
           <BaseMap
             label="Heatmap preview"
             sources={[shapeSource, heatmap.source, assetSource]}

@@ -8,16 +8,16 @@ import type { Heatmap } from '@/hooks/useHeatmap';
 import { useProjectName } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
-import type { DateRange } from '@/services/filters/dateRange';
+import { ALL_ASSETS, describeAssetFilter } from '@/services/filters/recordFilter';
 import { describeExportDates, getAttribution } from '@/services/map/heatmapCaption';
+import type { HeatmapOptions } from '@/services/map/mapOptions';
 import { SPACING } from '@/theme/metrics';
 import type { BaseLayer } from '@/types/mapAdapters';
-import { formatCount } from '@/utils/formatNumber';
 
 interface HeatmapFigureProps {
   ref: Ref<View>;
   heatmap: Heatmap;
-  dateRange: DateRange;
+  options: HeatmapOptions;
   baseLayer: BaseLayer | null;
   /** The map. */
   children: ReactNode;
@@ -27,17 +27,17 @@ interface HeatmapFigureProps {
 export function HeatmapFigure({
   ref,
   heatmap,
-  dateRange,
+  options: { dateRange, assets: assetFilter = ALL_ASSETS },
   baseLayer,
   children,
 }: HeatmapFigureProps): ReactNode {
   const { colors } = useTheme();
   const projectName = useProjectName();
-  const samples = useRecords((records) => records.getSamples());
+  const assetsText = useRecords((records) => describeAssetFilter(assetFilter, records));
   const todayMs = useToday();
   const dates = useMemo(
-    () => describeExportDates(dateRange, samples, todayMs),
-    [dateRange, samples, todayMs],
+    () => describeExportDates(dateRange, heatmap.samples, todayMs),
+    [dateRange, heatmap.samples, todayMs],
   );
   const captionProps = { variant: 'caption', color: 'textMuted', allowFontScaling: false } as const;
 
@@ -51,23 +51,18 @@ export function HeatmapFigure({
         <AppText variant="heading" numberOfLines={2} allowFontScaling={false}>
           {`${heatmap.title} · ${projectName}`}
         </AppText>
-        <AppText {...captionProps}>
-          {`${dates} · ${formatCount(heatmap.scale.sampleCount, 'sample')}`}
+        <AppText {...captionProps} numberOfLines={2}>
+          {`${dates} · ${assetsText}`}
         </AppText>
       </View>
       <View style={styles.map}>{children}</View>
       <View style={styles.text}>
         <HeatmapLegend heatmap={heatmap} />
-        <View style={styles.notes}>
-          <AppText {...captionProps} style={styles.note}>
-            {heatmap.field ? 'Mean at each place' : 'Count at each place'}
+        {baseLayer && (
+          <AppText {...captionProps} style={styles.attribution}>
+            {getAttribution(baseLayer)}
           </AppText>
-          {baseLayer && (
-            <AppText {...captionProps} style={styles.note}>
-              {getAttribution(baseLayer)}
-            </AppText>
-          )}
-        </View>
+        )}
       </View>
     </View>
   );
@@ -77,6 +72,5 @@ const styles = StyleSheet.create({
   figure: { flex: 1, borderWidth: 1 },
   text: { gap: 2, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   map: { flex: 1 },
-  notes: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  note: { fontSize: 10 },
+  attribution: { fontSize: 10 },
 });

@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { AppText } from '@/components/shared/AppText';
 import type { Heatmap } from '@/hooks/useHeatmap';
-import { getLegendLabels } from '@/services/map/heatmapCaption';
+import { describeLegend, getLegendLabels } from '@/services/map/heatmapCaption';
 import { HEATMAP_COLORS } from '@/theme/mapColors';
 import { MAX_CHROME_FONT_SCALE, SPACING } from '@/theme/metrics';
 
@@ -24,26 +24,33 @@ export function HeatmapLegend({ heatmap: { field, scale } }: { heatmap: Heatmap 
   const { minLabel, maxLabel } = getLegendLabels(scale, field);
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Legend: ${minLabel} to ${maxLabel}`}
-      style={styles.row}
-    >
-      <AppText {...TEXT_PROPS}>{minLabel}</AppText>
-      <View style={styles.ramp}>
-        <Svg width="100%" height={RAMP_HEIGHT_PX}>
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-              {HEATMAP_COLORS.map((color, index) => (
-                <Stop key={color} offset={index / (HEATMAP_COLORS.length - 1)} stopColor={color} />
-              ))}
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" rx={RAMP_HEIGHT_PX / 2} fill={`url(#${gradientId})`} />
-        </Svg>
+    <View>
+      <View
+        accessible
+        role="img"
+        aria-label={`Legend: ${minLabel} to ${maxLabel}`}
+        style={styles.row}
+      >
+        <AppText {...TEXT_PROPS}>{minLabel}</AppText>
+        <View style={styles.ramp}>
+          <Svg width="100%" height={RAMP_HEIGHT_PX}>
+            <Defs>
+              <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+                {HEATMAP_COLORS.map((color, index) => (
+                  <Stop
+                    key={color}
+                    offset={index / (HEATMAP_COLORS.length - 1)}
+                    stopColor={color}
+                  />
+                ))}
+              </LinearGradient>
+            </Defs>
+            <Rect width="100%" height="100%" rx={RAMP_HEIGHT_PX / 2} fill={`url(#${gradientId})`} />
+          </Svg>
+        </View>
+        <AppText {...TEXT_PROPS}>{maxLabel}</AppText>
       </View>
-      <AppText {...TEXT_PROPS}>{maxLabel}</AppText>
+      <AppText {...TEXT_PROPS}>{describeLegend(scale, field)}</AppText>
     </View>
   );
 }

@@ -10,7 +10,6 @@ import { DENSITY_LABEL, type Heatmap } from '@/hooks/useHeatmap';
 import { describeDateRange } from '@/services/filters/dateRange';
 import type { HeatmapOptions } from '@/services/map/mapOptions';
 import { MAX_CHROME_FONT_SCALE, SIZE, SPACING } from '@/theme/metrics';
-import { formatCount } from '@/utils/formatNumber';
 
 export interface HeatmapPickersProps {
   heatmap: Heatmap;
@@ -22,8 +21,7 @@ export interface HeatmapPickersProps {
 export function HeatmapPickers({ heatmap, options, onChange }: HeatmapPickersProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<'field' | 'dates' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const countText = formatCount(heatmap.scale.sampleCount, 'sample').replace(' ', '\u00A0');
-  const datesText = `${describeDateRange(options.dateRange)} · ${countText}`;
+  const datesText = describeDateRange(options.dateRange);
   const textProps = { numberOfLines: 2, maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE };
 
   return (
@@ -43,7 +41,7 @@ export function HeatmapPickers({ heatmap, options, onChange }: HeatmapPickersPro
         onPress={() => setOpenSheet('dates')}
         style={styles.picker}
       >
-        <AppText {...textProps} variant="caption" color="textMuted">
+        <AppText {...textProps} variant="label" color="textMuted">
           {datesText}
         </AppText>
         <Icon name="arrow-drop-down" size={20} color="textMuted" />
@@ -55,7 +53,7 @@ export function HeatmapPickers({ heatmap, options, onChange }: HeatmapPickersPro
             ...heatmap.numberFields.map(({ id, label }) => ({
               value: id,
               label,
-              description: 'The mean at each place',
+              description: 'The mean at each spot',
             })),
             { value: null, label: DENSITY_LABEL, description: 'How many samples were taken' },
           ]}
@@ -76,7 +74,7 @@ export function HeatmapPickers({ heatmap, options, onChange }: HeatmapPickersPro
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: 'row', gap: SPACING.xs },
+  row: { flexShrink: 1, flexDirection: 'row', gap: SPACING.sm },
   picker: {
     flexShrink: 1,
     minWidth: SIZE.touchTarget,

@@ -4,6 +4,7 @@ import { HeatmapExportScreen } from '@/screens/HeatmapExportScreen';
 import { NavigateScreen } from '@/screens/NavigateScreen';
 import { OfflineAreaMapScreen } from '@/screens/OfflineAreaMapScreen';
 import { OfflineAreasScreen } from '@/screens/OfflineAreasScreen';
+import type { RecordFilter } from '@/services/filters/recordFilter';
 import type { MapCamera } from '@/types/mapAdapters';
 import type { OfflineArea } from '@/types/offline';
 
@@ -13,7 +14,7 @@ export type MapParamList = {
   OfflineAreas: undefined;
   OfflineAreaMap: { area: OfflineArea };
   DownloadArea: { camera?: MapCamera } | undefined;
-  HeatmapExport: { camera?: MapCamera } | undefined;
+  HeatmapExport: { camera?: MapCamera; filter?: RecordFilter } | undefined;
 };
 
 export const MAP_SCREENS: ScreenMap<MapParamList> = {

@@ -1,5 +1,11 @@
-import { getHeatmapScale, groupSamplesBySite, resolveHeatmapField } from '@/services/map/heatmap';
+import {
+  getHeatmapScale,
+  groupSamplesBySite,
+  mergeOverlappingSites,
+  resolveHeatmapField,
+} from '@/services/map/heatmap';
 import { buildAsset, buildField, buildSample } from '@dev/testing/builders';
+import { buildPosition, METER_VIEWPORT } from '@dev/testing/geometry';
 
 const trap = buildAsset();
 const buildTrapSample = (count: number) => buildSample({ assetId: trap.id, values: { count } });
@@ -41,6 +47,35 @@ describe('groupSamplesBySite', () => {
     const sites = groupSamplesBySite([sample], [trap], 'count');
 
     expect(sites).toMatchObject([{ position: [145.3507, -36.43] }]);
+  });
+});
+
+describe('mergeOverlappingSites', () => {
+  const { zoom } = METER_VIEWPORT;
+  const lowSite = { position: buildPosition(-4, -4), sampleCount: 3, value: 2 };
+  const highSite = { position: buildPosition(4, 4), sampleCount: 1, value: 10 };
+
+  it('gives overlapping sites the mean of all their samples', () => {
+    expect(mergeOverlappingSites([lowSite, highSite], zoom, 'count')).toMatchObject([
+      { value: 4, sampleCount: 4 },
+    ]);
+  });
+
+  it('draws overlapping sites at the position of the highest', () => {
+    expect(mergeOverlappingSites([lowSite, highSite], zoom, 'count')).toMatchObject([
+      { position: highSite.position },
+    ]);
+  });
+
+  it('adds up the sample counts when there is no field', () => {
+    expect(mergeOverlappingSites([lowSite, lowSite], zoom, null)).toMatchObject([{ value: 6 }]);
+  });
+
+  it('separates the sites at a closer zoom', () => {
+    expect(mergeOverlappingSites([lowSite, highSite], zoom + 1, 'count')).toEqual([
+      highSite,
+      lowSite,
+    ]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { extent, sum } from 'd3-array';
 
+import { groupOverlapping } from '@/services/map/groupOverlapping';
 import { containsPosition } from '@/services/map/viewport';
 import type { Bounds, LngLat } from '@/types/geo';
 import type { Asset, Sample, SampleField } from '@/types/records';
@@ -8,6 +9,8 @@ import type { Asset, Sample, SampleField } from '@/types/records';
 const SITE_RADIUS_DEG = 0.0003;
 /** Removes floating-point error, which would otherwise make equal means span the whole ramp. */
 const MEAN_DIGIT_COUNT = 10;
+/** At this spacing, the 20 px kernels of many equal sites add up to about the weight of one. */
+const MIN_SITE_SPACING_PX = 15;
 
 /**
  * The samples taken at one position. A heatmap layer adds up overlapping points, so with a point per
@@ -62,8 +65,28 @@ export function groupSamplesBySite(
   return [...totals.values()].map(({ position, sampleCount, total }) => ({
     position,
     sampleCount,
-    value: fieldId === null ? total : Number((total / sampleCount).toPrecision(MEAN_DIGIT_COUNT)),
+    value: fieldId === null ? total : getMean(total, sampleCount),
   }));
+}
+
+/**
+ * Merges the sites that overlap at `zoom` into the highest of them. The layer would otherwise add
+ * them up, and draw a dense grid of empty traps hotter than an outbreak.
+ */
+export function mergeOverlappingSites(
+  sites: readonly HeatmapSite[],
+  zoom: number,
+  fieldId: string | null,
+): HeatmapSite[] {
+  const highestFirst = [...sites].sort((site, other) => other.value - site.value);
+
+  return groupOverlapping(highestFirst, zoom, MIN_SITE_SPACING_PX).map(({ position, items }) => {
+    const sampleCount = sum(items, (site) => site.sampleCount);
+    if (fieldId === null) return { position, sampleCount, value: sampleCount };
+
+    const total = sum(items, (site) => site.value * site.sampleCount);
+    return { position, sampleCount, value: getMean(total, sampleCount) };
+  });
 }
 
 /** Normalises across the sites inside `bounds`, or across all sites if `bounds` is null. */
@@ -81,6 +104,10 @@ export function getHeatmapScale(
   // Equal values are measured from zero, so a round of empty traps is drawn cold.
   if (maxValue === 0) return { minValue: 0, maxValue: 1, sampleCount };
   return { minValue: Math.min(0, minValue), maxValue: Math.max(0, maxValue), sampleCount };
+}
+
+function getMean(total: number, sampleCount: number): number {
+  return Number((total / sampleCount).toPrecision(MEAN_DIGIT_COUNT));
 }
 
 /** A sample taken away from its asset keeps its own position, on a grid of `SITE_RADIUS_DEG`. */

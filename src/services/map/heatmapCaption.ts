@@ -22,6 +22,13 @@ export function getLegendLabels(
   };
 }
 
+/** What a colour stands for. Example: `Mean at each spot · 62 samples`. */
+export function describeLegend({ sampleCount }: HeatmapScale, field: SampleField | null): string {
+  return field
+    ? `Mean at each spot · ${formatCount(sampleCount, 'sample')}`
+    : `Samples at each spot · ${formatNumber(sampleCount)} in all`;
+}
+
 /** Calendar dates, because "Last 7 days" means nothing on an image that is read later. */
 export function describeExportDates(
   range: DateRange,

@@ -1,5 +1,6 @@
 import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { ALL_DATES, type DateRange } from '@/services/filters/dateRange';
+import type { AssetFilter } from '@/services/filters/recordFilter';
 import type { RoundFilter } from '@/services/map/roundProgress';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { PersistedValue } from '@/services/storage/PersistedValue';
@@ -9,6 +10,8 @@ export interface HeatmapOptions {
   /** Null weights by sample density. Until the user chooses, the first number field is used. */
   fieldId?: string | null;
   dateRange: DateRange;
+  /** Set only for an export. */
+  assets?: AssetFilter;
 }
 
 export interface MapOptions {
