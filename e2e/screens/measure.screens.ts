@@ -35,6 +35,15 @@ function createTrapOwner(backend: Backend): Promise<TestMember> {
   return createOwner(backend, { records });
 }
 
+/** Moves the GPS position along an ellipse around the packhouse, which takes about 50 steps. */
+async function walkEllipse(app: AppPage, stepIndexes: number[]): Promise<void> {
+  for (const stepIndex of stepIndexes) {
+    const lng = PACKHOUSE[0] + 0.0012 * Math.cos(stepIndex / 8);
+    const lat = PACKHOUSE[1] + 0.0008 * Math.sin(stepIndex / 8);
+    await app.setDeviceState({ gps: { lng, lat, accuracyM: 4 } });
+  }
+}
+
 function closeSheet({ page }: AppPage): Promise<void> {
   return page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 }
@@ -56,6 +65,12 @@ test('drawing a polygon', async ({ backend, launchProject }) => {
   await app.getButton('Undo').click();
   await app.getButton('Save shape').click();
   await captureScreen(app, 'measure-name');
+
+  await closeSheet(app);
+  await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await app.getButton('Close').click();
+  await app.getButton(/^Resume drawing/).waitFor();
+  await captureScreen(app, 'map-unfinished-drawing');
 });
 
 test('drawing a circle', async ({ backend, launchProject }) => {
@@ -94,12 +109,13 @@ test('walking a boundary', async ({ backend, launchProject }) => {
   await app.getButton('Walk the boundary').click();
   await app.getButton('Start walking').click();
 
-  for (const angleRad of range(40).map((index) => index / 8)) {
-    const lng = PACKHOUSE[0] + 0.0012 * Math.cos(angleRad);
-    const lat = PACKHOUSE[1] + 0.0008 * Math.sin(angleRad);
-    await app.setDeviceState({ gps: { lng, lat, accuracyM: 4 } });
-  }
+  await captureScreen(app, 'measure-walk-no-fix');
+
+  await walkEllipse(app, range(40));
   await captureScreen(app, 'measure-walk');
+
+  await walkEllipse(app, range(40, 56));
+  await captureScreen(app, 'measure-walk-past-start');
 });
 
 test('saved shapes', async ({ backend, launchProject }) => {
@@ -140,8 +156,22 @@ test('a shape with a long name, edited and deleted', async ({ backend, launchPro
   await waitForDrawingMap(app);
   await captureScreen(app, 'measure-edit-line');
 
+  await tapPositions(app, [PACKHOUSE]);
+  await app.getButton('Close').click();
+  await app.getButton('Resume').waitFor();
+  await captureScreen(app, 'shape-detail-unsaved-edit');
+
   await saveAndSync(owner, [{ ...shape, deleted: true }]);
   await app.getHeading('This shape was deleted').waitFor();
   await app.navigate('Shapes');
   await captureScreen(app, 'shapes-empty');
+});
+
+test('searching many shapes', async ({ backend, launchProject }) => {
+  const records = range(8).map((index) => buildShape({ name: `Zone ${index + 1}` }));
+  const app = await launchProject(await createOwner(backend, { records }));
+  await app.navigate('Shapes');
+  await app.page.getByLabel('Search shapes').fill('Paddock');
+  await app.getText('No shapes match').waitFor();
+  await captureScreen(app, 'shapes-no-matches');
 });

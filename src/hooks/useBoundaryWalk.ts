@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useOverlays } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { toLngLat } from '@/services/geo/coordinates';
-import { recordWalkFix } from '@/services/shapes/boundaryWalk';
+import { closeBoundary, recordFinalFix, recordWalkFix } from '@/services/shapes/boundaryWalk';
 import type { DrawingEditor } from '@/services/shapes/DrawingEditor';
 import type { LngLat } from '@/types/geo';
 
@@ -23,7 +24,9 @@ export function useBoundaryWalk(
   onVertex: (position: LngLat) => void,
 ): BoundaryWalk {
   const { adapters, locationTracker } = useServices();
+  const { showToast } = useOverlays();
   const [walk, setWalk] = useState<{ spacingM: number; isPaused: boolean } | null>(null);
+  const isRecording = walk?.isPaused === false;
 
   const recordLatestFix = useEffectEvent((spacingM: number) => {
     const fix = locationTracker.findFreshFix();
@@ -48,11 +51,24 @@ export function useBoundaryWalk(
     return () => cleanups.forEach((cleanUp) => cleanUp());
   }, [adapters, locationTracker, walk]);
 
+  function finishWalk(): void {
+    const fix = isRecording ? locationTracker.findFreshFix() : null;
+    const recordedDrawing = editor.drawing;
+    const finalDrawing = closeBoundary(
+      fix ? recordFinalFix(recordedDrawing, fix) : recordedDrawing,
+    );
+
+    setWalk(null);
+    editor.commitDrawing(finalDrawing);
+    if (finalDrawing.vertices.length < recordedDrawing.vertices.length)
+      showToast({ message: 'Closed at your start. Undo brings back the points past it.' });
+  }
+
   return {
     isStarted: walk !== null,
-    isRecording: walk?.isPaused === false,
+    isRecording,
     startWalk: (spacingM) => setWalk({ spacingM, isPaused: false }),
     togglePause: () => setWalk(walk && { ...walk, isPaused: !walk.isPaused }),
-    finishWalk: () => setWalk(null),
+    finishWalk,
   };
 }

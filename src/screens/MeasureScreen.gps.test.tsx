@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import type { LngLat } from '@/types/geo';
 import type { FakeDeviceState } from '@dev/fakes/device';
-import { buildPosition } from '@dev/testing/geometry';
+import { buildHectare, buildPosition } from '@dev/testing/geometry';
 import type { RenderedApp } from '@dev/testing/renderApp';
 import { renderMeasure, tapMap } from '@dev/testing/renderMeasure';
 import { pressButton, selectOption } from '@dev/testing/screenActions';
@@ -95,6 +96,15 @@ describe('walking', () => {
     expect(screen.getByLabelText('Points: 2')).toBeOnTheScreen();
   });
 
+  it('records the distance since the last vertex when the walk finishes', async () => {
+    const app = await startWalk();
+    for (const eastM of [30, 48]) await app.setDeviceState(buildGpsState(eastM));
+
+    await pressButton('Finish walk');
+
+    expect(screen.getByText('48.00 m')).toBeOnTheScreen();
+  });
+
   it('keeps the screen awake until the walk finishes', async () => {
     const { device } = await startWalk();
 
@@ -103,5 +113,51 @@ describe('walking', () => {
     expect(device.getState().systemCalls.filter((call) => call.endsWith(':boundary-walk'))).toEqual(
       ['keepAwake:boundary-walk', 'allowSleep:boundary-walk'],
     );
+  });
+});
+
+describe('walking a boundary', () => {
+  const OVERSHOT_HECTARE = [...buildHectare(), buildPosition(2, -3), buildPosition(20, 2)];
+
+  async function walkBoundary(positions: LngLat[]): Promise<void> {
+    const app = await renderMeasure({ deviceState: { gps: null } });
+    await pressButton('Walk the boundary');
+    await pressButton('Start walking');
+    for (const [lng, lat] of positions)
+      await app.setDeviceState({ gps: { lng, lat, accuracyM: 3 } });
+  }
+
+  it('says when the walk has passed its start', async () => {
+    await walkBoundary(OVERSHOT_HECTARE);
+
+    expect(screen.getByText('Back at the start.')).toBeOnTheScreen();
+  });
+
+  it('closes the polygon at its start when the walk finishes past it', async () => {
+    await walkBoundary(OVERSHOT_HECTARE);
+
+    await pressButton('Finish walk');
+
+    expect(screen.getByLabelText('Perimeter: 400.00 m')).toBeOnTheScreen();
+  });
+
+  it('restores the vertices past the start on Undo', async () => {
+    await walkBoundary(OVERSHOT_HECTARE);
+    await pressButton('Finish walk');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText(/Two edges cross/)).toBeOnTheScreen();
+  });
+
+  it('does not ask for a repair while the walk can still remove a crossing', async () => {
+    await walkBoundary([
+      buildPosition(0, 0),
+      buildPosition(100, 0),
+      buildPosition(0, 100),
+      buildPosition(100, 100),
+    ]);
+
+    expect(screen.getByText(/Keep walking/)).toBeOnTheScreen();
   });
 });

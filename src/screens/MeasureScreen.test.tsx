@@ -8,7 +8,6 @@ import { buildAssetAt, buildHectare, buildPosition, buildRegularRing } from '@de
 import {
   dragHandle,
   drawHectare,
-  openMeasure,
   renderMeasure,
   tapHandle,
   tapMap,
@@ -191,29 +190,5 @@ describe('saving', () => {
 
     expect(screen.getByText(HECTARE_TEXT)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save shape' })).not.toBeOnTheScreen();
-  });
-});
-
-describe('reopening the screen', () => {
-  it.each([
-    { name: 'restores an unfinished drawing', buttons: ['Close'], expectedText: HECTARE_TEXT },
-    {
-      name: 'starts empty after a discard',
-      buttons: ['Discard', 'Close'],
-      expectedText: INCOMPLETE_POLYGON_TEXT,
-    },
-    {
-      name: 'starts empty after a save',
-      buttons: ['Save shape', 'Save', 'Back'],
-      expectedText: INCOMPLETE_POLYGON_TEXT,
-    },
-  ])('$name', async ({ buttons, expectedText }) => {
-    const app = await renderMeasure();
-    await drawHectare();
-    for (const name of buttons) await pressButton(name);
-
-    await openMeasure(app);
-
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });

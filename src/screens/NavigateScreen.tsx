@@ -30,7 +30,7 @@ function AssetNavigation({ asset }: { asset: Asset }): ReactNode {
   return (
     <Screen
       title={asset.name}
-      subtitle={asset.code ?? undefined}
+      subtitle={asset.code && asset.code !== asset.name ? asset.code : undefined}
       leading="close"
       isScrollable={false}
       accessory={

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { RecordInput } from '@/types/records';
 import { readFileText } from '@dev/fakes/documents';
@@ -56,6 +56,29 @@ it('shares the shape as GeoJSON', async () => {
     type: 'FeatureCollection',
     features: [{ properties: { name: 'Detection zone' } }],
   });
+});
+
+it('opens Tables with only the assets inside', async () => {
+  await renderZoneDetail(await createZoneOwner());
+  await pressButton('More');
+
+  await pressButton(/in Tables/);
+
+  expect(await screen.findByRole('button', { name: /Last sampled: / })).toHaveAccessibleName(
+    /Inner trap/,
+  );
+});
+
+it('exports only the samples inside', async () => {
+  const samples = [innerAsset, outerAsset].map(({ id }) => buildSample({ assetId: id }));
+  const { device } = await renderZoneDetail(await createZoneOwner(...samples));
+  await pressButton('More');
+  await pressButton(/Export the samples inside/);
+
+  await pressButton('Share 1 sample');
+
+  const text = await waitFor(() => readFileText(device.getState().sharedFiles[0]));
+  expect(text.match(/\w+ trap/g)).toEqual(['Inner trap']);
 });
 
 it('renames the shape', async () => {

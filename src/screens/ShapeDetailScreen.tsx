@@ -6,6 +6,7 @@ import { ShapeFiguresCard } from '@/components/shape/ShapeFiguresCard';
 import { ShapeMap } from '@/components/shape/ShapeMap';
 import { ShapeMenu } from '@/components/shape/ShapeMenu';
 import { ShapeNameSheet } from '@/components/shape/ShapeNameSheet';
+import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Screen } from '@/components/shared/Screen';
@@ -15,6 +16,7 @@ import { useMemberName } from '@/hooks/useMemberName';
 import { usePermission } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
 import { useShareShape } from '@/hooks/useShareShape';
+import { useStoredDrawing } from '@/hooks/useStoredDrawing';
 import { TOOL_LABELS } from '@/services/shapes/describeShape';
 import type { Shape } from '@/types/records';
 import { formatDay } from '@/utils/formatDate';
@@ -33,8 +35,10 @@ function ShapeDetail({ shape }: { shape: Shape }): ReactNode {
   const getMemberName = useMemberName();
   const canEdit = usePermission('edit', shape);
   const share = useShareShape(shape);
+  const hasUnsavedEdit = useStoredDrawing(shape.id).drawing !== null;
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const openEditor = () => navigation.navigate('Measure', { mode: 'draw', shapeId: shape.id });
 
   return (
     <Screen
@@ -50,16 +54,18 @@ function ShapeDetail({ shape }: { shape: Shape }): ReactNode {
             isLoading={share.isRunning}
             onPress={share.run}
           />
-          {canEdit && (
-            <Button
-              icon="edit"
-              label="Edit"
-              onPress={() => navigation.navigate('Measure', { mode: 'draw', shapeId: shape.id })}
-            />
-          )}
+          {canEdit && <Button icon="edit" label="Edit" onPress={openEditor} />}
         </ButtonRow>
       }
     >
+      {canEdit && hasUnsavedEdit && (
+        <Banner
+          tone="info"
+          icon="edit"
+          message="You have unsaved changes to this shape."
+          action={{ label: 'Resume', onPress: openEditor }}
+        />
+      )}
       <ShapeMap shape={shape} />
       <ShapeFiguresCard shape={shape} />
       {shape.kind !== 'line' && <AssetsInsideSection shape={shape} />}

@@ -12,8 +12,9 @@ import { useLocation } from '@/hooks/useLocation';
 import { usePreferences } from '@/hooks/usePreferences';
 import { usePermission } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
+import { describeAsset, describeAssetOffset } from '@/services/assets/describeAsset';
 import { toLngLat } from '@/services/geo/coordinates';
-import { formatCoordinates, formatOffset } from '@/services/geo/formatPosition';
+import { formatCoordinates } from '@/services/geo/formatPosition';
 import { findNearestAsset } from '@/services/map/nearestAsset';
 import { MAX_CHROME_FONT_SCALE, SIZE, SPACING } from '@/theme/metrics';
 import type { Asset } from '@/types/records';
@@ -48,8 +49,8 @@ export function MapFooter({ assets }: { assets: readonly Asset[] }): ReactNode {
         >
           <MarkerDot color={nearest.color ?? defaultColor} size={14} />
           <FooterText
-            caption={`Nearest · ${formatOffset(toLngLat(fix), toLngLat(nearest), units)}`}
-            text={nearest.code ? `${nearest.name} · ${nearest.code}` : nearest.name}
+            caption={`Nearest · ${describeAssetOffset(fix, nearest, units)}`}
+            text={describeAsset(nearest)}
           />
         </Touchable>
       ) : (

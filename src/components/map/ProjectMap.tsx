@@ -10,6 +10,7 @@ import { MapToolbars } from '@/components/map/MapToolbars';
 import { OfflineBadges } from '@/components/map/OfflineBadges';
 import { RoundFilterChip } from '@/components/map/RoundFilterChip';
 import { ScaleBar } from '@/components/map/ScaleBar';
+import { UnfinishedDrawingCard } from '@/components/map/UnfinishedDrawingCard';
 import { useMapTap } from '@/components/map/useMapTap';
 import { useProjectCamera } from '@/components/map/useProjectCamera';
 import { useProjectSources } from '@/components/map/useProjectSources';
@@ -79,6 +80,7 @@ export function ProjectMap({ storedState }: { storedState: StoredMapState }): Re
             remainingCount={shownAssets.length}
             onClear={() => updateOptions({ roundFilter: 'all' })}
           />
+          <UnfinishedDrawingCard />
         </MapToolbars>
         <View style={styles.actionRow}>
           <View style={styles.scale}>

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/shared/ListRow';
 import { MarkerDot } from '@/components/shared/MarkerDot';
 import { Sheet } from '@/components/shared/Sheet';
 import { useRecords } from '@/hooks/useRecords';
+import { describeAsset } from '@/services/assets/describeAsset';
 import type { Asset, Shape } from '@/types/records';
 import { formatCount } from '@/utils/formatNumber';
 
@@ -30,7 +31,7 @@ export function RecordChoiceSheet({
 
   function renderRow(record: Asset | Shape): ReactElement {
     const assetProps = record.collection === 'asset' && {
-      subtitle: record.code ?? undefined,
+      title: describeAsset(record),
       leading: <MarkerDot color={record.color ?? defaultColor} size={14} />,
     };
     return (

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { AccuracyChip } from '@/components/location/AccuracyChip';
 import { BaseLayerPicker } from '@/components/map/BaseLayerPicker';
 import { MapButtonGroup } from '@/components/map/MapButtonGroup';
+import { MapControlLayout } from '@/components/map/MapControlLayout';
 import { EndpointPickerButton } from '@/components/measure/EndpointPickerButton';
 import { GpsButtons } from '@/components/measure/GpsButtons';
 import { Chip } from '@/components/shared/Chip';
@@ -14,7 +15,7 @@ import type { DrawingCamera } from '@/hooks/useDrawingCamera';
 import { useLocation } from '@/hooks/useLocation';
 import { removeVertex, type Drawing } from '@/services/shapes/drawing';
 import type { DrawingEditor } from '@/services/shapes/DrawingEditor';
-import { FLOATING_SHADOW, SPACING } from '@/theme/metrics';
+import { FLOATING_SHADOW } from '@/theme/metrics';
 import type { UnitSystem } from '@/types/geo';
 
 interface DrawingControlsProps {
@@ -40,12 +41,40 @@ export function DrawingControls(props: DrawingControlsProps): ReactNode {
   const [isLayerSheetOpen, setIsLayerSheetOpen] = useState(false);
 
   return (
-    <View style={styles.row}>
-      <MapButtonGroup
-        buttons={[
-          { icon: 'layers', label: 'Map layers', onPress: () => setIsLayerSheetOpen(true) },
-        ]}
-      />
+    <MapControlLayout
+      left={
+        <MapButtonGroup
+          buttons={[
+            { icon: 'layers', label: 'Map layers', onPress: () => setIsLayerSheetOpen(true) },
+          ]}
+        />
+      }
+      right={
+        <>
+          <MapButtonGroup
+            buttons={[
+              {
+                icon: 'undo',
+                label: 'Undo',
+                isDisabled: !canUndo,
+                onPress: () => editor.undoEdit(),
+              },
+              {
+                icon: 'redo',
+                label: 'Redo',
+                isDisabled: !canRedo,
+                onPress: () => editor.redoEdit(),
+              },
+            ]}
+          />
+          {tool === 'assets' ? (
+            <EndpointPickerButton editor={editor} camera={camera} />
+          ) : (
+            <GpsButtons {...props} tool={tool} />
+          )}
+        </>
+      }
+    >
       {selectedIndex !== null && (
         <Chip
           icon="delete-outline"
@@ -59,38 +88,16 @@ export function DrawingControls(props: DrawingControlsProps): ReactNode {
           <AccuracyChip accuracyM={fix?.accuracyM ?? null} />
         </View>
       )}
-      <View style={styles.column}>
-        <MapButtonGroup
-          buttons={[
-            { icon: 'undo', label: 'Undo', isDisabled: !canUndo, onPress: () => editor.undoEdit() },
-            { icon: 'redo', label: 'Redo', isDisabled: !canRedo, onPress: () => editor.redoEdit() },
-          ]}
-        />
-        {tool === 'assets' ? (
-          <EndpointPickerButton editor={editor} camera={camera} />
-        ) : (
-          <GpsButtons {...props} tool={tool} />
-        )}
-      </View>
       {isLayerSheetOpen && (
         <Sheet title="Map layers" onClose={() => setIsLayerSheetOpen(false)}>
           <BaseLayerPicker />
         </Sheet>
       )}
-    </View>
+    </MapControlLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    pointerEvents: 'box-none',
-  },
-  column: { gap: SPACING.sm, pointerEvents: 'box-none' },
-  deleteButton: { flexShrink: 1, boxShadow: FLOATING_SHADOW },
+  deleteButton: { boxShadow: FLOATING_SHADOW },
   accuracy: { pointerEvents: 'none' },
 });

@@ -29,6 +29,7 @@ interface DrawingPanelProps {
   camera: DrawingCamera;
   walk: BoundaryWalk;
   geometry: ShapeGeometry;
+  hasPassedStart: boolean;
   isNewShape: boolean;
   units: UnitSystem;
   onUnitsChange: (units: UnitSystem) => void;
@@ -52,7 +53,7 @@ export function DrawingPanel(props: DrawingPanelProps): ReactNode {
       {isOverVertexLimit && <Banner tone="danger" message={VERTEX_LIMIT_MESSAGE} />}
       <View style={{ gap: isCompact ? SPACING.xs : SPACING.sm }}>
         {walk.isStarted ? (
-          <WalkStatus isRecording={walk.isRecording} />
+          <WalkStatus isRecording={walk.isRecording} hasPassedStart={props.hasPassedStart} />
         ) : (
           <ToolPicker
             tool={tool}
@@ -65,6 +66,7 @@ export function DrawingPanel(props: DrawingPanelProps): ReactNode {
           tool={tool}
           measurement={measureShape(geometry)}
           units={units}
+          isWalking={walk.isRecording}
           // The radius takes the perimeter's position in the row below.
           detail={tool === 'circle' ? getPerimeterStat(geometry, units) : undefined}
         />

@@ -2,6 +2,7 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { MAP_PANEL_OVERLAP_PX } from '@/components/map/MapPanel';
 import { DrawingActions } from '@/components/measure/DrawingActions';
 import { DrawingControls } from '@/components/measure/DrawingControls';
 import { DrawingMap } from '@/components/measure/DrawingMap';
@@ -16,9 +17,11 @@ import { usePreferences } from '@/hooks/usePreferences';
 import { useProjectPositions } from '@/hooks/useProjectPositions';
 import { useRecords } from '@/hooks/useRecords';
 import { toLngLat } from '@/services/geo/coordinates';
+import { closeBoundary } from '@/services/shapes/boundaryWalk';
 import { getDrawingHint } from '@/services/shapes/describeDrawing';
 import { getGeometry } from '@/services/shapes/drawing';
 import { measureShape } from '@/services/shapes/measureShape';
+import { SPACING } from '@/theme/metrics';
 import type { MapCamera, MapHandle } from '@/types/mapAdapters';
 import type { Shape } from '@/types/records';
 
@@ -48,7 +51,12 @@ export function DrawingWorkspace({
   const walk = useBoundaryWalk(editor, camera.revealPosition);
 
   const drawing = useStore(editor.store, (state) => state.throttledPreview ?? state.drawing);
-  const geometry = useMemo(() => getGeometry(drawing), [drawing]);
+  // During a walk, the figures are those that finishing it would give.
+  const measuredDrawing = useMemo(
+    () => (walk.isStarted ? closeBoundary(drawing) : drawing),
+    [walk.isStarted, drawing],
+  );
+  const geometry = useMemo(() => getGeometry(measuredDrawing), [measuredDrawing]);
   const hint = useMemo(() => getDrawingHint(drawing, assets), [drawing, assets]);
   const isRestored = drawing === draft.restoredDrawing;
   const sharedProps = { editor, camera, units };
@@ -80,7 +88,7 @@ export function DrawingWorkspace({
           ref={mapRef}
           initialView={initialView}
           editedShapeId={shape?.id}
-          crossingEdges={measureShape(geometry).crossingEdges}
+          crossingEdges={walk.isRecording ? undefined : measureShape(geometry).crossingEdges}
           isEditable={!walk.isRecording}
         />
         <DrawingControls {...sharedProps} walk={walk} />
@@ -89,6 +97,7 @@ export function DrawingWorkspace({
         {...sharedProps}
         walk={walk}
         geometry={geometry}
+        hasPassedStart={measuredDrawing !== drawing}
         isNewShape={!shape}
         onUnitsChange={setUnits}
         actions={
@@ -107,5 +116,10 @@ export function DrawingWorkspace({
 }
 
 const styles = StyleSheet.create({
-  mapArea: { flex: 1, overflow: 'hidden' },
+  mapArea: {
+    flex: 1,
+    padding: SPACING.md,
+    paddingBottom: MAP_PANEL_OVERLAP_PX,
+    overflow: 'hidden',
+  },
 });

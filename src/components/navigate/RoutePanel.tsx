@@ -21,11 +21,11 @@ import {
   formatWholeBearing,
   type TravelMode,
 } from '@/services/navigate/guidance';
+import { NO_VALUE } from '@/services/shapes/describeShape';
 import { SPACING } from '@/theme/metrics';
 import type { Asset } from '@/types/records';
 import { UserError } from '@/utils/errors';
 
-const UNKNOWN_VALUE = '–';
 const MODE_OPTIONS: SegmentOption<TravelMode>[] = [
   { value: 'walking', label: 'Walking', icon: 'directions-walk' },
   { value: 'driving', label: 'Driving', icon: 'directions-car' },
@@ -49,10 +49,10 @@ export function RoutePanel({ asset, guidance }: RoutePanelProps): ReactNode {
     }),
   );
 
-  const distance = guidance ? formatLength(guidance.distanceM, units) : { value: UNKNOWN_VALUE };
+  const distance = guidance ? formatLength(guidance.distanceM, units) : { value: NO_VALUE };
   const stats = [
-    { label: 'Bearing', value: guidance ? formatWholeBearing(guidance.bearingDeg) : UNKNOWN_VALUE },
-    { label: 'ETA', value: guidance ? formatTravelTime(guidance.distanceM, mode) : UNKNOWN_VALUE },
+    { label: 'Bearing', value: guidance ? formatWholeBearing(guidance.bearingDeg) : NO_VALUE },
+    { label: 'ETA', value: guidance ? formatTravelTime(guidance.distanceM, mode) : NO_VALUE },
   ];
 
   return (

@@ -8,6 +8,7 @@ import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { describeShapeError, formatMainFigure, type Stat } from '@/services/shapes/describeShape';
 import type { Tool } from '@/services/shapes/drawing';
 import type { ShapeError, ShapeMeasurement } from '@/services/shapes/measureShape';
+import { SPACING } from '@/theme/metrics';
 import type { UnitSystem } from '@/types/geo';
 
 const FIGURE_LABELS: Record<Tool, string> = {
@@ -23,32 +24,41 @@ interface MainFigureProps {
   units: UnitSystem;
   /** Shown at the far end of the label's line. */
   detail?: Stat;
+  /** True while GPS adds the vertices, when an open or crossed outline is only temporary. */
+  isWalking?: boolean;
 }
 
 /** The area or length, or the reason why there is none. */
-export function MainFigure({ tool, measurement, units, detail }: MainFigureProps): ReactNode {
+export function MainFigure(props: MainFigureProps): ReactNode {
+  const { tool, measurement, units, detail, isWalking } = props;
   const isCompact = useIsCompactWidth();
+
+  if (measurement.error) {
+    const walkMessage = `Keep walking. The ${FIGURE_LABELS[tool].toLowerCase()} appears here.`;
+    return (
+      <View style={styles.figure}>
+        {isWalking ? (
+          <Banner tone="neutral" icon="straighten" message={walkMessage} />
+        ) : (
+          <ErrorBanner error={measurement.error} tool={tool} />
+        )}
+      </View>
+    );
+  }
 
   return (
     <View style={styles.figure}>
-      {measurement.figures ? (
-        <>
-          <View style={styles.labels}>
-            <AppText variant="caption" color="textMuted">
-              {FIGURE_LABELS[tool]}
-            </AppText>
-            {detail && (
-              <AppText
-                variant="caption"
-                color="textMuted"
-              >{`${detail.label} ${detail.value}`}</AppText>
-            )}
-          </View>
-          <Readout isCompact={isCompact} {...formatMainFigure(measurement.figures, units)} />
-        </>
-      ) : (
-        <ErrorBanner error={measurement.error} tool={tool} />
-      )}
+      <View style={styles.labels}>
+        <AppText variant="caption" color="textMuted">
+          {FIGURE_LABELS[tool]}
+        </AppText>
+        {detail && (
+          <AppText variant="caption" color="textMuted">
+            {detail.label} {detail.value}
+          </AppText>
+        )}
+      </View>
+      <Readout isCompact={isCompact} {...formatMainFigure(measurement.figures, units)} />
     </View>
   );
 }
@@ -67,5 +77,10 @@ function ErrorBanner({ error, tool }: { error: ShapeError; tool: Tool }): ReactN
 const styles = StyleSheet.create({
   // The height of a two-line banner, so the map does not resize when edges cross during a drag.
   figure: { minHeight: 64, justifyContent: 'center' },
-  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
+  },
 });

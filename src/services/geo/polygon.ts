@@ -48,10 +48,8 @@ export function createContainmentTest(coords: readonly LngLat[]): (position: Lng
     if (!point || point.x < tree.bounds.minX - BOUNDARY_TOLERANCE_M) return false;
 
     const edges = searchBoxTree(tree, {
-      minX: point.x - BOUNDARY_TOLERANCE_M,
+      ...buildBoxAround(point, BOUNDARY_TOLERANCE_M),
       maxX: Infinity,
-      minY: point.y - BOUNDARY_TOLERANCE_M,
-      maxY: point.y + BOUNDARY_TOLERANCE_M,
     });
     const crossingCount = edges.filter((edge) => crossesEastwardRay(edge, point)).length;
     return (
@@ -59,6 +57,28 @@ export function createContainmentTest(coords: readonly LngLat[]): (position: Lng
       edges.some((edge) => getDistanceToEdgeM(point, edge) <= BOUNDARY_TOLERANCE_M)
     );
   };
+}
+
+/** Indexes the ring once. The returned test is true within `toleranceM` of any edge. */
+export function createProximityTest(
+  coords: readonly LngLat[],
+  toleranceM: number,
+): (position: LngLat) => boolean {
+  const projectToPlane = createGnomonicProjection(coords);
+  const tree = buildBoxTree(listEdges(coords));
+
+  return (position) => {
+    const point = projectToPlane(position);
+    if (!point) return false;
+
+    return searchBoxTree(tree, buildBoxAround(point, toleranceM)).some(
+      (edge) => getDistanceToEdgeM(point, edge) <= toleranceM,
+    );
+  };
+}
+
+function buildBoxAround({ x, y }: PlanePoint, marginM: number): Box {
+  return { minX: x - marginM, minY: y - marginM, maxX: x + marginM, maxY: y + marginM };
 }
 
 /** Omits the zero-length edge of a repeated vertex. */

@@ -2,6 +2,7 @@ import { LENGTH_UNITS } from '@/constants/units';
 import { toLngLat } from '@/services/geo/coordinates';
 import { getDistanceM } from '@/services/geo/measurement';
 import { appendVertex, type Drawing } from '@/services/shapes/drawing';
+import { trimOvershoot } from '@/services/shapes/trimOvershoot';
 import type { UnitSystem } from '@/types/geo';
 import type { LocationFix } from '@/types/locationAdapters';
 
@@ -31,4 +32,17 @@ export function recordWalkFix(drawing: Drawing, fix: LocationFix, spacingM: numb
   const lastVertex = drawing.vertices.at(-1);
   const isTooClose = lastVertex && getDistanceM(lastVertex, toLngLat(fix)) < spacingM;
   return isPoorFix(fix) || isTooClose ? drawing : appendVertex(drawing, toLngLat(fix));
+}
+
+/** Records the distance since the last vertex, unless it is within the accuracy of `fix`. */
+export function recordFinalFix(drawing: Drawing, fix: LocationFix): Drawing {
+  return recordWalkFix(drawing, fix, fix.accuracyM);
+}
+
+/** Returns `drawing` itself unless it is a polygon that was walked past its start. */
+export function closeBoundary(drawing: Drawing): Drawing {
+  if (drawing.tool !== 'polygon') return drawing;
+
+  const vertices = trimOvershoot(drawing.vertices);
+  return vertices.length < drawing.vertices.length ? { ...drawing, vertices } : drawing;
 }

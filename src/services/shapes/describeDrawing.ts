@@ -7,6 +7,7 @@ import { getGeometry, type Drawing } from '@/services/shapes/drawing';
 import { formatRadius } from '@/services/shapes/radius';
 import type { UnitSystem } from '@/types/geo';
 import type { Asset, Shape } from '@/types/records';
+import { formatCount } from '@/utils/formatNumber';
 
 /** The line under the screen's title: what the drawing is anchored to, or what to do next. */
 export function getDrawingHint(drawing: Drawing, assets: readonly Asset[]): string {
@@ -18,6 +19,12 @@ export function getDrawingHint(drawing: Drawing, assets: readonly Asset[]): stri
   return centerAsset
     ? `Centred on ${getAssetLabel(centerAsset)}`
     : 'Drag the edge, or type a radius';
+}
+
+/** Examples: `12 unsaved points`, `Unsaved circle`. */
+export function describeDraft({ tool, circle, vertices }: Drawing): string {
+  const isCircle = circle && (tool === 'circle' || vertices.length === 0);
+  return isCircle ? 'Unsaved circle' : formatCount(vertices.length, 'unsaved point');
 }
 
 /** Examples: `Polygon 3`, `200 m around T-098`, `T-014 to T-020`. */
