@@ -10,7 +10,7 @@ import { getMemberName } from '@/services/members/memberList';
 import type { Member } from '@/types/api';
 
 type MemberActions = Record<
-  'resendInvite' | 'revokeInvite' | 'removeMember' | 'transferOwnership',
+  'resendInvite' | 'revokeInvite' | 'removeMember' | 'rejectKey' | 'transferOwnership',
   () => void
 >;
 
@@ -53,6 +53,14 @@ export function useMemberActions(member: Member, onDone?: () => void): MemberAct
         message:
           'The project leaves their phone and its key is renewed. What they have synced stays; anything still unsynced will be refused.',
         confirmLabel: 'Remove',
+        successMessage: `${name} was removed`,
+      }),
+    rejectKey: () =>
+      confirmedChange.run(removeMembership, {
+        title: 'Do not approve them',
+        message: `Compare the numbers once more. If they still differ, someone else may be using this account. Remove ${name}, and invite them again once you know why.`,
+        confirmLabel: 'Remove',
+        cancelLabel: 'Check again',
         successMessage: `${name} was removed`,
       }),
     transferOwnership: () =>

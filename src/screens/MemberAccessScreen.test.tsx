@@ -21,7 +21,6 @@ async function renderEditorAccess(): Promise<Record<'owner' | 'editor', TestMemb
 
 async function assignNorthTrap(): Promise<void> {
   await selectOption('Sees assets', 'Assigned');
-  await pressButton('0 of 2 · Choose');
   await userEvent.press(await screen.findByRole('checkbox', { name: 'North trap' }));
   await pressButton(/^Done/);
 }

@@ -30,6 +30,15 @@ it('lists each member with their role and access', async () => {
   );
 });
 
+it('lists the limits of a pending invite', async () => {
+  const owner = await createOwner(createMemoryServer());
+  await sendInvite(owner.project, EMAIL, buildAccess({ sampleScope: 'own' }));
+
+  await renderMembers(owner);
+
+  expect(await screen.findByRole('button', { name: /sam@/ })).toHaveTextContent(/own samples/);
+});
+
 it('hides the management controls from an Editor', async () => {
   await renderMembers(await addMember(await createOwner(createMemoryServer())));
 
@@ -108,6 +117,17 @@ describe('approval', () => {
     await renderMembers(owner);
 
     expect(await screen.findByText('Their key has changed.')).toBeOnTheScreen();
+  });
+
+  it('removes a member whose safety number does not match', async () => {
+    const owner = await createOwner(createMemoryServer());
+    await addUnapprovedMember(owner);
+    await renderMembers(owner);
+
+    await pressButton('It doesn’t match');
+    await pressButton('Remove');
+
+    expect(await screen.findByText('Team · 1')).toBeOnTheScreen();
   });
 
   it('grants the keyring in one tap', async () => {

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
+import { KeyHoldersBanner } from '@/components/member/KeyHoldersBanner';
 import { MemberSections } from '@/components/member/MemberSections';
 import { TeamLinks } from '@/components/member/TeamLinks';
 import { LimitedViewBanner } from '@/components/project/LimitedViewBanner';
 import { AppText } from '@/components/shared/AppText';
-import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { ErrorState } from '@/components/shared/ErrorState';
@@ -15,7 +15,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMembers } from '@/hooks/useMembers';
 import { usePermission, useProjectName } from '@/hooks/useProjectSummary';
-import { formatCount } from '@/utils/formatNumber';
 
 /** A longer list gets a search field, and the links move above it to stay within reach. */
 const MAX_SHORT_LIST_LENGTH = 10;
@@ -81,13 +80,7 @@ export function MembersScreen(): ReactNode {
                 </AppText>
               )}
               {!hasSearch && <TeamLinks />}
-              {groups.approved.length > 0 && (
-                <Banner
-                  tone="success"
-                  icon="lock"
-                  message={`End-to-end encrypted. Only ${formatCount(groups.approved.length, 'person holds', 'people hold')} the key to this project.`}
-                />
-              )}
+              <KeyHoldersBanner keyHolders={groups.approved} />
             </>
           )
         }

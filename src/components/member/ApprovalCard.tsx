@@ -11,6 +11,7 @@ import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useMemberActions } from '@/hooks/useMemberActions';
 import { useRecords } from '@/hooks/useRecords';
 import { ROLE_LABELS } from '@/services/access/permissions';
 import { describeAccess } from '@/services/members/describeAccess';
@@ -23,6 +24,7 @@ export function ApprovalCard({ member }: { member: Member & MemberKey }): ReactN
   const project = useOpenProject();
   const isOnline = useIsOnline();
   const { showToast } = useOverlays();
+  const { rejectKey } = useMemberActions(member);
   const assignedCount = useRecords((records) => countAssignedAssets(records, member.assetIds));
   const { userId, publicKey } = member;
   const name = getMemberName(member);
@@ -66,6 +68,13 @@ export function ApprovalCard({ member }: { member: Member & MemberKey }): ReactN
         isLoading={approve.isRunning}
         isDisabled={!isOnline}
       />
+      <Button
+        variant="link"
+        label="It doesn’t match"
+        onPress={rejectKey}
+        isDisabled={!isOnline}
+        style={styles.mismatch}
+      />
     </Card>
   );
 }
@@ -73,4 +82,5 @@ export function ApprovalCard({ member }: { member: Member & MemberKey }): ReactN
 const styles = StyleSheet.create({
   person: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   names: { flex: 1 },
+  mismatch: { marginVertical: -SPACING.sm },
 });

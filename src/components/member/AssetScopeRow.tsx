@@ -19,13 +19,20 @@ export function AssetScopeRow({ access, onChange }: AssetScopeRowProps): ReactNo
   const assignedCount = useRecords((records) => countAssignedAssets(records, access.assetIds));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+  function handleScopeChange(assetScope: AccessRequest['assetScope']): void {
+    onChange({ assetScope });
+    if (assetScope === 'assigned' && hasRecords && assetCount > 0 && assignedCount === 0) {
+      setIsPickerOpen(true);
+    }
+  }
+
   return (
     <>
       <ScopeRow
         title="Sees assets"
         limit={{ value: 'assigned', label: 'Assigned' }}
         value={access.assetScope}
-        onChange={(assetScope) => onChange({ assetScope })}
+        onChange={handleScopeChange}
         link={
           hasRecords &&
           access.assetScope === 'assigned' && {

@@ -7,7 +7,10 @@ import { ListRow } from '@/components/shared/ListRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMemberActions } from '@/hooks/useMemberActions';
+import { useRecords } from '@/hooks/useRecords';
 import { isExpired, ROLE_LABELS } from '@/services/access/permissions';
+import { describeAccess } from '@/services/members/describeAccess';
+import { countAssignedAssets } from '@/services/members/visibleRecords';
 import type { Member } from '@/types/api';
 import { formatRelativeDay } from '@/utils/formatDate';
 
@@ -16,9 +19,11 @@ export function InviteRow({ invite }: { invite: Member }): ReactNode {
   const isDisabled = !useIsOnline();
   const actions = useMemberActions(invite);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const assignedCount = useRecords((records) => countAssignedAssets(records, invite.assetIds));
+  const accessText = `${ROLE_LABELS[invite.role]} · ${describeAccess(invite, assignedCount)}`;
   const statusText = isExpired(invite)
-    ? 'end date has passed'
-    : `invited ${formatRelativeDay(parseISO(invite.addedAt))}`;
+    ? 'End date has passed'
+    : `Invited ${formatRelativeDay(parseISO(invite.addedAt))}`;
 
   return (
     <>
@@ -26,7 +31,7 @@ export function InviteRow({ invite }: { invite: Member }): ReactNode {
         icon="mail-outline"
         tone="warning"
         title={invite.email}
-        subtitle={`${ROLE_LABELS[invite.role]} · ${statusText}`}
+        subtitle={`${accessText}\n${statusText}`}
         trailing={<Icon name="more-vert" color="textMuted" />}
         hasChevron={false}
         onPress={() => setIsMenuOpen(true)}

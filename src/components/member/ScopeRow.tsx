@@ -55,12 +55,13 @@ export function ScopeRow<const Limit>({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: 14,
     padding: SPACING.sm,
   },
-  label: { flex: 1, justifyContent: 'center' },
+  label: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center' },
   link: { minHeight: SIZE.touchTarget },
-  control: { width: '53%' },
+  control: { minWidth: '53%' },
 });

@@ -52,6 +52,9 @@ export function InviteCard({ invite }: { invite: ReceivedInvite }): ReactNode {
           </AppText>
         </View>
       </View>
+      <AppText variant="note" color="textMuted">
+        The project is encrypted, so its name shows once you are approved.
+      </AppText>
       <ButtonRow>
         <Button variant="secondary" label="Decline" onPress={decline.run} />
         <Button label="Join project" onPress={join.run} isLoading={join.isRunning} />
