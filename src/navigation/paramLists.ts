@@ -8,11 +8,13 @@ import type { MeasureParamList } from '@/navigation/routes/measureRoutes';
 import type { MemberParamList } from '@/navigation/routes/memberRoutes';
 import type { RecordParamList } from '@/navigation/routes/recordRoutes';
 import type { TransferParamList } from '@/navigation/routes/transferRoutes';
+import type { RoundFilter } from '@/services/map/roundProgress';
 
 export type ScreenMap<ParamList> = Partial<Record<keyof ParamList, ComponentType>>;
 
 export type TabParamList = {
-  Map: undefined;
+  /** `roundFilter` replaces the map's stored filter. */
+  Map: { roundFilter?: RoundFilter } | undefined;
   /** `assetId` opens the Samples tab filtered to that asset, and `shapeId` filters to a shape. */
   Tables: { kind?: 'assets' | 'samples'; assetId?: string; shapeId?: string } | undefined;
   Scan: undefined;

@@ -80,16 +80,21 @@ export function ProjectsScreen(): ReactNode {
         </EmptyState>
       )}
 
+      {invites.length > 0 && (
+        <>
+          <SectionTitle title="Invitations" />
+          {invites.map((invite) => (
+            <InviteCard key={invite.id} invite={invite} />
+          ))}
+          {projects.length > 0 && <SectionTitle title="Your projects" />}
+        </>
+      )}
       {projects.map((project) => (
         <ProjectCard
           key={project.id}
           project={project}
           onPress={() => navigation.navigate('Project', { projectId: project.id })}
         />
-      ))}
-      {invites.length > 0 && <SectionTitle title="Invitations" />}
-      {invites.map((invite) => (
-        <InviteCard key={invite.id} invite={invite} />
       ))}
     </Screen>
   );

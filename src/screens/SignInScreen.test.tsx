@@ -76,3 +76,12 @@ it('clears a password error when the user switches to a code', async () => {
 
   expect(screen.queryByText(/do not match/)).toBeNull();
 });
+
+it('fills in the email of a user whose session was revoked', async () => {
+  const { backend, user, email, disk } = await createUser(createMemoryServer());
+  await user.api.signOut();
+
+  await renderApp(backend, {}, disk);
+
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue(email);
+});

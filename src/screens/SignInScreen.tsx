@@ -8,6 +8,7 @@ import { SignInHero } from '@/components/auth/SignInHero';
 import { AppText } from '@/components/shared/AppText';
 import { FormScrollView } from '@/components/shared/FormScrollView';
 import { Icon } from '@/components/shared/Icon';
+import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -16,7 +17,11 @@ export function SignInScreen(): ReactNode {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
+  const { revokedEmail } = useServices().auth.state.getState();
+  const [{ email, isCodeSent }, setStep] = useState({
+    email: revokedEmail ?? '',
+    isCodeSent: false,
+  });
 
   return (
     <KeyboardAvoidingView

@@ -17,7 +17,7 @@ interface CredentialsFormProps {
 
 export function CredentialsForm({ initialEmail, onCodeSent }: CredentialsFormProps): ReactNode {
   const { auth } = useServices();
-  const isSessionRevoked = useStore(auth.state, (state) => state.isSessionRevoked);
+  const isSessionRevoked = useStore(auth.state, (state) => state.revokedEmail !== null);
   const [usesPassword, setUsesPassword] = useState(false);
 
   const form = useForm({

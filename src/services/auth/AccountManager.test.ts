@@ -95,7 +95,7 @@ describe('a reset', () => {
     await resetKeyOnNewDevice(owner);
 
     await owner.user.projects.refreshIfOnline();
-    expect(owner.auth.state.getState()).toEqual({ user: null, isSessionRevoked: true });
+    expect(owner.auth.state.getState()).toEqual({ user: null, revokedEmail: owner.email });
   });
 
   it('needs approval again', async () => {

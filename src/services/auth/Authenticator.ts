@@ -20,8 +20,8 @@ export interface UserSession extends UserContext {
 
 interface AuthState {
   user: UserSession | null;
-  /** True after the server ended the session, until the next sign-in. */
-  isSessionRevoked: boolean;
+  /** The email of the user whose session the server ended, until the next sign-in. */
+  revokedEmail: string | null;
 }
 
 interface AuthenticatorOptions {
@@ -35,7 +35,7 @@ interface AuthenticatorOptions {
 export class Authenticator {
   readonly state: StoreApi<AuthState> = createStore<AuthState>(() => ({
     user: null,
-    isSessionRevoked: false,
+    revokedEmail: null,
   }));
   private readonly anonymousApi: Api;
   private previousSessionStopped: Promise<void> = Promise.resolve();
@@ -72,14 +72,14 @@ export class Authenticator {
   }
 
   async signOut(user: UserSession): Promise<void> {
-    await this.endSession(user, { isSessionRevoked: false });
+    await this.endSession(user, { revokedEmail: null });
     // Offline, the token is only deleted; its session row expires, or another device revokes it.
     await attemptAsync(() => user.api.signOut());
   }
 
   async deleteAccount(user: UserSession): Promise<void> {
     await user.api.deleteAccount();
-    await this.endSession(user, { isSessionRevoked: false });
+    await this.endSession(user, { revokedEmail: null });
     // A sync in progress would otherwise write to storage after it is cleared.
     await this.previousSessionStopped;
     await user.projects.removeAllProjects();
@@ -95,22 +95,24 @@ export class Authenticator {
 
     const json = JSON.stringify({ userId: user.userId, token: response.token });
     await this.options.adapters.secureStore.setItem(SECURE_KEYS.signIn, json);
-    this.state.setState({ user, isSessionRevoked: false });
+    this.state.setState({ user, revokedEmail: null });
     return user;
   }
 
   private async endSession(
     user: UserSession,
-    { isSessionRevoked }: Pick<AuthState, 'isSessionRevoked'>,
+    { revokedEmail }: Pick<AuthState, 'revokedEmail'>,
   ): Promise<void> {
     this.previousSessionStopped = user.projects.stop();
-    this.state.setState({ user: null, isSessionRevoked });
+    this.state.setState({ user: null, revokedEmail });
     await this.options.adapters.secureStore.removeItem(SECURE_KEYS.signIn);
   }
 
   private handleUnauthenticated(api: Api): void {
     const { user } = this.state.getState();
-    if (user?.api === api) runInBackground(this.endSession(user, { isSessionRevoked: true }));
+    if (user?.api !== api) return;
+
+    runInBackground(this.endSession(user, { revokedEmail: user.account.profile.value.email }));
   }
 
   private async loadUser({

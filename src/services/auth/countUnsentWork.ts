@@ -3,11 +3,12 @@ import { sumBy } from 'es-toolkit';
 import type { ProjectSession } from '@/services/projects/ProjectSession';
 import { countUnsynced } from '@/services/sync/countUnsynced';
 
-/** Counts the assets, samples, shapes and settings whose changes exist only on this device. */
+/** Counts the assets, samples, shapes, settings and form drafts whose changes exist only on this device. */
 export function countUnsentWork(projects: readonly ProjectSession[]): number {
-  return sumBy(projects, ({ outbox, photoUploader }) => {
+  return sumBy(projects, ({ outbox, photoUploader, formDrafts }) => {
     const entries = [...outbox.getPendingWrites(), ...outbox.getRejectedWrites()];
     const photos = photoUploader.uploads.getState().map(({ photo }) => photo);
-    return countUnsynced([...entries.map(({ record }) => record), ...photos]);
+    const records = [...entries.map(({ record }) => record), ...photos];
+    return countUnsynced(records) + formDrafts.listDrafts().length;
   });
 }

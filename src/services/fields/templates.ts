@@ -7,7 +7,8 @@ const PERCENTAGE = { unit: '%', min: 0, max: 100 };
 
 const TEMPLATE_FIELDS = {
   insectTraps: [
-    { label: 'Count', min: 0, isInteger: true, required: true },
+    // Optional, so that a missing trap is not recorded as a count of 0.
+    { label: 'Count', min: 0, isInteger: true },
     { label: 'Trap condition', type: 'choice', options: ['Good', 'Damaged', 'Missing'] },
     { label: 'Lure replaced', type: 'boolean' },
     NOTES_FIELD,
