@@ -1,5 +1,7 @@
 import { differenceInCalendarDays, format, isThisYear, isToday, isYesterday } from 'date-fns';
 
+import { isDateOnly } from '@/utils/isDateOnly';
+
 const MAX_RELATIVE_DAY_COUNT = 13;
 
 type Instant = Date | number;
@@ -18,6 +20,7 @@ export function formatDay(instant: Instant): string {
 
 /** Example: `Today, 9:12`. */
 export function formatDateTime(instant: Instant): string {
+  if (isDateOnly(instant)) return formatDay(instant);
   return `${formatDay(instant)}, ${format(instant, 'H:mm')}`;
 }
 
