@@ -51,6 +51,11 @@ test('collecting a sample', async ({ backend, launchProject }) => {
   await app.getButton(/^7 flies.*Today/).click();
   await captureScreen(app, 'sample-detail');
 
+  await app.getButton('More').click();
+  await app.getButton('Move to another asset').click();
+  await captureScreen(app, 'sample-move');
+
+  await app.getButton('Close').click();
   await app.setDeviceState({ isAirplaneMode: true });
   await app.getButton('Edit').click();
   await app.getButton('Increase Fly count').click();
@@ -59,6 +64,9 @@ test('collecting a sample', async ({ backend, launchProject }) => {
   await app.getButton('Save').click();
   await app.getButton(/Open asset/).click();
   await captureScreen(app, 'asset-detail-offline');
+
+  await app.navigate('SampleForm', { assetId: getPackhouse(owner).id, isFromScan: true });
+  await captureScreen(app, 'sample-form-after-scan');
 });
 
 test('sample form warnings', async ({ backend, launchProject }) => {

@@ -20,15 +20,16 @@ export function useAssetForm(
 ): RecordForm<AssetValues> & { isNameSuggested: boolean } {
   const { asset, presetValues } = request;
   const project = useOpenProject();
-  const { records, context } = project;
+  const { records, summary } = project;
   const [draft] = useState(() => openAssetDraft(project, request));
   const { locationTracker } = useServices();
   const navigation = useAppNavigation();
-  const [defaultValues] = useState(() =>
-    asset
-      ? toAssetValues(asset)
-      : { ...EMPTY_ASSET_VALUES, name: suggestAssetName(records.getAssets(), context.userId) },
-  );
+  const [defaultValues] = useState(() => {
+    if (asset) return toAssetValues(asset);
+
+    const nameContext = { ...summary.value.membership, code: presetValues?.code };
+    return { ...EMPTY_ASSET_VALUES, name: suggestAssetName(records.getAssets(), nameContext) };
+  });
   const schema = useMemo(() => buildAssetSchema(records, draft.recordId), [records, draft]);
 
   /** A draft that is continued elsewhere must not move the asset to where the user then stands. */

@@ -27,9 +27,13 @@ export interface SampleFormOptions {
   sample: Sample | undefined;
 }
 
-interface SampleFormState extends RecordForm<SampleInputs> {
+type SaveDestination = 'detail' | 'scanner';
+
+interface SampleFormState extends Omit<RecordForm<SampleInputs>, 'submit'> {
   sampleId: string;
-  submitAndScan: () => void;
+  /** Where the save in progress leads, or null if none is. */
+  pendingDestination: SaveDestination | null;
+  submitTo: (destination: SaveDestination) => void;
 }
 
 export function useSampleForm({ asset, sample }: SampleFormOptions): SampleFormState {
@@ -42,7 +46,9 @@ export function useSampleForm({ asset, sample }: SampleFormOptions): SampleFormS
   const fields = useRecords((records) => records.getFields());
   const isEdit = sample !== undefined;
   const schema = useMemo(() => buildSampleSchema(fields, { isEdit }), [fields, isEdit]);
-  const isScanNext = useRef(false);
+  // `handleSubmit` can run before the next render, so it reads the ref.
+  const destinationRef = useRef<SaveDestination>('detail');
+  const [destination, setDestination] = useState<SaveDestination>('detail');
 
   async function handleSubmit(changes: ValueChanges, saveRecord: SaveRecord): Promise<void> {
     const values = applyValueChanges(sample?.values ?? {}, changes);
@@ -66,23 +72,20 @@ export function useSampleForm({ asset, sample }: SampleFormOptions): SampleFormS
       ...stamp,
     });
     showToast({ message: `Sample saved for ${asset.name}` });
-    if (isScanNext.current) navigation.popTo('Tabs', { screen: 'Scan' });
+    if (destinationRef.current === 'scanner') navigation.popTo('Tabs', { screen: 'Scan' });
     else navigation.popTo('AssetDetail', { assetId: asset.id });
   }
 
   const form = useRecordForm({ draft, defaultValues: NO_INPUTS, schema, onSubmit: handleSubmit });
 
-  function submitForm(shouldScanNext: boolean): void {
-    isScanNext.current = shouldScanNext;
+  function submitTo(nextDestination: SaveDestination): void {
+    destinationRef.current = nextDestination;
+    setDestination(nextDestination);
     form.submit();
   }
 
-  return {
-    ...form,
-    sampleId: draft.recordId,
-    submit: () => submitForm(false),
-    submitAndScan: () => submitForm(true),
-  };
+  const pendingDestination = form.isSubmitting ? destination : null;
+  return { ...form, sampleId: draft.recordId, pendingDestination, submitTo };
 }
 
 function buildQuestion(warning: StampWarning, asset: Asset, units: UnitSystem): ConfirmOptions {

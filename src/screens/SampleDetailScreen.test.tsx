@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Sample } from '@/types/records';
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
@@ -40,6 +40,18 @@ it('shows the new value after an edit', async () => {
   await pressButton('Save');
 
   expect(await screen.findByLabelText('Count: 7 flies')).toBeOnTheScreen();
+});
+
+it('shows the sample under its new asset after a move', async () => {
+  const { project } = await renderSampleDetail();
+  await act(() => project.saveRecords([buildAsset({ name: 'Weir north' })]));
+  await pressButton('More');
+  await pressButton('Move to another asset');
+  await pressButton(/Weir north/);
+
+  await pressButton('Move');
+
+  expect(await screen.findByRole('button', { name: /Open asset/ })).toHaveTextContent(/Weir north/);
 });
 
 it('deletes the sample after a confirmation', async () => {

@@ -155,6 +155,14 @@ describe('fields', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows the notes of the asset after a scan', async () => {
+    const { project } = await renderSampleForm({ mode: 'scan' });
+
+    await act(() => project.saveRecords([{ ...TRAP, notes: 'Ring before entering' }]));
+
+    expect(screen.getByText('Ring before entering')).toBeOnTheScreen();
+  });
+
   it('focuses the first field after a scan', async () => {
     await renderSampleForm({ mode: 'scan' });
 

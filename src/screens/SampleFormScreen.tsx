@@ -13,11 +13,6 @@ export function SampleFormScreen(): ReactNode {
   if (sampleId && !sample) return <UnavailableRecordScreen noun="sample" record={undefined} />;
 
   return (
-    <SampleForm
-      key={sampleId ?? assetId}
-      asset={asset}
-      sample={sample}
-      isFirstFieldFocused={isFromScan}
-    />
+    <SampleForm key={sampleId ?? assetId} asset={asset} sample={sample} isFromScan={isFromScan} />
   );
 }

@@ -204,12 +204,12 @@ describe('notices', () => {
   });
 });
 
-it('opens the asset form to fix a duplicate code', async () => {
+it('opens the asset form with the error of a duplicate code', async () => {
   await renderQueue([buildAsset({ name: 'River bend', code: 'T-014' })]);
 
   await pressButton('Fix River bend');
 
-  expect(await screen.findByDisplayValue('River bend')).toBeOnTheScreen();
+  expect(await screen.findByText('Code already used by Packhouse east')).toBeOnTheScreen();
 });
 
 it('uploads a failed photo on Retry', async () => {

@@ -76,7 +76,7 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactNode {
         )}
       </ButtonRow>
       <TrendCard samples={samples} />
-      <SavedPhotos title="Photos" record={asset} />
+      <SavedPhotos record={asset} />
       <RecentSamples assetId={assetId} samples={samples} />
       <AppText variant="caption" color="textMuted" isCentered>
         {`Added by ${getMemberName(asset.createdBy)} ${formatRelativeDay(asset.createdAt)}`}

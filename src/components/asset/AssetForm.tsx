@@ -8,14 +8,15 @@ import { PhotoDraftField } from '@/components/photo/PhotoDraftField';
 import { DeletedRecordBanner } from '@/components/record/DeletedRecordBanner';
 import { DraftBanners } from '@/components/record/DraftBanners';
 import { FormFooter } from '@/components/record/FormFooter';
-import { SavedPhotos } from '@/components/record/SavedPhotos';
 import { ScanCodeSheet } from '@/components/scanner/ScanCodeSheet';
+import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { Screen } from '@/components/shared/Screen';
 import { TextField } from '@/components/shared/TextField';
 import { useAssetForm } from '@/hooks/useAssetForm';
 import { useProjectName } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
+import { describeCodeConflict } from '@/services/assets/assetSchema';
 import type { AssetDraftRequest } from '@/services/drafts/openDraft';
 import { SPACING } from '@/theme/metrics';
 
@@ -25,15 +26,27 @@ export function AssetForm(props: AssetDraftRequest): ReactNode {
   const { asset } = props;
   const projectName = useProjectName();
   const form = useAssetForm(props);
-  const { color, position } = form.values;
+  const { code, color, position } = form.values;
   const defaultColor = useRecords((records) => records.getDefaultMarkerColor());
+  const codeConflict = useRecords((records) =>
+    asset?.code === code ? describeCodeConflict(records, asset) : undefined,
+  );
   const [isScanning, setIsScanning] = useState(false);
 
   const footer = (
     <FormFooter
-      form={form}
+      submitError={form.submitError}
       invalidLabels={TEXT_FIELD_NAMES.filter(form.getError).map(capitalize)}
-    />
+    >
+      <Button
+        variant="accent"
+        icon="check"
+        label="Save"
+        isDisabled={!form.canSave}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </FormFooter>
   );
 
   return (
@@ -49,7 +62,7 @@ export function AssetForm(props: AssetDraftRequest): ReactNode {
         <TextField
           label="Name"
           isRequired
-          labelDetail={form.isNameSuggested ? 'Next in the series' : undefined}
+          labelDetail={form.isNameSuggested ? 'Suggested' : undefined}
           placeholder="For example, Trap 1"
           autoCorrect={false}
           {...form.getTextProps('name')}
@@ -67,7 +80,9 @@ export function AssetForm(props: AssetDraftRequest): ReactNode {
               onPress={() => setIsScanning(true)}
             />
           }
+          autoFocus={asset?.hasCodeConflict}
           {...form.getTextProps('code')}
+          error={form.getError('code') ?? codeConflict}
         />
         <PositionField
           value={position}
@@ -85,9 +100,8 @@ export function AssetForm(props: AssetDraftRequest): ReactNode {
           multiline
           {...form.getTextProps('notes')}
         />
-        <PhotoDraftField drafts={form.photos} onChange={form.setPhotos} />
+        <PhotoDraftField record={asset} drafts={form.photos} onChange={form.setPhotos} />
       </View>
-      {asset && <SavedPhotos title="Saved photos" record={asset} />}
       {isScanning && (
         <ScanCodeSheet
           title="Scan the tag"

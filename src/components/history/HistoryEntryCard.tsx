@@ -106,8 +106,15 @@ function ChangeRow({ label, before, after }: PropertyChange): ReactNode {
 
 const styles = StyleSheet.create({
   changes: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
-  change: { flexDirection: 'row', gap: SPACING.md },
-  label: { width: '26%' },
-  values: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  // A label that is too wide for its column takes a line of its own.
+  change: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  label: { minWidth: '26%' },
+  values: {
+    flexGrow: 1,
+    flexBasis: '66%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+  },
   before: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -1,3 +1,4 @@
+import { unionBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,19 +13,26 @@ import { Touchable } from '@/components/shared/Touchable';
 import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAction } from '@/hooks/useAction';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { useSavedPhotos } from '@/hooks/useSavedPhotos';
 import type { PhotoDraft } from '@/services/photos/PhotoFiles';
 import { MAX_CHROME_FONT_SCALE } from '@/theme/metrics';
+import type { Asset, Sample } from '@/types/records';
 
 interface PhotoDraftFieldProps {
+  /** The edited record. Its saved photos precede the drafts. */
+  record: Asset | Sample | undefined;
   drafts: readonly PhotoDraft[];
   onChange: (drafts: PhotoDraft[]) => void;
 }
 
 /** A form's photos. It stores the file of an added photo and deletes that of a removed one. */
-export function PhotoDraftField({ drafts, onChange }: PhotoDraftFieldProps): ReactNode {
+export function PhotoDraftField({ record, drafts, onChange }: PhotoDraftFieldProps): ReactNode {
   const { colors } = useTheme();
   const { photoFiles } = useOpenProject();
+  const navigation = useAppNavigation();
+  const savedPhotos = useSavedPhotos(record);
   const [selectedDraft, setSelectedDraft] = useState<PhotoDraft | null>(null);
   const { openPicker, pickerSheet } = usePhotoPicker((added) => onChange([...drafts, ...added]));
 
@@ -34,10 +42,18 @@ export function PhotoDraftField({ drafts, onChange }: PhotoDraftFieldProps): Rea
     await photoFiles.removeUnsentImage(draftId);
   });
 
+  function handleSelect(photo: PhotoDraft): void {
+    const photoIds = savedPhotos.map(({ id }) => id);
+    if (drafts.includes(photo)) setSelectedDraft(photo);
+    else navigation.navigate('PhotoViewer', { photoId: photo.id, photoIds });
+  }
+
+  // After a save, a draft is also a saved photo until the screen has closed.
+  const photos = unionBy<PhotoDraft, string>(savedPhotos, drafts, ({ id }) => id);
   return (
     <View>
       <FieldLabel label="Photos" />
-      <PhotoGrid photos={drafts} onSelect={setSelectedDraft}>
+      <PhotoGrid photos={photos} onSelect={handleSelect}>
         <Touchable
           aria-label="Add photo"
           onPress={openPicker}

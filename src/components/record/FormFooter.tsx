@@ -1,39 +1,27 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/shared/Banner';
-import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { FieldMessage } from '@/components/shared/FieldMessage';
-import type { RecordForm } from '@/hooks/useRecordForm';
 import { formatCount } from '@/utils/formatNumber';
 
 interface FormFooterProps {
-  form: Pick<RecordForm<unknown>, 'canSave' | 'isSubmitting' | 'submitError' | 'submit'>;
+  submitError: string | null;
   invalidLabels: readonly string[];
-  /** A second button, placed before Save. */
-  children?: ReactNode;
+  /** The buttons. */
+  children: ReactNode;
 }
 
-/** The Save button, with the reason for a failed save, as its field may be scrolled out of view. */
-export function FormFooter({ form, invalidLabels, children }: FormFooterProps): ReactNode {
+/** Pins the reason for a failed save above the buttons, as its field may be scrolled out of view. */
+export function FormFooter({ submitError, invalidLabels, children }: FormFooterProps): ReactNode {
   return (
     <>
-      {form.submitError ? (
-        <Banner tone="danger" message={form.submitError} />
+      {submitError ? (
+        <Banner tone="danger" message={submitError} />
       ) : (
         <FieldMessage error={summarizeErrors(invalidLabels)} />
       )}
-      <ButtonRow>
-        {children}
-        <Button
-          variant="accent"
-          icon="check"
-          label="Save"
-          isDisabled={!form.canSave}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      </ButtonRow>
+      <ButtonRow>{children}</ButtonRow>
     </>
   );
 }

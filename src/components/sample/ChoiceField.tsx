@@ -1,10 +1,11 @@
 import { uniq } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { RadioChips } from '@/components/sample/RadioChips';
 import { Chip } from '@/components/shared/Chip';
 import { OptionSheet } from '@/components/shared/OptionSheet';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE } from '@/theme/metrics';
 import type { SampleField } from '@/types/records';
 
 const MAX_CHIP_COUNT = 9;
@@ -20,7 +21,8 @@ interface ChoiceFieldProps {
 export function ChoiceField({ field, value, onChange }: ChoiceFieldProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The selected option stays listed after it is removed from the field.
-  const options = uniq(value ? [...field.options, value] : field.options);
+  const labels = uniq(value ? [...field.options, value] : field.options);
+  const options = labels.map((label) => ({ value: label, label }));
   const handleSelect = (option: string) => onChange(option === value ? '' : option);
 
   if (options.length > MAX_CHIP_COUNT) {
@@ -37,7 +39,7 @@ export function ChoiceField({ field, value, onChange }: ChoiceFieldProps): React
         {isSheetOpen && (
           <OptionSheet
             title={field.label}
-            options={options.map((option) => ({ value: option, label: option }))}
+            options={options}
             value={value}
             onChange={handleSelect}
             onClose={() => setIsSheetOpen(false)}
@@ -47,26 +49,9 @@ export function ChoiceField({ field, value, onChange }: ChoiceFieldProps): React
     );
   }
 
-  return (
-    <View role="radiogroup" aria-label={field.label} style={styles.chips}>
-      {options.map((option) => (
-        <Chip
-          key={option}
-          role="radio"
-          aria-checked={option === value}
-          label={option}
-          isSelected={option === value}
-          icon={option === value ? 'check' : undefined}
-          onPress={() => handleSelect(option)}
-          style={styles.chip}
-        />
-      ))}
-    </View>
-  );
+  return <RadioChips label={field.label} options={options} value={value} onSelect={handleSelect} />;
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  chip: { flexGrow: 1, minWidth: '28%', paddingHorizontal: SPACING.sm },
   sheetTrigger: { minHeight: SIZE.control, justifyContent: 'space-between' },
 });

@@ -11,6 +11,7 @@ import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { Screen } from '@/components/shared/Screen';
 import { NO_FIX_ACCURACY_M } from '@/constants/records';
+import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMemberName } from '@/hooks/useMemberName';
@@ -26,10 +27,18 @@ export function SampleDetail({ sample, asset }: { sample: Sample; asset: Asset }
   const navigation = useAppNavigation();
   const getMemberName = useMemberName();
   const canEdit = usePermission('edit', sample);
+  const { userId } = useOpenProject().context;
+  // A move saves a copy, whose author is the user who moves it.
+  const canMove = canEdit && sample.createdBy === userId;
   const fields = useRecords((records) => records.getFields());
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openForm = () =>
     navigation.navigate('SampleForm', { assetId: asset.id, sampleId: sample.id });
+  const moveAction = {
+    icon: 'swap-horiz',
+    title: 'Move to another asset',
+    onPress: () => navigation.navigate('MoveSample', { sampleId: sample.id }),
+  } as const;
 
   return (
     <Screen
@@ -50,7 +59,7 @@ export function SampleDetail({ sample, asset }: { sample: Sample; asset: Asset }
         ))}
       </ListGroup>
 
-      <SavedPhotos title="Photos" record={sample} />
+      <SavedPhotos record={sample} />
 
       <ListGroup>
         <ListRow
@@ -66,7 +75,13 @@ export function SampleDetail({ sample, asset }: { sample: Sample; asset: Asset }
           onPress={() => navigation.navigate('AssetDetail', { assetId: asset.id }, { pop: true })}
         />
       </ListGroup>
-      {isMenuOpen && <RecordMenu record={sample} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && (
+        <RecordMenu
+          record={sample}
+          actions={[canMove && moveAction]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

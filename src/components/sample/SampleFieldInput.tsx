@@ -3,10 +3,10 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { ChoiceField } from '@/components/sample/ChoiceField';
 import { NumberField } from '@/components/sample/NumberField';
+import { RadioChips } from '@/components/sample/RadioChips';
 import { AppText } from '@/components/shared/AppText';
 import { FieldLabel } from '@/components/shared/FieldLabel';
 import { FieldMessage } from '@/components/shared/FieldMessage';
-import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { TextField } from '@/components/shared/TextField';
 import { formatSampleValue } from '@/services/samples/describeSample';
 import { isRequired, type FieldInput } from '@/services/samples/sampleSchema';
@@ -70,13 +70,14 @@ export function SampleFieldInput(props: SampleFieldInputProps): ReactNode {
               </AppText>
             ) : null}
           </View>
-          <SegmentedControl<FieldInput>
-            label={field.label}
-            options={BOOLEAN_OPTIONS}
-            value={input}
-            onChange={(answer) => onChange(answer === input ? '' : answer)}
-            style={styles.booleanControl}
-          />
+          <View style={styles.booleanControl}>
+            <RadioChips<FieldInput>
+              label={field.label}
+              options={BOOLEAN_OPTIONS}
+              value={input}
+              onSelect={(answer) => onChange(answer === input ? '' : answer)}
+            />
+          </View>
         </View>
       ) : (
         <FieldLabel {...labelProps} detail={detail} />
@@ -101,8 +102,13 @@ export function SampleFieldInput(props: SampleFieldInputProps): ReactNode {
 
 const styles = StyleSheet.create({
   textInput: { minHeight: SIZE.control - 2 },
-  booleanRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  booleanLabel: { flex: 1 },
+  booleanRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  booleanLabel: { flexGrow: 1, maxWidth: '100%' },
   booleanDetail: { marginTop: -SPACING.xs },
-  booleanControl: { width: 156 },
+  booleanControl: { width: 172 },
 });

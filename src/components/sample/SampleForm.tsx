@@ -5,7 +5,7 @@ import { PhotoDraftField } from '@/components/photo/PhotoDraftField';
 import { DeletedRecordBanner } from '@/components/record/DeletedRecordBanner';
 import { DraftBanners } from '@/components/record/DraftBanners';
 import { FormFooter } from '@/components/record/FormFooter';
-import { SavedPhotos } from '@/components/record/SavedPhotos';
+import { AssetNotes } from '@/components/sample/AssetNotes';
 import { LiveStamp } from '@/components/sample/LiveStamp';
 import { SampledTodayBanner } from '@/components/sample/SampledTodayBanner';
 import { SampleFieldInput } from '@/components/sample/SampleFieldInput';
@@ -20,10 +20,11 @@ import { listVisibleFields, toFieldInput } from '@/services/samples/sampleSchema
 import { SPACING } from '@/theme/metrics';
 
 interface SampleFormProps extends SampleFormOptions {
-  isFirstFieldFocused: boolean;
+  /** True if a scan opened the form directly, without Asset Detail. */
+  isFromScan: boolean;
 }
 
-export function SampleForm({ asset, sample, isFirstFieldFocused }: SampleFormProps): ReactNode {
+export function SampleForm({ asset, sample, isFromScan }: SampleFormProps): ReactNode {
   const form = useSampleForm({ asset, sample });
   const savedValues = sample?.values ?? {};
   const allFields = useRecords((records) => records.getFields());
@@ -34,18 +35,27 @@ export function SampleForm({ asset, sample, isFirstFieldFocused }: SampleFormPro
 
   const footer = (
     <FormFooter
-      form={form}
+      submitError={form.submitError}
       invalidLabels={fields.filter(({ id }) => form.getError(id)).map(({ label }) => label)}
     >
       {!sample && (
         <Button
-          variant="secondary"
+          variant={isFromScan ? 'accent' : 'secondary'}
           icon="qr-code-scanner"
           label="Save & scan next"
           isDisabled={!form.canSave}
-          onPress={form.submitAndScan}
+          isLoading={form.pendingDestination === 'scanner'}
+          onPress={() => form.submitTo('scanner')}
         />
       )}
+      <Button
+        variant={isFromScan ? 'secondary' : 'accent'}
+        icon="check"
+        label="Save"
+        isDisabled={!form.canSave}
+        isLoading={form.pendingDestination === 'detail'}
+        onPress={() => form.submitTo('detail')}
+      />
     </FormFooter>
   );
 
@@ -71,6 +81,7 @@ export function SampleForm({ asset, sample, isFirstFieldFocused }: SampleFormPro
       <DeletedRecordBanner record={sample} message="Saving restores it with your changes." />
       {sample ? <StampCard stamp={sample} asset={asset} /> : <LiveStamp asset={asset} />}
       {!sample && <SampledTodayBanner samples={earlierSamples} />}
+      {isFromScan && <AssetNotes notes={asset.notes} />}
       {fields.length === 0 && (
         <Banner
           tone="neutral"
@@ -88,13 +99,12 @@ export function SampleForm({ asset, sample, isFirstFieldFocused }: SampleFormPro
             input={form.values[field.id] ?? toFieldInput(savedValues[field.id])}
             previousValue={earlierSamples[0]?.values[field.id]}
             error={form.getError(field.id)}
-            autoFocus={isFirstFieldFocused && index === 0}
+            autoFocus={isFromScan && index === 0}
             onChange={(input) => form.setValue(field.id, input)}
           />
         ))}
-        <PhotoDraftField drafts={form.photos} onChange={form.setPhotos} />
+        <PhotoDraftField record={sample} drafts={form.photos} onChange={form.setPhotos} />
       </View>
-      {sample && <SavedPhotos title="Saved photos" record={sample} />}
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import {
   findStampWarning,
   type SampleStamp,
 } from '@/services/samples/sampleStamp';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { MAX_DISPLAY_FONT_SCALE, RADIUS, SPACING } from '@/theme/metrics';
 import type { Asset } from '@/types/records';
 import { formatDateTime } from '@/utils/formatDate';
 
@@ -24,14 +24,17 @@ export function StampCard({ stamp, asset }: { stamp: SampleStamp; asset: Asset }
   return (
     <View style={[styles.card, { backgroundColor: colors.surfaceMuted }]}>
       <View style={styles.timeRow}>
-        <AppText variant="bodyStrong">{formatDateTime(stamp.takenAt)}</AppText>
+        <AppText maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE} variant="bodyStrong">
+          {formatDateTime(stamp.takenAt)}
+        </AppText>
         <AccuracyChip accuracyM={stamp.accuracyM} />
       </View>
       <View style={styles.positionRow}>
-        <AppText variant="caption" color="textMuted">
+        <AppText maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE} variant="caption" color="textMuted">
           {formatCoordinates(stamp)}
         </AppText>
         <AppText
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
           variant={hasWarning ? 'captionStrong' : 'caption'}
           color={hasWarning ? 'warning' : 'textMuted'}
         >

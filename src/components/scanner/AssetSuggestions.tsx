@@ -27,7 +27,7 @@ export function AssetSuggestions({ text, onSelect, fallback }: AssetSuggestionsP
           key={asset.id}
           leading={<MarkerDot color={asset.color ?? defaultColor} />}
           title={asset.name}
-          value={asset.code ?? undefined}
+          subtitle={asset.code ?? undefined}
           onPress={() => onSelect(asset)}
         />
       ))}

@@ -122,6 +122,11 @@ const styles = StyleSheet.create({
   },
   results: { flexGrow: 0 },
   resultsContent: { gap: SPACING.md },
-  preference: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  control: { flex: 1 },
+  preference: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  control: { flexGrow: 1, flexBasis: 196 },
 });

@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePermission, useProjectSummary } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
 import type { Tone } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { MAX_CHROME_FONT_SCALE, SPACING } from '@/theme/metrics';
 
 /** The outcome of the last scan. A null `code` shows the instructions. */
 export function ScanResult({ code }: { code: string | null }): ReactNode {
@@ -99,10 +99,15 @@ function ResultRow({ icon, tone, title, subtitle, children }: ResultRowProps): R
     <View style={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <View aria-live="polite" style={styles.text}>
-        <AppText variant="heading" numberOfLines={2}>
+        <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {title}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
           {subtitle}
         </AppText>
       </View>

@@ -2,6 +2,7 @@ import type { ScreenMap } from '@/navigation/paramLists';
 import { AssetDetailScreen } from '@/screens/AssetDetailScreen';
 import { AssetFormScreen } from '@/screens/AssetFormScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
+import { MoveSampleScreen } from '@/screens/MoveSampleScreen';
 import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
 import { SampleDetailScreen } from '@/screens/SampleDetailScreen';
 import { SampleFormScreen } from '@/screens/SampleFormScreen';
@@ -17,6 +18,7 @@ export type RecordParamList = {
   SampleDetail: { sampleId: string };
   /** Edits `sampleId`, or creates a sample. */
   SampleForm: { assetId: string; sampleId?: string; isFromScan?: boolean };
+  MoveSample: { sampleId: string };
   History: { recordId: string };
   RecentlyDeleted: undefined;
 };
@@ -25,6 +27,7 @@ export const RECORD_SCREENS: ScreenMap<RecordParamList> = {
   AssetDetail: AssetDetailScreen,
   AssetForm: AssetFormScreen,
   History: HistoryScreen,
+  MoveSample: MoveSampleScreen,
   RecentlyDeleted: RecentlyDeletedScreen,
   SampleDetail: SampleDetailScreen,
   SampleForm: SampleFormScreen,

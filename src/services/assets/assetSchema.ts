@@ -50,6 +50,15 @@ export function findCodeError(
   return owner && owner.id !== id ? `Code already used by ${owner.name}` : null;
 }
 
+/** The asset that holds the code can be hidden from this member, or can have released it since. */
+export function describeCodeConflict(records: RecordIndex, asset: Asset): string | undefined {
+  if (!asset.hasCodeConflict) return undefined;
+  return (
+    findCodeError(records, asset) ??
+    'Another asset had this code first. Change or clear it, or save to try it again.'
+  );
+}
+
 export function toAssetValues(asset: Asset): AssetValues {
   const { name, code, lat, lng, accuracyM, color, notes } = asset;
   return { name, code: code ?? '', position: { lat, lng, accuracyM }, color, notes };

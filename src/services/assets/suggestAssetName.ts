@@ -1,17 +1,30 @@
 import { maxBy } from 'es-toolkit';
 
+import type { Membership } from '@/types/api';
 import type { Asset } from '@/types/records';
 
 /** A name that ends in a number of up to 9 digits. A longer number is a code, not a series. */
 const SERIES_NAME = /^(|.*\D)(\d{1,9})$/;
 
+interface NameContext extends Pick<Membership, 'userId' | 'assetScope'> {
+  /** The scanned code of the new asset. */
+  code?: string;
+}
+
 /**
- * Continues the series of the user's newest asset or, if they have none, of the project's newest.
- * After `Trap 009` it returns `Trap 010`. Returns an empty string if that name ends in no number.
+ * Follows the user's newest asset or, if they have none, the project's newest. If that is named by
+ * its code, it returns `code`. After `Trap 009` it returns `Trap 010`, and otherwise an empty string.
  */
-export function suggestAssetName(assets: readonly Asset[], userId: string): string {
+export function suggestAssetName(
+  assets: readonly Asset[],
+  { userId, assetScope, code }: NameContext,
+): string {
   const ownAssets = assets.filter(({ createdBy }) => createdBy === userId);
-  const newestAsset = maxBy(ownAssets.length > 0 ? ownAssets : assets, (asset) => asset.createdAt);
+  // A teammate's series can continue in assets that are hidden from this member.
+  const candidates = ownAssets.length === 0 && assetScope === 'all' ? assets : ownAssets;
+  const newestAsset = maxBy(candidates, (asset) => asset.createdAt);
+  if (code && newestAsset && newestAsset.name === newestAsset.code) return code;
+
   const series = parseSeriesName(newestAsset?.name ?? '');
   if (!series) return '';
 

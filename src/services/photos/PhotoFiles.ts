@@ -21,6 +21,9 @@ type Directory = 'unsent' | 'cache';
 /** A stored image. It is uploaded once a photo record with these properties is saved. */
 export type PhotoDraft = Pick<Photo, 'id' | 'width' | 'height' | 'takenAt' | 'fileKey'>;
 
+/** `takenAt` defaults to the time at which the image is stored. */
+type DatedImage = JpegImage & { takenAt?: number };
+
 /**
  * One project's image files. A file stays in `unsent` until the server has it, so the directory is
  * the upload queue and no second write has to be atomic with the record's.
@@ -49,7 +52,12 @@ export class PhotoFiles {
     return this.startupIds.splice(0);
   }
 
-  async storeImage({ bytes, width, height }: JpegImage): Promise<PhotoDraft> {
+  async storeImage({
+    bytes,
+    width,
+    height,
+    takenAt = Date.now(),
+  }: DatedImage): Promise<PhotoDraft> {
     if (bytes.length + ENCRYPTION_OVERHEAD_BYTES > MAX_PHOTO_BYTES) {
       throw new UserError('This photo is larger than 10 MB. Choose a smaller one.');
     }
@@ -62,7 +70,7 @@ export class PhotoFiles {
       id,
       width,
       height,
-      takenAt: Date.now(),
+      takenAt,
       fileKey: toBase64(cipher.getRandomBytes(KEY_BYTE_COUNT)),
     };
   }
@@ -85,6 +93,15 @@ export class PhotoFiles {
     const downloadedUri = await this.findLocalUri(photo.id);
     if (!downloadedUri) throw new StorageError(`Photo ${photo.id} is missing after its download`);
     return downloadedUri;
+  }
+
+  /** Downloads the image first if this device lacks it. */
+  async readImage(photo: PhotoDraft): Promise<DatedImage> {
+    const { id, width, height, takenAt } = photo;
+    await this.loadImageUri(photo);
+
+    const path = this.getPath(this.unsentIds.getState().has(id) ? 'unsent' : 'cache', id);
+    return { bytes: await this.context.adapters.fileStore.readFile(path), width, height, takenAt };
   }
 
   async uploadImage(photo: PhotoDraft): Promise<void> {

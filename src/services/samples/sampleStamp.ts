@@ -75,7 +75,7 @@ export function formatStampTime({ takenAt, utcOffsetMinutes }: SampleStamp): str
   return isDeviceOffset ? text : `${text} (${formatUtcOffset(utcOffsetMinutes)})`;
 }
 
-function getAssetDistanceM(position: RecordPosition, asset: Asset): number {
+export function getAssetDistanceM(position: RecordPosition, asset: Asset): number {
   return getDistanceM(toLngLat(position), toLngLat(asset));
 }
 

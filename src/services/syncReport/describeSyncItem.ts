@@ -41,7 +41,7 @@ export function describeSyncItem(
       const ownerName = records.findAssetByCode(item.asset.code ?? '')?.name ?? 'another asset';
       return {
         title: item.asset.name,
-        subtitle: `Code already used by ${ownerName}. Saved without a working code.`,
+        subtitle: `Code already used by ${ownerName}. Scanning ${item.asset.code} does not open this asset.`,
       };
     }
     case 'failedPhoto':
