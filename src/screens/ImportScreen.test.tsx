@@ -71,7 +71,7 @@ it('says how many rows were skipped', async () => {
 
   await pressButton('Import 8 assets');
 
-  expect(await screen.findByText(/2 rows were skipped/)).toBeOnTheScreen();
+  expect(await screen.findByText('2 invalid rows were skipped.')).toBeOnTheScreen();
 });
 
 it('swaps latitude and longitude in one tap', async () => {
@@ -94,7 +94,7 @@ describe('with ambiguous dates', () => {
     await pressRadio(/Month first/);
     await pressButton('Preview 1 row');
 
-    expect(await screen.findByText('2 Jan 2024, 0:00 · Count: 7')).toBeOnTheScreen();
+    expect(await screen.findByText('2 Jan 2024 · Count: 7')).toBeOnTheScreen();
   });
 });
 

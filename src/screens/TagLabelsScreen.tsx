@@ -90,7 +90,7 @@ export function TagLabelsScreen(): ReactNode {
         <ListRow
           icon="place"
           title="Assets"
-          value={`${formatNumber(selectedAssets.length)} of ${formatNumber(assets.length)}`}
+          subtitle={`${formatNumber(selectedAssets.length)} of ${formatNumber(assets.length)} chosen`}
           onPress={() => setIsPickerOpen(true)}
         />
         <ListRow

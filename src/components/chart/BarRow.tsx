@@ -50,7 +50,7 @@ export function BarRow({
         style={styles.bar}
       >
         <View style={styles.line}>
-          <AppText variant="note" numberOfLines={1} style={styles.fill}>
+          <AppText variant="note" numberOfLines={2} style={styles.fill}>
             {describeAsset(bar.asset)}
           </AppText>
           <AppText variant="label">{formatMetricNumber(metric, bar.value)}</AppText>

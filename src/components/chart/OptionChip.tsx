@@ -36,5 +36,5 @@ export function OptionChip<Value>({ isPrimary, ...sheetProps }: OptionChipProps<
 
 const styles = StyleSheet.create({
   chip: { gap: 2, paddingRight: 6 },
-  primaryChip: { flexBasis: 96, flexGrow: 1, justifyContent: 'space-between' },
+  primaryChip: { flexGrow: 1, justifyContent: 'space-between' },
 });

@@ -3,7 +3,8 @@ import { useMemo, useState } from 'react';
 import { useFilteredRecords } from '@/hooks/useFilteredRecords';
 import { useRecords } from '@/hooks/useRecords';
 import type { Metric } from '@/services/charts/chartText';
-import { suggestPeriod, type Period } from '@/services/charts/periods';
+import type { Period } from '@/services/charts/periods';
+import { suggestPeriod } from '@/services/charts/series';
 import {
   listObservations,
   summarizeObservations,
@@ -62,9 +63,12 @@ export function useChartView(): ChartView | null {
     [samples, field],
   );
   const summary = useMemo(() => summarizeObservations(observations), [observations]);
+  const defaultPeriod = useMemo(
+    () => (summary ? suggestPeriod(observations, summary) : 'day'),
+    [observations, summary],
+  );
   if (!field) return null;
 
-  const defaultPeriod = summary ? suggestPeriod(summary.firstTakenAt, summary.lastTakenAt) : 'day';
   return {
     grouping,
     filter,

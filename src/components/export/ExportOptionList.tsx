@@ -42,7 +42,7 @@ export function ExportOptionList({ options, onChange }: ExportOptionListProps): 
         {options.format === 'csv' && (
           <SwitchRow
             title="For Excel"
-            subtitle="Keeps accents and symbols readable (BOM)"
+            subtitle="Keeps accents and symbols readable"
             isOn={options.hasBom}
             onChange={(hasBom) => onChange({ ...options, hasBom })}
           />

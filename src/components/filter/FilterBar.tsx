@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AssetFilterSheet } from '@/components/filter/AssetFilterSheet';
 import { DateRangeSheet } from '@/components/filter/DateRangeSheet';
 import { FilterChip } from '@/components/filter/FilterChip';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRecords } from '@/hooks/useRecords';
 import { ALL_DATES, describeDateRange } from '@/services/filters/dateRange';
 import {
@@ -28,13 +29,14 @@ export function FilterBar({
   trailing,
 }: FilterBarProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<'dates' | 'assets' | null>(null);
+  const isLargeText = useIsLargeText();
   const assetLabel = useRecords((records) => describeAssetFilter(filter.assets, records));
   // A custom range takes one line per date.
   const dateLabel = describeDateRange(filter.dateRange).replace('– ', '–\n');
   const closeSheet = () => setOpenSheet(null);
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isLargeText && styles.wrappingBar]}>
       {hasDateFilter && (
         <FilterChip
           subject="date"
@@ -42,7 +44,7 @@ export function FilterBar({
           isActive={filter.dateRange.kind !== 'all'}
           onPress={() => setOpenSheet('dates')}
           onClear={() => onChange({ ...filter, dateRange: ALL_DATES })}
-          style={styles.dateChip}
+          style={isLargeText ? styles.shrinkingChip : styles.dateChip}
         />
       )}
       <FilterChip
@@ -51,7 +53,7 @@ export function FilterBar({
         isActive={filter.assets.kind !== 'all'}
         onPress={() => setOpenSheet('assets')}
         onClear={() => onChange({ ...filter, assets: ALL_ASSETS })}
-        style={styles.assetChip}
+        style={styles.shrinkingChip}
       />
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
 
@@ -75,8 +77,9 @@ export function FilterBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  wrappingBar: { flexWrap: 'wrap' },
   dateChip: { maxWidth: '52%' },
-  assetChip: { flexShrink: 1 },
+  shrinkingChip: { flexShrink: 1 },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',

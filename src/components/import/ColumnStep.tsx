@@ -73,9 +73,7 @@ export function ColumnStep({ draft, onChange, onContinue }: ColumnStepProps): Re
 
       <SectionTitle title="Match your columns" />
       {table.headerLineNumber > 1 && (
-        <FieldMessage
-          hint={`The column names are in row ${table.headerLineNumber}. Everything above it is skipped.`}
-        />
+        <FieldMessage hint={`The table starts at row ${table.headerLineNumber} of the file.`} />
       )}
       <ListGroup>
         {targets.map((target) => (

@@ -46,8 +46,7 @@ export function ImportResult({
       {invalidRowCount > 0 && (
         <Banner
           tone="warning"
-          title={`${formatCount(invalidRowCount, 'row was', 'rows were')} skipped.`}
-          message="Correct the file and import it again."
+          message={`${formatCount(invalidRowCount, 'invalid row was', 'invalid rows were')} skipped.`}
         />
       )}
       <EmptyState

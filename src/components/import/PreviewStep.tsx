@@ -86,7 +86,7 @@ export function PreviewStep({
           tone="warning"
           icon="content-copy"
           title={validRows.length === 0 ? 'This file has been imported before.' : undefined}
-          message={`${formatCount(duplicateRows.length, 'row is', 'rows are')} already in the project and will not be added again.`}
+          message={`${formatCount(duplicateRows.length, 'row is', 'rows are')} already in the project and will not be added or updated.`}
         />
       )}
       {preview.hasLocalTimes && (

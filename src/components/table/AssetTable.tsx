@@ -44,6 +44,7 @@ export function AssetTable({ selection, ...tableProps }: AssetTableProps): React
       columns={columns}
       defaultSort={DEFAULT_ASSET_SORT}
       getMarkerColor={({ color }) => color ?? defaultColor}
+      findWarning={({ hasCodeConflict }) => (hasCodeConflict ? 'Duplicate code' : undefined)}
       selectedIds={isSelecting ? selectedIds : undefined}
       onRowPress={handleRowPress}
       onRowLongPress={handleRowLongPress}

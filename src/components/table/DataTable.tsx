@@ -21,6 +21,7 @@ export interface TableProps<Row> extends SortProps {
 
 interface DataTableProps<Row> extends TableProps<Row>, SortedRowOptions<Row> {
   getMarkerColor: (row: Row) => string;
+  findWarning?: (row: Row) => string | undefined;
   /** If given, the rows are checkboxes. */
   selectedIds?: ReadonlySet<string>;
   onRowPress: (row: Row) => void;
@@ -30,7 +31,7 @@ interface DataTableProps<Row> extends TableProps<Row>, SortedRowOptions<Row> {
 /** A table with a fixed header and first column, virtualised in both directions. */
 export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>): ReactNode {
   const { columns, sort, scrollResetKey, selectedIds } = props;
-  const { getMarkerColor, onSortChange, onRowPress, onRowLongPress } = props;
+  const { getMarkerColor, findWarning, onSortChange, onRowPress, onRowLongPress } = props;
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<Row>>(null);
   const sortedRows = useSortedRows(props);
@@ -67,6 +68,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
               layout={layout}
               scrollX={scrollX}
               markerColor={getMarkerColor(row)}
+              warning={findWarning?.(row)}
               isSelected={selectedIds?.has(row.id)}
               onPress={onRowPress}
               onLongPress={onRowLongPress}

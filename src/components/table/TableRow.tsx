@@ -20,6 +20,8 @@ interface TableRowProps<Row> {
   layout: TableLayout<Row>;
   scrollX: SharedValue<number>;
   markerColor: string;
+  /** Replaces the marker with a warning icon, and is read after the row's title. */
+  warning?: string;
   /** Undefined outside selection mode. */
   isSelected?: boolean;
   onPress: (row: Row) => void;
@@ -27,7 +29,7 @@ interface TableRowProps<Row> {
 }
 
 function UnmemoizedTableRow<Row>(props: TableRowProps<Row>): ReactNode {
-  const { row, layout, scrollX, markerColor, isSelected, onPress, onLongPress } = props;
+  const { row, layout, scrollX, markerColor, warning, isSelected, onPress, onLongPress } = props;
   const { colors } = useTheme();
   const isSelectable = isSelected !== undefined;
   const background = isSelected ? 'linkSoft' : 'surface';
@@ -41,7 +43,7 @@ function UnmemoizedTableRow<Row>(props: TableRowProps<Row>): ReactNode {
     <Touchable
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={[title, ...cellLabels].join(', ')}
+      aria-label={[title, warning, ...cellLabels].filter(Boolean).join(', ')}
       onPress={() => onPress(row)}
       onLongPress={onLongPress && (() => onLongPress(row))}
       // Without this, Android's pressed opacity reveals the cells under the fixed cell.
@@ -56,7 +58,11 @@ function UnmemoizedTableRow<Row>(props: TableRowProps<Row>): ReactNode {
               color={isSelected ? 'link' : 'textMuted'}
             />
           )}
-          <MarkerDot color={markerColor} size={10} />
+          {warning ? (
+            <Icon name="warning" size={16} color="warning" />
+          ) : (
+            <MarkerDot color={markerColor} size={10} />
+          )}
           <AppText variant="label" numberOfLines={2} style={styles.text}>
             {title}
           </AppText>
@@ -68,6 +74,7 @@ function UnmemoizedTableRow<Row>(props: TableRowProps<Row>): ReactNode {
           variant={CELL_VARIANTS[frame.column.type]}
           color={frame.column.type === 'date' || text === '' ? 'textMuted' : 'text'}
           numberOfLines={frame.column.type === 'number' ? 1 : 2}
+
           style={[
             styles.text,
             getCellStyle(frame),

@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useFilteredRecords } from '@/hooks/useFilteredRecords';
 import type { TabParamList } from '@/navigation/paramLists';
@@ -43,8 +43,8 @@ export function useTableView(): TableView {
   }
 
   const filtered = useFilteredRecords(criteria.filter);
-  // Deferred, so a keystroke is shown before 50,000 rows are searched.
-  const query = useDeferredValue(criteria.query);
+  // Not `useDeferredValue`: FlashList mutates its state while rendering, so an interrupted render crashes.
+  const { query } = criteria;
   const assets = useMemo(() => searchAssets(filtered.assets, query), [filtered.assets, query]);
   const samples = useMemo(
     () =>

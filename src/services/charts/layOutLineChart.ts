@@ -1,15 +1,10 @@
 import { pairs } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { format } from 'date-fns';
+import { differenceInYears, format } from 'date-fns';
 import { clamp, range } from 'es-toolkit';
 
 import { formatSignificant } from '@/services/charts/chartText';
-import {
-  countPeriodsBetween,
-  getPeriodStart,
-  suggestPeriod,
-  type Period,
-} from '@/services/charts/periods';
+import { countPeriodsBetween, getPeriodStart, type Period } from '@/services/charts/periods';
 import type { TimePoint } from '@/services/charts/series';
 import { createValueScale } from '@/services/charts/valueScale';
 
@@ -101,7 +96,7 @@ function listDateTicks(
   maxTickCount: number,
 ): { startMs: number; label: string }[] {
   const periodCount = countPeriodsBetween(period, firstMs, lastMs) + 1;
-  const isMonthly = period === 'month' || suggestPeriod(firstMs, lastMs) === 'month';
+  const isMonthly = period === 'month' || differenceInYears(lastMs, firstMs) > 0;
 
   return range(0, periodCount, Math.ceil(periodCount / maxTickCount)).map((offset) => {
     const startMs = getPeriodStart(period, firstMs, offset);

@@ -1,7 +1,13 @@
 import { format } from 'date-fns';
+import { range } from 'es-toolkit';
 
 import type { Period } from '@/services/charts/periods';
-import { buildAssetSeries, buildTimeSeries, markPartialPeriods } from '@/services/charts/series';
+import {
+  buildAssetSeries,
+  buildTimeSeries,
+  markPartialPeriods,
+  suggestPeriod,
+} from '@/services/charts/series';
 import type { Observation } from '@/services/charts/statistics';
 import type { Asset } from '@/types/records';
 import { buildAsset, buildSample } from '@dev/testing/builders';
@@ -51,9 +57,29 @@ describe('buildTimeSeries', () => {
   });
 });
 
-describe('markPartialPeriods', () => {
-  const getJanuaryDay = (day: number) => new Date(2027, 0, day).getTime();
+function getJanuaryDay(day: number): number {
+  return new Date(2027, 0, day).getTime();
+}
 
+describe('suggestPeriod', () => {
+  it.each([
+    ['day', 1, 1],
+    ['day', 30, 1],
+    ['day', 2, 7],
+    ['week', 4, 7],
+    ['week', 40, 1],
+    ['month', 6, 30],
+    ['month', 60, 7],
+  ])('suggests a %s for %i samples that are %i days apart', (expected, count, intervalDays) => {
+    const times = range(count).map((index) => getJanuaryDay(1 + index * intervalDays));
+    const observations = times.map((takenAt) => ({ value: 1, sample: buildSample({ takenAt }) }));
+    const span = { firstTakenAt: Math.min(...times), lastTakenAt: Math.max(...times) };
+
+    expect(suggestPeriod(observations, span)).toBe(expected);
+  });
+});
+
+describe('markPartialPeriods', () => {
   it.each([
     { firstDay: 4, lastDay: 10, today: 20, expected: false },
     { firstDay: 5, lastDay: 10, today: 20, expected: true },
@@ -63,13 +89,13 @@ describe('markPartialPeriods', () => {
     'gives $expected for days $firstDay to $lastDay of the week from day 4, on day $today',
     ({ firstDay, lastDay, today, expected }) => {
       const points = [{ startMs: getJanuaryDay(4), value: 1, sampleCount: 1 }];
-      const range = {
+      const dateRange = {
         kind: 'custom',
         firstDayMs: getJanuaryDay(firstDay),
         lastDayMs: getJanuaryDay(lastDay),
       } as const;
 
-      const [point] = markPartialPeriods(points, 'week', range, getJanuaryDay(today));
+      const [point] = markPartialPeriods(points, 'week', dateRange, getJanuaryDay(today));
 
       expect(point?.isPartial).toBe(expected);
     },

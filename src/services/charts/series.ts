@@ -1,17 +1,22 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { memoize } from 'es-toolkit';
 
-import { getPeriodStart, type Period } from '@/services/charts/periods';
+import { countPeriodsBetween, getPeriodStart, type Period } from '@/services/charts/periods';
 import {
   aggregateObservations,
   type Aggregate,
   type Observation,
   type Statistic,
+  type Summary,
 } from '@/services/charts/statistics';
 import { resolveDateRange, type DateRange } from '@/services/filters/dateRange';
 import { groupByKey } from '@/services/tables/groupByKey';
 import { sortRows } from '@/services/tables/sortRows';
 import type { Asset } from '@/types/records';
+
+const MAX_PERIOD_COUNTS = { day: 32, week: 53 };
+/** A chart of this many periods is readable however few of them have observations. */
+const MAX_SPARSE_PERIOD_COUNT = 14;
 
 export interface TimePoint extends Aggregate {
   startMs: number;
@@ -23,15 +28,30 @@ export interface AssetBar extends Aggregate {
   asset: Asset;
 }
 
+/** Returns the shortest period that gives a readable number of points and few gaps. */
+export function suggestPeriod(
+  observations: readonly Observation[],
+  { firstTakenAt, lastTakenAt }: Pick<Summary, 'firstTakenAt' | 'lastTakenAt'>,
+): Period {
+  function isReadable(period: 'day' | 'week'): boolean {
+    const periodCount = countPeriodsBetween(period, firstTakenAt, lastTakenAt) + 1;
+    if (periodCount > MAX_PERIOD_COUNTS[period]) return false;
+    if (periodCount <= MAX_SPARSE_PERIOD_COUNT) return true;
+
+    return groupByPeriod(observations, period).size > periodCount / 2;
+  }
+
+  if (isReadable('day')) return 'day';
+  return isReadable('week') ? 'week' : 'month';
+}
+
 /** Oldest first. A period without observations has no point. */
 export function buildTimeSeries(
   observations: readonly Observation[],
   statistic: Statistic,
   period: Period,
 ): TimePoint[] {
-  const findPeriodStart = createPeriodLookup(period);
-  const groups = groupByKey(observations, ({ sample }) => findPeriodStart(sample.takenAt));
-  const points = [...groups].map(([startMs, group]) => ({
+  const points = [...groupByPeriod(observations, period)].map(([startMs, group]) => ({
     startMs,
     ...aggregateObservations(group, statistic),
   }));
@@ -70,14 +90,17 @@ export function buildAssetSeries(
 }
 
 /** A UTC day overlaps at most two periods, so calendar arithmetic runs per day, not per sample. */
-function createPeriodLookup(period: Period): (timeMs: number) => number {
+function groupByPeriod(
+  observations: readonly Observation[],
+  period: Period,
+): Map<number, Observation[]> {
   const getOverlappingStarts = memoize((utcDayIndex: number) => ({
     earlierMs: getPeriodStart(period, utcDayIndex * millisecondsInDay),
     laterMs: getPeriodStart(period, (utcDayIndex + 1) * millisecondsInDay - 1),
   }));
 
-  return (timeMs) => {
-    const { earlierMs, laterMs } = getOverlappingStarts(Math.floor(timeMs / millisecondsInDay));
-    return timeMs >= laterMs ? laterMs : earlierMs;
-  };
+  return groupByKey(observations, ({ sample: { takenAt } }) => {
+    const { earlierMs, laterMs } = getOverlappingStarts(Math.floor(takenAt / millisecondsInDay));
+    return takenAt >= laterMs ? laterMs : earlierMs;
+  });
 }

@@ -5,6 +5,7 @@ import { formatCoordinates } from '@/services/geo/formatPosition';
 import type { ImportProject } from '@/services/import/importProject';
 import type { InvalidRow, ValidRow } from '@/services/import/previewImport';
 import { describeSample } from '@/services/samples/describeSample';
+import { isDateOnly } from '@/utils/isDateOnly';
 
 export function describeRow(
   row: ValidRow | InvalidRow,
@@ -19,6 +20,10 @@ export function describeRow(
     subtitle:
       content.collection === 'asset'
         ? formatCoordinates(content)
-        : `${format(content.takenAt, 'd MMM yyyy, H:mm')} · ${describeSample(content, project.fields)}`,
+        : `${formatFullDate(content.takenAt)} · ${describeSample(content, project.fields)}`,
   };
+}
+
+function formatFullDate(timeMs: number): string {
+  return format(timeMs, isDateOnly(timeMs) ? 'd MMM yyyy' : 'd MMM yyyy, H:mm');
 }

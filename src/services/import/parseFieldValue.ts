@@ -43,7 +43,7 @@ export function parseNumberCell(
   }
 
   const value = parseNumber(cell, detectDecimalSeparator(cell) ?? columnSeparator ?? '.');
-  return value === null ? { error: 'should be a number, like 12 or 1.5' } : { value };
+  return value === null ? { error: 'should be a number' } : { value };
 }
 
 function parseTextCell(cell: string): ParseResult<string | null> {

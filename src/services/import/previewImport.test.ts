@@ -91,7 +91,7 @@ describe('samples', () => {
   });
 
   it.each<[string, Partial<SampleField>, string]>([
-    ['many', {}, 'Value “many” should be a number, like 12 or 1.5'],
+    ['many', {}, 'Value “many” should be a number'],
     ['1.5', { isInteger: true }, 'Value “1.5” should be a whole number'],
     ['-1', { min: 0 }, 'Value “-1” should be at least 0'],
     ['NA', { required: true }, 'Value is missing'],

@@ -69,3 +69,9 @@ it('rejects a file over 10 MB without reading it', async () => {
   await expect(readImportFile(file)).rejects.toThrow('larger than 10 MB');
   expect(file.readBytes).not.toHaveBeenCalled();
 });
+
+it('tells the user to unzip a zip file', async () => {
+  const file = { ...buildPickedFile('PK\u0003\u0004'), name: 'unsent.zip' };
+
+  await expect(readImportFile(file)).rejects.toThrow('Unzip it');
+});

@@ -12,6 +12,9 @@ const WORKBOOK_SIGNATURES = [
 
 /** Throws a `UserError` that names the cause if `file` cannot be imported. */
 export async function readImportFile(file: PickedFile): Promise<CsvTable> {
+  if (file.name.toLowerCase().endsWith('.zip')) {
+    throw new UserError('This is a zip file. Unzip it and choose a CSV file from inside.');
+  }
   if (file.sizeBytes > MAX_IMPORT_BYTES) {
     throw new UserError(
       'This file is larger than 10 MB. Remove the columns you do not need, or split it into smaller files.',
@@ -23,7 +26,7 @@ export async function readImportFile(file: PickedFile): Promise<CsvTable> {
     signature.every((byte, index) => bytes[index] === byte);
   if (WORKBOOK_SIGNATURES.some(hasSignature)) {
     throw new UserError(
-      'This is a workbook or a zip file, not a CSV. Open it in your spreadsheet app, save the sheet as CSV and choose that file.',
+      'This is a workbook, not a CSV. Open it in your spreadsheet app, save the sheet as CSV and choose that file.',
     );
   }
 

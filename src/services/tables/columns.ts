@@ -1,4 +1,4 @@
-import { clamp, meanBy, memoize } from 'es-toolkit';
+import { clamp, memoize } from 'es-toolkit';
 
 import { sortRows, type SortDirection, type SortKey } from '@/services/tables/sortRows';
 import type { Asset, RecordPosition } from '@/types/records';
@@ -8,6 +8,8 @@ const CELL_PADDING_PX = 28;
 const MIN_COLUMN_WIDTH_PX = 72;
 const MAX_COLUMN_WIDTH_PX = 240;
 const MARKER_CHARACTER_COUNT = 4;
+/** A longer name wraps to a second line. */
+const MAX_NAME_LINE_LENGTH = 16;
 
 export interface Column<Row> {
   id: string;
@@ -70,24 +72,29 @@ export function buildIdentityColumns<Row>(
   assets: readonly Asset[],
   findAsset: (row: Row) => Asset | undefined,
 ): { labelColumn: Column<Row>; nameColumns: Column<Row>[] } {
-  const labelLength = getMaxLength(assets.map(({ code, name }) => code ?? name));
+  const labelLength = getMaxLength(assets.map(getAssetLabel));
+  const nameLength = getMaxLength(assets.map(({ name }) => name));
   const labelColumn = buildTextColumn<Row>({
     id: ASSET_COLUMN_ID,
     title: 'Asset',
     widthPx: estimateWidthPx(Math.max(labelLength, 'Asset'.length) + MARKER_CHARACTER_COUNT),
     getText: (row) => {
       const asset = findAsset(row);
-      return asset?.code ?? asset?.name ?? '';
+      return asset ? getAssetLabel(asset) : '';
     },
   });
   const nameColumn = buildTextColumn<Row>({
     id: 'name',
     title: 'Name',
-    widthPx: estimateWidthPx(meanBy(assets, ({ name }) => name.length)),
+    widthPx: estimateWidthPx(Math.min(nameLength, MAX_NAME_LINE_LENGTH)),
     getText: (row) => findAsset(row)?.name ?? '',
   });
 
   return { labelColumn, nameColumns: assets.some(({ code }) => code) ? [nameColumn] : [] };
+}
+
+function getAssetLabel({ code, name }: Asset): string {
+  return code ?? name;
 }
 
 export function buildAuthorColumn(

@@ -48,3 +48,10 @@ it('omits the column of an archived field without values', () => {
 it('labels accuracy −1 as the asset’s position', () => {
   expect(findCellText('Accuracy', buildSample({ accuracyM: -1 }))).toBe('Asset’s position');
 });
+
+it.each([
+  ['2020-12-26T15:22', '26 Dec ’20 15:22'],
+  ['2020-12-26T00:00', '26 Dec 2020'],
+])('shows the local time %s as "%s"', (time, expected) => {
+  expect(findCellText('Taken', buildSample({ takenAt: new Date(time).getTime() }))).toBe(expected);
+});

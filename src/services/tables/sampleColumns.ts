@@ -17,6 +17,7 @@ import { listVisibleFields } from '@/services/tables/visibleFields';
 import type { UnitSystem } from '@/types/geo';
 import type { Asset, Sample, SampleField } from '@/types/records';
 import { formatDay } from '@/utils/formatDate';
+import { isDateOnly } from '@/utils/isDateOnly';
 
 /** The number of samples whose values set the width of a field's column. */
 const MEASURED_SAMPLE_COUNT = 100;
@@ -65,16 +66,18 @@ export function buildSampleColumns(sources: SampleColumnSources): Columns<Sample
 
 /** Examples: `Today 9:12`, `26 Dec ’26 15:22`. The short year leaves room for the first field. */
 function formatTakenAt(takenAt: number): string {
+  if (isDateOnly(takenAt)) return formatDay(takenAt);
+
   const dayText = isThisYear(takenAt) ? formatDay(takenAt) : format(takenAt, 'd MMM ’yy');
   return `${dayText} ${format(takenAt, 'H:mm')}`;
 }
 
 function buildFieldColumn(field: SampleField, measuredSamples: readonly Sample[]): Column<Sample> {
   const subtitle = [field.unit, field.isArchived && 'archived'].filter(Boolean).join(' · ');
-  const valueTexts = measuredSamples.map(({ values }) => String(values[field.id] ?? ''));
-  // The extra character is for the sort arrow or a thousands separator.
-  const characterCount = getMaxLength([field.label, subtitle, ...field.options, ...valueTexts]) + 1;
   const unitlessField = { ...field, unit: null };
+  const getText = ({ values }: Sample) => formatSampleValue(unitlessField, values[field.id]);
+  const valueTexts = measuredSamples.map(getText);
+  const characterCount = getMaxLength([field.label, subtitle, ...field.options, ...valueTexts]);
 
   return {
     id: field.id,
@@ -82,7 +85,7 @@ function buildFieldColumn(field: SampleField, measuredSamples: readonly Sample[]
     subtitle,
     type: field.type === 'number' ? 'number' : 'text',
     widthPx: estimateWidthPx(field.type === 'text' ? Infinity : characterCount),
-    getText: ({ values }) => formatSampleValue(unitlessField, values[field.id]),
+    getText,
     getSortKey: ({ values }) => {
       const value = values[field.id];
       return typeof value === 'boolean' ? Number(value) : value;
