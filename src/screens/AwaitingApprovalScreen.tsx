@@ -54,7 +54,7 @@ export function AwaitingApprovalScreen(): ReactNode {
           <ListRow
             icon="cloud-off"
             tone="warning"
-            title="Unsent work"
+            title="Unsynced work"
             subtitle={`${formatCount(unsentCount, 'change')}, safe on this phone`}
             onPress={() => navigation.navigate('Sync')}
           />

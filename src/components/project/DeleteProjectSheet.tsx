@@ -57,7 +57,7 @@ export function DeleteProjectSheet({ onClose, onDeleted }: DeleteProjectSheetPro
         message={
           name === null
             ? `This phone cannot read the project’s name, so check its Members first. The whole team loses ${formatCount(assetCount, 'asset')} and every sample, shape and photo.`
-            : 'The whole team loses every asset, sample, shape and photo. Export anything you need first.'
+            : 'The whole team loses every asset, sample, shape and photo. Export what you need first; exports hold no photos.'
         }
       />
       <AppText>To confirm, type “{expectedText}”.</AppText>
