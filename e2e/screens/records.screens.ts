@@ -103,7 +103,7 @@ test('sample form warnings', async ({ backend, launchProject }) => {
 
   await app.getButton('Close').click();
   await app.navigate('AssetDetail', { assetId: asset.id });
-  await app.getText('Not saved yet.').first().waitFor();
+  await app.getButton('Review').waitFor();
   await captureScreen(app, 'asset-detail-viewer');
 
   await changeAccess(owner, editor, { role: 'editor' });

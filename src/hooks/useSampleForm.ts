@@ -7,8 +7,8 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useRecordForm, type RecordForm, type SaveRecord } from '@/hooks/useRecordForm';
 import { useRecords } from '@/hooks/useRecords';
-import { formatRoundedDistance } from '@/services/geo/formatPosition';
 import { openSampleDraft } from '@/services/drafts/openDraft';
+import { formatRoundedDistance } from '@/services/geo/formatPosition';
 import {
   applyValueChanges,
   buildSampleSchema,

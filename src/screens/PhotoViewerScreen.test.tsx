@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset, buildPhoto } from '@dev/testing/builders';
@@ -26,6 +26,16 @@ it('shows the downloaded image', async () => {
   await renderViewer();
 
   expect(await screen.findByLabelText('Photo')).toBeOnTheScreen();
+});
+
+it('shares the photo as a JPEG', async () => {
+  const { device } = await renderViewer();
+
+  await pressButton('Share photo');
+
+  await waitFor(() =>
+    expect(device.getState().sharedFiles).toMatchObject([{ mimeType: 'image/jpeg' }]),
+  );
 });
 
 it('pages to the next photo', async () => {

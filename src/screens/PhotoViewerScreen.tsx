@@ -11,6 +11,7 @@ import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation';
 import { useDeleteRecord } from '@/hooks/useDeleteRecord';
 import { usePermission } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
+import { useSharePhoto } from '@/hooks/useSharePhoto';
 import type { Photo } from '@/types/records';
 
 export function PhotoViewerScreen(): ReactNode {
@@ -31,6 +32,7 @@ export function PhotoViewerScreen(): ReactNode {
   const index = clamp(selectedIndex, 0, photos.length - 1);
   const currentPhoto = photos[index];
 
+  const sharePhoto = useSharePhoto();
   const canDelete = usePermission('delete', currentPhoto);
   const deleteRecord = useDeleteRecord();
   const deletePhoto = useAction(async (photo: Photo) => {
@@ -40,6 +42,11 @@ export function PhotoViewerScreen(): ReactNode {
 
   if (!currentPhoto) return <UnavailableRecordScreen noun="photo" record={initialPhoto} />;
 
+  const shareAction = {
+    icon: 'ios-share',
+    label: 'Share photo',
+    onPress: () => sharePhoto(currentPhoto),
+  } as const;
   const deleteAction = {
     icon: 'delete-outline',
     label: 'Delete photo',
@@ -51,7 +58,7 @@ export function PhotoViewerScreen(): ReactNode {
         title={photos.length > 1 ? `Photo ${index + 1} of ${photos.length}` : 'Photo'}
         subtitle={assetName}
         leading="close"
-        actions={canDelete ? [deleteAction] : []}
+        actions={canDelete ? [shareAction, deleteAction] : [shareAction]}
         isScrollable={false}
         footer={
           <PhotoCaption

@@ -129,6 +129,12 @@ describe('manual entry without camera access', () => {
     expect(await screen.findByRole('heading', { name: 'Packhouse east' })).toBeOnTheScreen();
   });
 
+  it('keeps suggesting the asset after a code without its hyphen is submitted', async () => {
+    await userEvent.type(screen.getByLabelText('Type a code'), 't014', { submitEditing: true });
+
+    expect(screen.getByRole('button', { name: /Packhouse east/ })).toBeOnTheScreen();
+  });
+
   it('opens a suggested asset', async () => {
     await userEvent.type(screen.getByLabelText('Type a code'), '14');
 

@@ -14,6 +14,8 @@ interface RadioChipsProps<Value> {
 
 export function RadioChips<Value>(props: RadioChipsProps<Value>): ReactNode {
   const { label, options, value, onSelect } = props;
+  // Equal widths keep a chip from moving under the finger when it gains its check mark.
+  const minWidth = options.length === 2 ? '44%' : '30%';
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.chips}>
@@ -26,7 +28,7 @@ export function RadioChips<Value>(props: RadioChipsProps<Value>): ReactNode {
           isSelected={option.value === value}
           icon={option.value === value ? 'check' : undefined}
           onPress={() => onSelect(option.value)}
-          style={styles.chip}
+          style={[styles.chip, { minWidth }]}
         />
       ))}
     </View>
@@ -35,5 +37,5 @@ export function RadioChips<Value>(props: RadioChipsProps<Value>): ReactNode {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  chip: { flexGrow: 1, minWidth: 80, paddingHorizontal: SPACING.sm },
+  chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

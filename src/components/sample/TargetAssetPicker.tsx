@@ -32,12 +32,12 @@ export function TargetAssetPicker({ sample, onSelect }: TargetAssetPickerProps):
 
   return (
     <>
-      <SearchField label="Search by name or code" value={query} onChangeText={setQuery} />
+      <SearchField label="Search by code or name" value={query} onChangeText={setQuery} />
       {candidates.length === 0 ? (
         <EmptyState
           icon="search-off"
           title="No other asset found"
-          message="Check the name or code, or add the asset first."
+          message="Check the code or name, or add the asset first."
         />
       ) : (
         <ListGroup>

@@ -44,7 +44,8 @@ export function ScanPanel({
   }
 
   function handleSubmit(): void {
-    clearEntry();
+    // The text stays, so a near match such as `t014` still shows its suggestions.
+    Keyboard.dismiss();
     if (typedCode !== '') lookUpCode(typedCode);
   }
 

@@ -63,7 +63,7 @@ function UnknownCode({ code }: { code: string }): ReactNode {
     );
   }
 
-  const advice = canCreate ? 'Keep scanning, or add it here.' : 'Check the tag, or keep scanning.';
+  const advice = canCreate ? 'Check the code, or add it here.' : 'Check the code and try again.';
   return (
     <>
       <ResultRow

@@ -50,7 +50,7 @@ export function DraftSheet({ draft, onClose }: DraftSheetProps): ReactNode {
         title="Not saved yet."
         message={
           continueDraft
-            ? 'Your team sees it once you save it.'
+            ? 'Only this phone has it.'
             : 'It is kept on this phone, so you can save it if your access returns.'
         }
       />

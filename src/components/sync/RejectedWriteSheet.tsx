@@ -25,7 +25,7 @@ export function RejectedWriteSheet(props: RejectedWriteSheetProps): ReactNode {
       <Banner
         tone="danger"
         title={REASON_BY_STATUS[group.subject.status]}
-        message={`It is kept on this phone${canRetry ? '' : ', so you can retry if your access returns'}.`}
+        message={`It is kept on this phone, so you can retry ${canRetry ? 'now' : 'if your access returns'}.`}
       />
       <WriteContent group={group} />
     </UnsentWorkSheet>

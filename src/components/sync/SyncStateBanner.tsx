@@ -57,7 +57,8 @@ function useBannerProps(hasRejectedWork: boolean): BannerProps | null {
       tone: 'danger',
       icon: 'lock',
       title: `You no longer have access to ${projectName}.`,
-      message: 'Your unsent work is kept on this phone, so you can send it if your access returns.',
+      message:
+        'Your unsynced work is kept on this phone, so you can send it if your access returns.',
     };
   }
   if (!isOnline) return OFFLINE_BANNER;

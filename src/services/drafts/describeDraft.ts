@@ -8,10 +8,15 @@ import type { SampleInputs } from '@/services/samples/sampleSchema';
 import type { LabelledValue } from '@/services/syncReport/listWriteValues';
 import type { SampleField } from '@/types/records';
 
+/** Returns an empty string for a new asset that has no name yet. */
+export function getDraftAssetName({ assetName, changes }: FormDraft): string {
+  return assetName || String(changes.name ?? '');
+}
+
 /** Examples: `New sample · Packhouse east`, `Edited asset · Weir north`. */
-export function getDraftTitle({ collection, isNewRecord, assetName, changes }: FormDraft): string {
-  const name = assetName || changes.name;
-  return compact([`${isNewRecord ? 'New' : 'Edited'} ${collection}`, name]).join(' · ');
+export function getDraftTitle(draft: FormDraft): string {
+  const change = `${draft.isNewRecord ? 'New' : 'Edited'} ${draft.collection}`;
+  return compact([change, getDraftAssetName(draft)]).join(' · ');
 }
 
 /** Returns the inputs as they were typed, because a draft is not validated. Blanks are omitted. */

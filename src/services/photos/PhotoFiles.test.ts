@@ -1,7 +1,7 @@
 import { MAX_PHOTO_BYTES } from '@/constants/limits';
+import { openSampleDraft } from '@/services/drafts/openDraft';
 import { attachImages } from '@/services/photos/attachImages';
 import { loadPhotoImage } from '@/services/photos/loadPhotoImage';
-import { openSampleDraft } from '@/services/drafts/openDraft';
 import { removeOrphanImages } from '@/services/photos/removeOrphanImages';
 import { toBase64 } from '@/utils/bytes';
 import { StorageError } from '@/utils/errors';
