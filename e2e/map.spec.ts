@@ -34,7 +34,7 @@ async function getPaintProperty(app: AppPage, layerId: string, name: string): Pr
 async function startValleyDownload(app: AppPage): Promise<void> {
   await jumpTo(app, VALLEY_CENTER, 13);
   await app.getButton('Download area').click();
-  await app.getButton('Download Street').click();
+  await app.getButton('Download Street map').click();
 }
 
 async function downloadValleyAndGoOffline(app: AppPage): Promise<void> {

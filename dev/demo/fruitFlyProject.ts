@@ -19,6 +19,7 @@ import { buildField } from '@dev/testing/builders';
 
 const TRAP_COUNT = 96;
 const MIN_TRAP_SPACING_M = 100;
+const NETWORK_HALF_WIDTH_DEG = 0.0072;
 const WEEK_COUNT = 12;
 const PEAK_WEEK_OFFSET = 1.5;
 const OUTBREAK_CENTER: LngLat = [145.3512, -36.4158];
@@ -46,11 +47,10 @@ function listDelimitingSites(): LngLat[] {
 /** From north to south, except for the packhouse trap. */
 function listTrapSites(): LngLat[] {
   const delimitingSites = listDelimitingSites();
-  const orchardSites = listParcelSites('orchard').filter((site) =>
-    [PACKHOUSE_SITE, ...delimitingSites].every(
-      (other) => getDistanceM(site, other) > MIN_TRAP_SPACING_M,
-    ),
-  );
+  const fixedSites = [PACKHOUSE_SITE, ...delimitingSites];
+  const orchardSites = listParcelSites('orchard')
+    .filter(([lng]) => Math.abs(lng - PACKHOUSE_SITE[0]) < NETWORK_HALF_WIDTH_DEG)
+    .filter((site) => fixedSites.every((other) => getDistanceM(site, other) > MIN_TRAP_SPACING_M));
   const sites = [
     ...delimitingSites,
     ...sortBy(orchardSites, [(site) => getDistanceM(site, PACKHOUSE_SITE)]),
@@ -99,7 +99,7 @@ function getExpectedCatch(trap: Asset, weekOffset: number): number {
   const timeFactor = Math.exp(-(((weekOffset - PEAK_WEEK_OFFSET) / 4) ** 2));
   return (
     0.4 +
-    timeFactor * (2 + 34 * getFalloff(OUTBREAK_CENTER) + 26 * getFalloff(SECOND_DETECTION_CENTER))
+    timeFactor * (2 + 34 * getFalloff(OUTBREAK_CENTER) + 20 * getFalloff(SECOND_DETECTION_CENTER))
   );
 }
 

@@ -1,4 +1,8 @@
-import { buildAssetFeatures, buildAssetSource } from '@/services/map/assetSource';
+import {
+  buildAssetFeatures,
+  buildAssetSource,
+  buildUnclusteredAssetSource,
+} from '@/services/map/assetSource';
 import { buildHeatmapFeatures, buildHeatmapSource } from '@/services/map/heatmapSource';
 import { buildPointSource } from '@/services/map/pointSource';
 import { buildUserLocationSource } from '@/services/map/userLocationSource';
@@ -17,6 +21,7 @@ export function listExampleSources(): MapSource[] {
   return [
     buildAssetSource(assetFeatures, { colors: LIGHT_COLORS, hasCodes: true, hasHeatmap: false }),
     buildAssetSource(assetFeatures, { colors: DARK_COLORS, hasCodes: false, hasHeatmap: true }),
+    buildUnclusteredAssetSource(assetFeatures, LIGHT_COLORS),
     buildHeatmapSource(buildHeatmapFeatures([]), -4, 31),
     buildPointSource('points', [{ lng: 1, lat: 2, color: DEFAULT_MARKER_COLOR }], 6),
     buildUserLocationSource({ lng: 1, lat: 2, accuracyM: 3, timestamp: 0 }),

@@ -60,7 +60,7 @@ test('offline areas', async ({ backend, launchProject }) => {
   await captureScreen(app, 'download-area');
 
   await app.getField('Name').fill('Valley orchards');
-  await app.getButton('Download Satellite').click();
+  await app.getButton('Download Satellite map').click();
   await app.getButton('Show on map: Valley orchards').click();
   await getVisibleMap(app);
   await captureScreen(app, 'offline-area-map');
@@ -70,7 +70,7 @@ test('offline areas', async ({ backend, launchProject }) => {
   await getVisibleMap(app);
   await app.getField('Name').fill(LONG_NAME);
   await app.setDeviceState({ isMapTokenRejected: true });
-  await app.getButton('Download Satellite').click();
+  await app.getButton('Download Satellite map').click();
   await app.getButton('Retry').waitFor();
 
   await app.setDeviceState({ isMapTokenRejected: false });
@@ -80,7 +80,7 @@ test('offline areas', async ({ backend, launchProject }) => {
   await captureScreen(app, 'download-area-too-large');
 
   await jumpTo(app, PACKHOUSE, 11);
-  await app.getButton('Download Satellite').click();
+  await app.getButton('Download Satellite map').click();
   await app.getText(/^\d+% · /).waitFor();
   await app.setDeviceState({ isAirplaneMode: true });
   await captureScreen(app, 'offline-areas');

@@ -4,10 +4,10 @@ import { useRecords } from '@/hooks/useRecords';
 import { buildPointSource } from '@/services/map/pointSource';
 import type { MapSource } from '@/types/mapAdapters';
 
-const DEFAULT_RADIUS_PX = 4;
+const DOT_RADIUS_PX = 4;
 
 /** The project's assets as small markers, without clusters or labels. */
-export function useAssetDots(radiusPx = DEFAULT_RADIUS_PX): MapSource {
+export function useAssetDots(): MapSource {
   const assets = useRecords((records) => records.getAssets());
   const defaultColor = useRecords((records) => records.getDefaultMarkerColor());
 
@@ -17,6 +17,6 @@ export function useAssetDots(radiusPx = DEFAULT_RADIUS_PX): MapSource {
       lng,
       color: color ?? defaultColor,
     }));
-    return buildPointSource('assets', points, radiusPx);
-  }, [assets, defaultColor, radiusPx]);
+    return buildPointSource('assets', points, DOT_RADIUS_PX);
+  }, [assets, defaultColor]);
 }

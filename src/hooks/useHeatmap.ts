@@ -44,7 +44,7 @@ export function useHeatmap(
   tracker: ViewportTracker,
   isEnabled = true,
 ): Heatmap {
-  const fields = useRecords((records) => records.getActiveFields());
+  const fields = useRecords((records) => records.getFields());
   const assets = useRecords((records) => records.getAssets());
   const samples = useHeatmapSamples(options, isEnabled);
   const viewport = useStore(tracker.settled, (settled) => (isEnabled ? settled : null));

@@ -82,7 +82,7 @@ export function DownloadAreaScreen(): ReactNode {
           <Button
             variant="accent"
             icon="download"
-            label={`Download ${BASE_LAYER_LABELS[baseLayer]}`}
+            label={`Download ${BASE_LAYER_LABELS[baseLayer]} map`}
             isDisabled={!area.canDownload}
             isLoading={area.form.isSubmitting}
             onPress={area.form.submit}

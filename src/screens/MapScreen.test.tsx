@@ -2,13 +2,14 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { toLngLat } from '@/services/geo/coordinates';
+import { projectPosition } from '@/services/geo/projection';
 import type { RecordInput } from '@/types/records';
 import type { FakeDevice, FakeDeviceState } from '@dev/fakes/device';
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset, buildField, buildSample, buildShape } from '@dev/testing/builders';
 import { addMember, createOwner } from '@dev/testing/clients';
 import { getMapProps, layOutMap, listMapFeatures, panMap, pressMap } from '@dev/testing/mapActions';
-import { buildArea } from '@dev/testing/mapBuilders';
+import { buildArea, buildViewport } from '@dev/testing/mapBuilders';
 import { renderProject } from '@dev/testing/renderApp';
 import { pressButton, selectOption } from '@dev/testing/screenActions';
 
@@ -62,6 +63,19 @@ describe('markers', () => {
     expect(screen.getByText('Not in 7 days: 1')).toBeOnTheScreen();
   });
 
+  it('applies the roundFilter parameter again after the filter was cleared', async () => {
+    const { navigate } = await renderMap([PACKHOUSE]);
+    const openRound = () =>
+      navigate('Tabs', { screen: 'Map', params: { roundFilter: 'notInWeek' } });
+    await openRound();
+    await pressButton(/Show all assets/);
+    await waitFor(() => expect(screen.queryByText(/Not in 7 days/)).toBeNull());
+
+    await openRound();
+
+    expect(await screen.findByText(/Not in 7 days/)).toBeOnTheScreen();
+  });
+
   it('names the nearest asset in the footer', async () => {
     await renderMap([PACKHOUSE, WEIR], { gps: { lng: 145.36, lat: -36.411, accuracyM: 3 } });
 
@@ -93,13 +107,12 @@ describe('adding an asset', () => {
 });
 
 describe('camera', () => {
-  it('opens fitted to the project', async () => {
+  it('opens fitted to the project, between the toolbars', async () => {
     await renderMap([PACKHOUSE, WEIR]);
 
-    expect(getMapProps().initialCamera.center).toEqual([
-      expect.closeTo(145.355, 4),
-      expect.closeTo(-36.415, 4),
-    ]);
+    const viewport = buildViewport(getMapProps().initialCamera);
+    expect(projectPosition(toLngLat(PACKHOUSE), viewport).x).toBeCloseTo(76);
+    expect(projectPosition(toLngLat(WEIR), viewport).x).toBeCloseTo(viewport.width - 76);
   });
 
   it('opens where it was left', async () => {

@@ -7,7 +7,7 @@ import { addMember, createOwner } from '@dev/testing/clients';
 import { renderProject } from '@dev/testing/renderApp';
 import { pressButton, selectOption } from '@dev/testing/screenActions';
 
-const ASSET = buildAsset({ lng: 145, lat: -36 });
+const ASSET = buildAsset({ lng: 145, lat: -36, notes: 'Ring before entering.' });
 
 // A thousandth of a degree of latitude is 111.195 m.
 const START = { lng: 145, lat: -36.006, accuracyM: 3 };
@@ -68,6 +68,20 @@ it('plays one haptic on arrival, although the GPS drifts', async () => {
   }
 
   expect(device.getState().systemCalls.filter((call) => call === 'haptic:success')).toHaveLength(1);
+});
+
+it('shows the notes of the asset', async () => {
+  await renderNavigate();
+
+  expect(await screen.findByText('Ring before entering.')).toBeOnTheScreen();
+});
+
+it('shows no ETA after arrival', async () => {
+  await renderNavigate({ gps: END });
+
+  await screen.findByText('You have arrived');
+
+  expect(screen.getByLabelText('ETA: –')).toBeOnTheScreen();
 });
 
 it('offers Add Sample on arrival', async () => {

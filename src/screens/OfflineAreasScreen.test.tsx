@@ -20,7 +20,7 @@ it('lists a downloaded area with its name and size', async () => {
   await renderDownloadScreen();
   await fillField('Name', 'Valley orchards');
 
-  await pressButton('Download Street');
+  await pressButton('Download Street map');
 
   expect(await screen.findByText(/^Ready · [\d.]+ MB$/)).toBeOnTheScreen();
   expect(screen.getByText('Valley orchards')).toBeOnTheScreen();
@@ -30,7 +30,7 @@ it('requires a name', async () => {
   await renderDownloadScreen();
   await fillField('Name', ' ');
 
-  await pressButton('Download Street');
+  await pressButton('Download Street map');
 
   expect(await screen.findByText('Name is required')).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ it('blocks a download of over 6,000 tiles, and says what to reduce', async () =>
   await panMap([145.35, -36.42], 7);
 
   expect(await screen.findByText(/Frame a smaller area, or lower the detail/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Download Street' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Download Street map' })).toBeDisabled();
 });
 
 it('lets a screen reader adjust the zoom range', async () => {
@@ -56,7 +56,7 @@ it('lets a screen reader adjust the zoom range', async () => {
 
 it('cancels a download that waits for a connection', async () => {
   await renderDownloadScreen({ isAirplaneMode: true });
-  await pressButton('Download Street');
+  await pressButton('Download Street map');
   await screen.findByText('Waiting for a connection');
 
   await pressButton('Cancel Area 1');
@@ -67,7 +67,7 @@ it('cancels a download that waits for a connection', async () => {
 it('retries a failed download', async () => {
   const { setDeviceState } = await renderDownloadScreen();
   await setDeviceState({ isMapTokenRejected: true });
-  await pressButton('Download Street');
+  await pressButton('Download Street map');
   await screen.findByText(/The download stopped/);
   await setDeviceState({ isMapTokenRejected: false });
 
@@ -78,7 +78,7 @@ it('retries a failed download', async () => {
 
 it('outlines an area on a map', async () => {
   await renderDownloadScreen();
-  await pressButton('Download Street');
+  await pressButton('Download Street map');
 
   await pressButton('Show on map: Area 1');
   await layOutMap('Map of Area 1');
@@ -88,7 +88,7 @@ it('outlines an area on a map', async () => {
 
 it('deletes an area after confirmation', async () => {
   await renderDownloadScreen();
-  await pressButton('Download Street');
+  await pressButton('Download Street map');
   await pressButton('Delete Area 1');
 
   await pressButton('Delete');

@@ -18,19 +18,21 @@ import { useProjectName } from '@/hooks/useProjectSummary';
 import { buildFileName } from '@/services/export/fileName';
 import type { RecordFilter } from '@/services/filters/recordFilter';
 import type { HeatmapOptions, MapOptions } from '@/services/map/mapOptions';
+import { toBoundsRing } from '@/services/map/viewport';
 import { ViewportTracker } from '@/services/map/ViewportTracker';
 import { SPACING } from '@/theme/metrics';
-import type { MapCamera } from '@/types/mapAdapters';
+import type { Bounds } from '@/types/geo';
 
 interface HeatmapExporterProps {
   /** The Map tab's options. Changes made for the export are not stored. */
   mapOptions: MapOptions;
   /** Replaces the dates in `mapOptions`, and limits the assets. */
   filter?: RecordFilter;
-  camera?: MapCamera;
+  /** The area to frame, north up. Defaults to the whole project. */
+  bounds?: Bounds;
 }
 
-export function HeatmapExporter({ mapOptions, filter, camera }: HeatmapExporterProps): ReactNode {
+export function HeatmapExporter({ mapOptions, filter, bounds }: HeatmapExporterProps): ReactNode {
   const { captureView, shareFile } = useAdapters();
   const insets = useSafeAreaInsets();
   const projectName = useProjectName();
@@ -63,7 +65,7 @@ export function HeatmapExporter({ mapOptions, filter, camera }: HeatmapExporterP
           <BaseMap
             label="Heatmap preview"
             sources={[shapeSource, heatmap.source, assetSource]}
-            initialView={camera ?? projectPositions}
+            initialView={bounds ? toBoundsRing(bounds) : projectPositions}
             onViewportChange={tracker.setViewport}
           />
         </HeatmapFigure>

@@ -50,10 +50,10 @@ export function HeatmapPickers({ heatmap, options, onChange }: HeatmapPickersPro
         <OptionSheet<string | null>
           title="Heatmap of"
           options={[
-            ...heatmap.numberFields.map(({ id, label }) => ({
+            ...heatmap.numberFields.map(({ id, label, isArchived }) => ({
               value: id,
               label,
-              description: 'The mean at each spot',
+              description: isArchived ? 'Archived' : 'The mean at each spot',
             })),
             { value: null, label: DENSITY_LABEL, description: 'How many samples were taken' },
           ]}

@@ -25,6 +25,8 @@ export interface BaseMapProps extends Pick<
   isInteractive?: boolean;
   /** The height of whatever covers the bottom edge. Fitted positions and the logo stay above it. */
   bottomInsetPx?: number;
+  /** Replaces the default fit of the positions in `initialView`. */
+  fitPositions?: (positions: readonly LngLat[], size: ScreenSize) => MapCamera;
   /** Called on the first layout, on a resize and on every camera change. */
   onViewportChange?: (viewport: Viewport, isGesture: boolean) => void;
 }
@@ -39,6 +41,7 @@ export function BaseMap({
   baseLayer,
   isInteractive = true,
   bottomInsetPx = 0,
+  fitPositions = (positions, size) => fitCameraInside(positions, size, { bottom: bottomInsetPx }),
   onViewportChange,
   ...viewProps
 }: BaseMapProps): ReactNode {
@@ -64,7 +67,7 @@ export function BaseMap({
     if (layout.width === 0 || layout.height === 0) return;
 
     const view = viewportStore.getState() ?? initialView;
-    const camera = 'zoom' in view ? view : fitCameraInside(view, layout, { bottom: bottomInsetPx });
+    const camera = 'zoom' in view ? view : fitPositions(view, layout);
     if (!initialCamera) setInitialCamera(camera);
     publishViewport(camera, layout, false);
   }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { MapTokenBanner } from '@/components/map/MapTokenBanner';
 import { ApprovalBanner } from '@/components/member/ApprovalBanner';
+import { UnsavedDraftBanner } from '@/components/record/UnsavedDraftBanner';
 import { useTheme } from '@/contexts/ThemeContext';
 
 /** A full-width strip above the map. It has no height while there is nothing to report. */
@@ -11,6 +12,7 @@ export function MapBanners(): ReactNode {
 
   return (
     <View style={{ backgroundColor: colors.warningSoft }}>
+      <UnsavedDraftBanner />
       <ApprovalBanner />
       <MapTokenBanner />
     </View>

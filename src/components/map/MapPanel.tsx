@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/shared/FormScrollView';
 import { useTheme } from '@/contexts/ThemeContext';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/theme/metrics';
 
@@ -11,7 +12,7 @@ export const MAP_PANEL_OVERLAP_PX = RADIUS.sheet;
 interface MapPanelProps {
   children: ReactNode;
   /** The main action. It stays visible while the children scroll. */
-  footer?: ReactNode;
+  footer: ReactNode;
 }
 
 /** The rounded panel that follows a map in a column. It scrolls if its content does not fit. */
@@ -21,14 +22,10 @@ export function MapPanel({ children, footer }: MapPanelProps): ReactNode {
 
   return (
     <View style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </FormScrollView>
+      <View style={styles.footer}>{footer}</View>
     </View>
   );
 }
@@ -41,6 +38,11 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: FLOATING_SHADOW,
   },
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.xs },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
 });

@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { HeatmapCard } from '@/components/heatmap/HeatmapCard';
 import { EmptyMapCard } from '@/components/map/EmptyMapCard';
@@ -11,21 +10,24 @@ import { OfflineBadges } from '@/components/map/OfflineBadges';
 import { RoundFilterChip } from '@/components/map/RoundFilterChip';
 import { ScaleBar } from '@/components/map/ScaleBar';
 import { UnfinishedDrawingCard } from '@/components/map/UnfinishedDrawingCard';
+import { useMapOptions } from '@/components/map/useMapOptions';
 import { useMapTap } from '@/components/map/useMapTap';
 import { useProjectCamera } from '@/components/map/useProjectCamera';
 import { useProjectSources } from '@/components/map/useProjectSources';
 import { Badge } from '@/components/shared/Badge';
 import { Button } from '@/components/shared/Button';
 import { useAdapters } from '@/contexts/ServicesContext';
-import { useErrorToast } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHeatmap } from '@/hooks/useHeatmap';
 import { useProjectPositions } from '@/hooks/useProjectPositions';
 import { usePermission, useProjectSummary } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
 import { hasLimitedView } from '@/services/access/permissions';
-import type { MapOptions, StoredMapState } from '@/services/map/mapOptions';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '@/theme/metrics';
+import { FIT_PADDING_PX } from '@/services/geo/projection';
+import { fitProjectCamera } from '@/services/map/fitProjectCamera';
+import type { StoredMapState } from '@/services/map/mapOptions';
+import { getViewportBounds } from '@/services/map/viewport';
+import { FLOATING_SHADOW, RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import type { MapHandle, MapPress } from '@/types/mapAdapters';
 
 const LOGO_CLEARANCE_PX = 24;
@@ -33,28 +35,37 @@ const LOGO_CLEARANCE_PX = 24;
 export function ProjectMap({ storedState }: { storedState: StoredMapState }): ReactNode {
   const navigation = useAppNavigation();
   const { playHaptic } = useAdapters();
-  const showError = useErrorToast();
   const canCreate = usePermission('create');
   const { membership } = useProjectSummary();
   const hasAssets = useRecords((records) => records.getAssets().length > 0);
   const projectPositions = useProjectPositions();
-  const options = useStore(storedState.options.store);
+  const { options, updateOptions } = useMapOptions(storedState.options);
   const [cardHeightPx, setCardHeightPx] = useState(0);
 
   const mapRef = useRef<MapHandle>(null);
-  const camera = useProjectCamera(mapRef, storedState.camera, projectPositions);
+  const coveredHeightPx = options.hasHeatmap ? Math.max(SIZE.control, cardHeightPx) : SIZE.control;
+  const camera = useProjectCamera(mapRef, storedState.camera, projectPositions, coveredHeightPx);
   const { handlePress, choiceSheet } = useMapTap(mapRef, camera);
   const { shownAssets, assetSource, shapeSource } = useProjectSources(options);
   const heatmap = useHeatmap(options.heatmap, camera.tracker, options.hasHeatmap);
   const hasCard = options.hasHeatmap || !hasAssets;
 
-  function updateOptions(changes: Partial<MapOptions>): void {
-    storedState.options.updateValue((value) => ({ ...value, ...changes })).catch(showError);
-  }
-
   function handleLongPress({ position }: MapPress): void {
     playHaptic('tap');
     navigation.navigate('AssetForm', { position });
+  }
+
+  function openHeatmapExport(): void {
+    const viewport = camera.tracker.live.getState();
+    if (!viewport) return;
+
+    // The export adds this padding back when it fits the bounds.
+    const insets = {
+      top: FIT_PADDING_PX,
+      horizontal: FIT_PADDING_PX,
+      bottom: coveredHeightPx + FIT_PADDING_PX,
+    };
+    navigation.navigate('HeatmapExport', { bounds: getViewportBounds(viewport, insets) });
   }
 
   return (
@@ -66,6 +77,7 @@ export function ProjectMap({ storedState }: { storedState: StoredMapState }): Re
           sources={[shapeSource, heatmap.source, assetSource]}
           initialView={storedState.camera.value ?? projectPositions}
           bottomInsetPx={hasCard ? cardHeightPx + SPACING.md : 0}
+          fitPositions={(positions, size) => fitProjectCamera(positions, size, coveredHeightPx)}
           onPress={handlePress}
           onLongPress={canCreate ? handleLongPress : undefined}
           onViewportChange={camera.handleViewportChange}
@@ -106,9 +118,7 @@ export function ProjectMap({ storedState }: { storedState: StoredMapState }): Re
                 heatmap={heatmap}
                 options={options.heatmap}
                 onChange={(heatmapOptions) => updateOptions({ heatmap: heatmapOptions })}
-                onExport={() =>
-                  navigation.navigate('HeatmapExport', { camera: camera.getCamera() })
-                }
+                onExport={openHeatmapExport}
               />
             ) : (
               <EmptyMapCard />

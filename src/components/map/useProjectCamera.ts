@@ -5,7 +5,8 @@ import { useCallback, useEffect, useRef, useState, type RefObject } from 'react'
 import { useServices } from '@/contexts/ServicesContext';
 import { useMapCamera, type MapCameraControls } from '@/hooks/useMapCamera';
 import { toLngLat } from '@/services/geo/coordinates';
-import { fitCamera, type Viewport } from '@/services/geo/projection';
+import type { Viewport } from '@/services/geo/projection';
+import { fitProjectCamera } from '@/services/map/fitProjectCamera';
 import type { StoredMapState } from '@/services/map/mapOptions';
 import { toCamera } from '@/services/map/viewport';
 import type { ViewportTracker } from '@/services/map/ViewportTracker';
@@ -33,6 +34,7 @@ export function useProjectCamera(
   mapRef: RefObject<MapHandle | null>,
   storedCamera: StoredMapState['camera'],
   projectPositions: readonly LngLat[],
+  bottomInsetPx: number,
 ): ProjectCamera {
   const { locationTracker } = useServices();
   const { tracker, moveCamera } = useMapCamera(mapRef);
@@ -43,7 +45,7 @@ export function useProjectCamera(
   function fitProject(): void {
     const viewport = tracker.live.getState();
     setIsFollowing(false);
-    if (viewport) moveCamera(fitCamera(projectPositions, viewport));
+    if (viewport) moveCamera(fitProjectCamera(projectPositions, viewport, bottomInsetPx));
   }
 
   // A project's first records can be anywhere, as after an import.

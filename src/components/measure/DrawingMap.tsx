@@ -5,11 +5,12 @@ import { BaseMap, type BaseMapProps } from '@/components/map/BaseMap';
 import { MAP_PANEL_OVERLAP_PX } from '@/components/map/MapPanel';
 import { DrawingHandles } from '@/components/measure/DrawingHandles';
 import { SegmentOverlay } from '@/components/measure/SegmentOverlay';
-import { useAssetDots } from '@/hooks/useAssetDots';
+import { useTheme } from '@/contexts/ThemeContext';
 import type { DrawingCamera } from '@/hooks/useDrawingCamera';
 import { useLocation } from '@/hooks/useLocation';
 import { useRecords } from '@/hooks/useRecords';
 import type { Segment } from '@/services/geo/coordinates';
+import { buildAssetFeatures, buildUnclusteredAssetSource } from '@/services/map/assetSource';
 import { buildUserLocationSource } from '@/services/map/userLocationSource';
 import { applyMapPress } from '@/services/shapes/addPosition';
 import { usesVertices } from '@/services/shapes/drawing';
@@ -19,8 +20,6 @@ import { buildShapeSource } from '@/services/shapes/shapeSource';
 import { listSnapTargets } from '@/services/shapes/snapping';
 import type { UnitSystem } from '@/types/geo';
 import type { MapHandle, MapPress } from '@/types/mapAdapters';
-
-const MARKER_RADIUS_PX = 6;
 
 interface DrawingMapProps extends Pick<BaseMapProps, 'initialView'> {
   ref: Ref<MapHandle>;
@@ -40,6 +39,8 @@ export function DrawingMap({ ref, ...props }: DrawingMapProps): ReactNode {
   const { drawing, preview, selectedIndex } = useStore(editor.store);
   const assets = useRecords((records) => records.getAssets());
   const shapes = useRecords((records) => records.getShapes());
+  const defaultColor = useRecords((records) => records.getDefaultMarkerColor());
+  const { colors } = useTheme();
   const { fix } = useLocation();
 
   const otherShapes = useMemo(
@@ -49,7 +50,10 @@ export function DrawingMap({ ref, ...props }: DrawingMapProps): ReactNode {
   const snapTargets = useMemo(() => listSnapTargets(assets, otherShapes), [assets, otherShapes]);
 
   const shapeSource = useMemo(() => buildShapeSource(otherShapes), [otherShapes]);
-  const assetSource = useAssetDots(MARKER_RADIUS_PX);
+  const assetSource = useMemo(
+    () => buildUnclusteredAssetSource(buildAssetFeatures(assets, defaultColor), colors),
+    [assets, defaultColor, colors],
+  );
   const locationSource = useMemo(() => buildUserLocationSource(fix), [fix]);
   // `crossingEdges` is throttled, so during a drag it would lag behind the outline.
   const { fill, outline } = useMemo(

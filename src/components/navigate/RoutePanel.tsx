@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { MapPanel } from '@/components/map/MapPanel';
 import type { Guidance } from '@/components/navigate/useGuidance';
 import { AppText } from '@/components/shared/AppText';
+import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { Readout } from '@/components/shared/Readout';
 import { SegmentedControl, type SegmentOption } from '@/components/shared/SegmentedControl';
@@ -50,9 +51,10 @@ export function RoutePanel({ asset, guidance }: RoutePanelProps): ReactNode {
   );
 
   const distance = guidance ? formatLength(guidance.distanceM, units) : { value: NO_VALUE };
+  const isEnRoute = guidance && !guidance.hasArrived;
   const stats = [
-    { label: 'Bearing', value: guidance ? formatWholeBearing(guidance.bearingDeg) : NO_VALUE },
-    { label: 'ETA', value: guidance ? formatTravelTime(guidance.distanceM, mode) : NO_VALUE },
+    { label: 'Bearing', value: isEnRoute ? formatWholeBearing(guidance.bearingDeg) : NO_VALUE },
+    { label: 'ETA', value: isEnRoute ? formatTravelTime(guidance.distanceM, mode) : NO_VALUE },
   ];
 
   return (
@@ -92,6 +94,7 @@ export function RoutePanel({ asset, guidance }: RoutePanelProps): ReactNode {
         value={mode}
         onChange={setMode}
       />
+      {asset.notes !== '' && <Banner tone="neutral" icon="notes" message={asset.notes} />}
     </MapPanel>
   );
 }

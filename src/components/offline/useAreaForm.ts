@@ -65,7 +65,7 @@ export function useAreaForm(tracker: ViewportTracker, onQueued: () => void): Are
       label: 'Tiles',
       value: `${formatNumber(estimate.tileCount)} of ${formatNumber(MAX_TILE_COUNT)}`,
     },
-    { label: 'About', value: formatStorageSize(estimate.sizeBytes) },
+    { label: 'Est. size', value: formatStorageSize(estimate.sizeBytes) },
     { label: 'Space left', value: formatStorageSize(getFreeBytes(areas)) },
   ];
   const canDownload = coverage !== null && limitMessage === null && isTokenAccepted;

@@ -5,16 +5,17 @@ import { NavigateScreen } from '@/screens/NavigateScreen';
 import { OfflineAreaMapScreen } from '@/screens/OfflineAreaMapScreen';
 import { OfflineAreasScreen } from '@/screens/OfflineAreasScreen';
 import type { RecordFilter } from '@/services/filters/recordFilter';
+import type { Bounds } from '@/types/geo';
 import type { MapCamera } from '@/types/mapAdapters';
 import type { OfflineArea } from '@/types/offline';
 
-/** Without a `camera`, a screen's map opens fitted to the project. */
+/** Without `camera` or `bounds`, a screen's map opens fitted to the project. */
 export type MapParamList = {
   Navigate: { assetId: string };
   OfflineAreas: undefined;
   OfflineAreaMap: { area: OfflineArea };
   DownloadArea: { camera?: MapCamera } | undefined;
-  HeatmapExport: { camera?: MapCamera; filter?: RecordFilter } | undefined;
+  HeatmapExport: { bounds?: Bounds; filter?: RecordFilter } | undefined;
 };
 
 export const MAP_SCREENS: ScreenMap<MapParamList> = {

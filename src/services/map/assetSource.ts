@@ -2,6 +2,7 @@ import type { FeatureCollection } from 'geojson';
 
 import { buildFeatureCollection, buildPointFeature } from '@/services/map/geojson';
 import { LABEL_FONT } from '@/services/map/labelStyle';
+import { buildPointLayer } from '@/services/map/pointSource';
 import { MARKER_RING_COLOR, type ThemeColors } from '@/theme/colors';
 import type { MapLayer, MapSource } from '@/types/mapAdapters';
 import type { Asset } from '@/types/records';
@@ -10,6 +11,7 @@ export const MARKER_LAYER_ID = 'assets-markers';
 export const CLUSTER_LAYER_ID = 'assets-clusters';
 
 const MIN_CODE_ZOOM = 14.5;
+const UNCLUSTERED_RADIUS_PX = 6;
 const MAX_SMALL_PROJECT_ASSET_COUNT = 300;
 /** A small project shows every marker at site scale, and clusters only from far away. */
 const SMALL_PROJECT_CLUSTER = { radius: 36, maxZoom: 9 };
@@ -46,6 +48,21 @@ export function buildAssetSource(data: FeatureCollection, appearance: AssetAppea
       buildMarkerLayer(appearance),
       buildCodeLayer(appearance),
       ...buildClusterLayers(appearance),
+    ],
+  };
+}
+
+/** Every asset with its code, for a map on which each one is a snap target. */
+export function buildUnclusteredAssetSource(
+  data: FeatureCollection,
+  colors: ThemeColors,
+): MapSource {
+  return {
+    id: 'assets',
+    data,
+    layers: [
+      buildPointLayer(MARKER_LAYER_ID, UNCLUSTERED_RADIUS_PX),
+      buildCodeLayer({ colors, hasCodes: true, hasHeatmap: false }),
     ],
   };
 }

@@ -105,6 +105,12 @@ describe('resolveHeatmapField', () => {
     expect(resolveHeatmapField([field], 'removed-id')).toBe(field);
   });
 
+  it('defaults to an active field before an archived one', () => {
+    const field = buildField();
+
+    expect(resolveHeatmapField([buildField({ isArchived: true }), field], undefined)).toBe(field);
+  });
+
   it('uses density when the project has no number field', () => {
     expect(resolveHeatmapField([], undefined)).toBeNull();
   });

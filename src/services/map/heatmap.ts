@@ -30,13 +30,18 @@ export interface HeatmapScale {
   sampleCount: number;
 }
 
-/** Returns null for sample density. A removed field falls back to the first of `numberFields`. */
+/** Returns null for sample density. Without a valid `fieldId`, it prefers an active field. */
 export function resolveHeatmapField(
   numberFields: readonly SampleField[],
   fieldId: string | null | undefined,
 ): SampleField | null {
   if (fieldId === null) return null;
-  return numberFields.find(({ id }) => id === fieldId) ?? numberFields[0] ?? null;
+  return (
+    numberFields.find(({ id }) => id === fieldId) ??
+    numberFields.find(({ isArchived }) => !isArchived) ??
+    numberFields[0] ??
+    null
+  );
 }
 
 /** Skips samples whose field is blank. A null `fieldId` counts samples. */

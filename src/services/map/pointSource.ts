@@ -1,6 +1,6 @@
 import { buildFeatureCollection, buildPointFeature } from '@/services/map/geojson';
 import { MARKER_RING_COLOR } from '@/theme/colors';
-import type { MapSource } from '@/types/mapAdapters';
+import type { MapLayer, MapSource } from '@/types/mapAdapters';
 
 export interface MapPoint {
   lat: number;
@@ -19,17 +19,20 @@ export function buildPointSource(
     data: buildFeatureCollection(
       points.map(({ lng, lat, color }) => buildPointFeature([lng, lat], { color })),
     ),
-    layers: [
-      {
-        id: `${id}-markers`,
-        type: 'circle',
-        paint: {
-          'circle-radius': radiusPx,
-          'circle-color': ['get', 'color'],
-          'circle-stroke-color': MARKER_RING_COLOR,
-          'circle-stroke-width': radiusPx / 4,
-        },
-      },
-    ],
+    layers: [buildPointLayer(`${id}-markers`, radiusPx)],
+  };
+}
+
+/** Draws each feature in the colour of its `color` property. */
+export function buildPointLayer(id: string, radiusPx: number): MapLayer {
+  return {
+    id,
+    type: 'circle',
+    paint: {
+      'circle-radius': radiusPx,
+      'circle-color': ['get', 'color'],
+      'circle-stroke-color': MARKER_RING_COLOR,
+      'circle-stroke-width': radiusPx / 4,
+    },
   };
 }

@@ -31,6 +31,17 @@ it('removes a last vertex that drifted across the first edge', () => {
   expect(trimOvershoot([...ring, buildPosition(4, -1)])).toEqual(ring);
 });
 
+it('removes a crossing overshoot that drifted by 5 m on a 20 m plot', () => {
+  const plot = [
+    buildPosition(0, 0),
+    buildPosition(20, 0),
+    buildPosition(20, 20),
+    buildPosition(0, 20),
+  ];
+
+  expect(trimOvershoot([...plot, buildPosition(1, -5), buildPosition(12, 5)])).toEqual(plot);
+});
+
 it('keeps a path that passes the start and continues over new ground', () => {
   const path = [...FIRST_LAP, buildPosition(55, -2), buildPosition(60, -80)];
 

@@ -16,13 +16,17 @@ export function trimOvershoot(vertices: LngLat[]): LngLat[] {
   const [start] = vertices;
   if (!start || vertices.length <= MIN_POLYGON_VERTEX_COUNT) return vertices;
 
-  const toleranceM = getToleranceM(vertices);
-  return trimCrossingEnd(trimSecondLap(vertices, start, toleranceM), start, toleranceM);
-}
+  const trimWithin = (toleranceM: number) =>
+    trimCrossingEnd(trimSecondLap(vertices, start, toleranceM), start, toleranceM);
 
-/** Area ÷ perimeter is half the width of a narrow strip, so its two sides are never confused. */
-function getToleranceM(vertices: readonly LngLat[]): number {
-  return Math.min(MAX_DRIFT_M, getPolygonAreaM2(vertices) / getPathLengthM(closeRing(vertices)));
+  // Area ÷ perimeter is half the width of a narrow strip, which keeps its two sides distinct.
+  const halfWidthM = getPolygonAreaM2(vertices) / getPathLengthM(closeRing(vertices));
+  const strictRing = trimWithin(Math.min(MAX_DRIFT_M, halfWidthM));
+  if (halfWidthM >= MAX_DRIFT_M || !findCrossingEdges(strictRing)) return strictRing;
+
+  // On a small plot the drift can exceed `halfWidthM`. Allow more only if that removes the crossing.
+  const relaxedRing = trimWithin(Math.min(MAX_DRIFT_M, 2 * halfWidthM));
+  return findCrossingEdges(relaxedRing) ? strictRing : relaxedRing;
 }
 
 /** Cuts at the first segment that passes `start` and is followed only by ground already walked. */
