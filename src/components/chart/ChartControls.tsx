@@ -58,20 +58,23 @@ export function ChartControls({ view, share }: ChartControlsProps): ReactNode {
           value={metric.field.id}
           onChange={(fieldId) => updateOptions({ fieldId })}
         />
-        <OptionChip
-          title="Statistic"
-          options={STATISTIC_OPTIONS}
-          value={metric.statistic}
-          onChange={(statistic) => updateOptions({ statistic })}
-        />
-        {view.grouping === 'time' && (
+        {/* These two wrap together under a long field label. */}
+        <View style={[styles.chips, styles.chipPair]}>
           <OptionChip
-            title="Period"
-            options={PERIOD_OPTIONS}
-            value={view.period}
-            onChange={(period) => updateOptions({ period })}
+            title="Statistic"
+            options={STATISTIC_OPTIONS}
+            value={metric.statistic}
+            onChange={(statistic) => updateOptions({ statistic })}
           />
-        )}
+          {view.grouping === 'time' && (
+            <OptionChip
+              title="Period"
+              options={PERIOD_OPTIONS}
+              value={view.period}
+              onChange={(period) => updateOptions({ period })}
+            />
+          )}
+        </View>
       </View>
       <FilterBar
         filter={view.filter}
@@ -93,5 +96,6 @@ export function ChartControls({ view, share }: ChartControlsProps): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm },
+  chipPair: { maxWidth: '100%' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });
