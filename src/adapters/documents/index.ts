@@ -12,6 +12,7 @@ const UTI_BY_MIME_TYPE: Record<string, string> = {
   'text/csv': 'public.comma-separated-values-text',
   'application/geo+json': 'public.json',
   'application/zip': 'public.zip-archive',
+  'image/jpeg': 'public.jpeg',
   'image/png': 'public.png',
 };
 
