@@ -20,7 +20,7 @@ export function describeProject(
   units: UnitSystem,
 ): string {
   if (summary.status === 'awaitingApproval') return 'Waiting for approval';
-  if (summary.status === 'accessLost') return 'Access ended · your unsent work is kept';
+  if (summary.status === 'accessLost') return 'Access ended · your unsynced work is kept';
 
   const assetText = formatCount(summary.assetCount, 'asset');
   if (!fix || summary.previewPositions.length === 0) return assetText;
