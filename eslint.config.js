@@ -20,6 +20,12 @@ const REACT = {
   message: 'Services are plain TypeScript.',
 };
 
+const INTERRUPTIBLE_RENDERING = {
+  regex: '^react$',
+  importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+  message: 'FlashList mutates its state while rendering, so an interrupted render crashes it.',
+};
+
 function restrictImports(directories, patterns) {
   return {
     files: directories.map((directory) => `${directory}/**`),
@@ -27,7 +33,7 @@ function restrictImports(directories, patterns) {
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [DEV, RELATIVE, ...patterns] },
+        { patterns: [DEV, RELATIVE, INTERRUPTIBLE_RENDERING, ...patterns] },
       ],
     },
   };

@@ -22,6 +22,8 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
   testTimeout: 60_000,
+  // Each screen test file loads the whole app, so a long-lived worker keeps growing.
+  workerIdleMemoryLimit: '2GB',
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),

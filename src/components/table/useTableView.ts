@@ -43,7 +43,6 @@ export function useTableView(): TableView {
   }
 
   const filtered = useFilteredRecords(criteria.filter);
-  // Not `useDeferredValue`: FlashList mutates its state while rendering, so an interrupted render crashes.
   const { query } = criteria;
   const assets = useMemo(() => searchAssets(filtered.assets, query), [filtered.assets, query]);
   const samples = useMemo(
