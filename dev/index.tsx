@@ -5,6 +5,7 @@ import { App } from '@/App';
 import type { AppParamList } from '@/navigation/paramLists';
 import { createAppServices } from '@/services/createAppServices';
 import { createBrowserBackend } from '@dev/browser/browserBackend';
+import '@dev/browser/coveredScreens.css';
 import { createBrowserAdapters } from '@dev/browser/createBrowserAdapters';
 import type { DevHandle } from '@dev/browser/devHandle';
 import { createPersistentDevice } from '@dev/browser/persistentDevice';

@@ -7,6 +7,7 @@ import { addMember, createOwner, saveAndSync } from '@dev/testing/clients';
 
 import type { AppPage } from './support/AppPage';
 import { expect, LIVE_TIMEOUT, test } from './support/fixtures';
+import { getVisibleMap } from './support/map';
 
 async function openSampleTable(app: AppPage): Promise<void> {
   await app.openTab('Tables');
@@ -89,4 +90,15 @@ test('the first column stays fixed while 100 fields scroll', async ({ backend, l
 
   await expect(app.getButton('Sort by Accuracy')).toBeInViewport();
   await expect.poll(() => firstCell.boundingBox()).toEqual(initialBox);
+});
+
+test('a table stays virtualised under another screen', async ({ backend, launchProject }) => {
+  const records = range(300).map((index) => buildAsset({ code: `T-${index + 1}` }));
+  const app = await launchProject(await createOwner(backend, { records }));
+  await app.openTab('Tables');
+
+  await app.getText(/^T-2$/).click();
+  await getVisibleMap(app);
+
+  expect(await app.page.getByText(/^T-\d+$/).count()).toBeLessThan(40);
 });
