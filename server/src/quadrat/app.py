@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
@@ -68,6 +69,8 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     listener = asyncio.create_task(context.notice_hub.listen_forever())
     scheduler = create_scheduler(context.engine, context.media_store)
     scheduler.start()
+    # A large batch triggers full collections, which would otherwise traverse every imported module.
+    gc.freeze()
 
     yield
 

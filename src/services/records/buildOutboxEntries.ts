@@ -7,7 +7,7 @@ import type { WriteOperation } from '@/types/api';
 import type { Cipher } from '@/types/coreAdapters';
 import type { ProjectRecord, RecordContent, RecordInput } from '@/types/records';
 import type { OutboxEntry } from '@/types/sync';
-import { encodeJson } from '@/utils/bytes';
+import { exceedsJsonBytes } from '@/utils/bytes';
 import { UserError } from '@/utils/errors';
 
 interface WriteContext {
@@ -75,7 +75,7 @@ function getOperation(record: ProjectRecord, previous?: ProjectRecord): WriteOpe
 
 function getCheckedContent(input: RecordInput): RecordContent {
   const content = getContent(input);
-  if (encodeJson(content).length + ENCRYPTION_OVERHEAD_BYTES > MAX_RECORD_BYTES) {
+  if (exceedsJsonBytes(content, MAX_RECORD_BYTES - ENCRYPTION_OVERHEAD_BYTES)) {
     throw new UserError('This is too large to save. Shorten the text or use fewer points.');
   }
   if (!isRecordContent(content, input.collection)) {
