@@ -116,7 +116,10 @@ export function publishNotice({ state, project }: ProjectCaller, type: 'records'
       const [error] = attempt(() =>
         requireMember({ state, token: socket.token, ids: [project.id] }),
       );
-      if (!error) socket.onMessage(JSON.stringify({ type }));
+      if (!error)
+        socket.onMessage(
+          JSON.stringify({ type, cursor: type === 'records' ? project.changeSeq : undefined }),
+        );
       else if (state.sockets.delete(socket)) socket.onClose();
     }
   });

@@ -53,6 +53,7 @@ export const RECORD_ROUTES: Routes = {
       results,
       cursorBefore,
       cursorAfter: project.changeSeq,
+      accessVersion: caller.membership.accessVersion,
       serverEpoch: request.state.serverEpoch,
     };
   },

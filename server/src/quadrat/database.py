@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Connection, Engine, Uuid, cast, event, text
 from sqlalchemy.orm import SessionTransaction
-from sqlmodel import Session, create_engine
+from sqlmodel import Session, create_engine, func
 
 from quadrat.settings import Settings
 
@@ -66,6 +66,18 @@ def begin_system_transaction(engine: Engine) -> Iterator[Session]:
         session.commit()
 
 
-def build_uuid_array(ids: Iterable[UUID]) -> ColumnElement[Sequence[UUID]]:
+def join_values(values: Iterable[object]) -> str:
+    """Return the input of `string_to_array(input, ',', '')`. No value may contain a comma.
+
+    psycopg escapes a list parameter one element at a time in Python, which is much slower.
+    """
+    return ",".join(["" if value is None else str(value) for value in values])
+
+
+def build_text_array(values: Iterable[object]) -> ColumnElement[Sequence[str]]:
+    return func.string_to_array(join_values(values), ",")
+
+
+def build_uuid_array(ids: Iterable[UUID | str]) -> ColumnElement[Sequence[UUID]]:
     """Return `ids` as one bind parameter; IN would bind each element separately."""
-    return cast(list(ids), ARRAY(Uuid))
+    return cast(build_text_array(ids), ARRAY(Uuid))

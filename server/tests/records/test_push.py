@@ -41,6 +41,31 @@ def test_response_has_the_cursors_before_and_after_the_batch(project, owner):
     assert (body["cursorBefore"], body["cursorAfter"]) == (cursor_before, cursor_before + 2)
 
 
+def test_response_has_the_access_version_of_a_pull(project, editor):
+    body = project.post_writes(editor, build_asset()).json()
+
+    assert body["accessVersion"] == project.pull_page(editor)["accessVersion"]
+
+
+def test_upper_case_ids_refer_to_the_same_record(project, owner, asset):
+    upper_case_id = asset["recordId"].upper()
+    update = build_update(asset, recordId=upper_case_id, assetId=upper_case_id)
+
+    project.add_record(owner, update)
+
+    assert project.find_record(owner, asset)["ciphertext"] == update["ciphertext"]
+
+
+@pytest.mark.parametrize("name", ["writeId", "recordId", "assetId", "codeHash", "ciphertext"])
+def test_comma_in_a_value_returns_422(project, owner, name):
+    """The bulk statements receive each column as comma-separated text."""
+    write = build_asset(codeHash="A" * 43 + "=")
+
+    response = project.post_writes(owner, {**write, name: f"{write[name]},{write[name]}"})
+
+    assert response.status_code == 422
+
+
 def test_delete_retains_the_ciphertext(project, owner, asset):
     delete = project.add_record(owner, build_delete(asset))
 

@@ -12,12 +12,15 @@ CHANNEL = "quadrat_notices"
 class Notice(BaseModel):
     type: Literal["records", "access"]
     project_id: UUID
-    # The project's change counter before the change.
+    # The project's change counter before and after the change. Unset in an access notice.
     since: int = 0
+    cursor: int | None = None
 
 
-def publish_records_notice(session: Session, project_id: UUID, since: int) -> None:
-    publish_notice(session, Notice(type="records", project_id=project_id, since=since))
+def publish_records_notice(session: Session, project_id: UUID, since: int, cursor: int) -> None:
+    publish_notice(
+        session, Notice(type="records", project_id=project_id, since=since, cursor=cursor)
+    )
 
 
 def publish_access_notice(session: Session, project_id: UUID) -> None:

@@ -1,4 +1,7 @@
-"""The live socket. It sends `{"type": "records" | "access" | "heartbeat"}` and never any data."""
+"""The live socket. It sends `{"type": "records" | "access" | "heartbeat"}` and never any data.
+
+A records notice also has the project's new `cursor`, so the author need not pull.
+"""
 
 import asyncio
 import logging
@@ -77,7 +80,9 @@ async def send_notices(
         if notice.type == "access":
             membership = await subscription.load_membership()
         if await subscription.is_visible(membership, notice):
-            await websocket.send_json({"type": notice.type})
+            await websocket.send_json(
+                notice.model_dump(include={"type", "cursor"}, exclude_none=True)
+            )
 
 
 async def close_queue_on_disconnect(websocket: WebSocket, queue: NoticeQueue) -> None:

@@ -4,9 +4,6 @@ The permission checks mirror the database policies, because a policy violation w
 whole batch instead of rejecting one write.
 """
 
-from uuid import UUID
-
-from quadrat.clock import get_utc_now
 from quadrat.members.access import MANAGER_ROLES
 from quadrat.members.models import Membership
 from quadrat.members.schemas import AssetScope, AuthorScope
@@ -25,20 +22,19 @@ MAX_SAMPLE_FIELD_COUNT = 100
 
 class BatchPlan:
     def __init__(
-        self, membership: Membership, user_id: UUID, state: BatchState, change_seq: int
+        self, membership: Membership, user_id: str, state: BatchState, change_seq: int
     ) -> None:
-        self.inserts: dict[UUID, RecordVersion] = {}
-        self.updates: dict[UUID, RecordVersion] = {}
+        self.inserts: dict[str, RecordVersion] = {}
+        self.updates: dict[str, RecordVersion] = {}
         self.revisions: list[RecordVersion] = []
         self.change_seq = change_seq
 
-        self._project_id = membership.project_id
+        self._project_id = str(membership.project_id)
         self._is_manager = membership.role in MANAGER_ROLES
         self._reads_all_assets = membership.asset_scope == AssetScope.ALL
         self._edits_all = membership.edit_scope == AuthorScope.ALL
         self._user_id = user_id
         self._state = state
-        self._received_at = get_utc_now()
 
     def add_writes(self, writes: list[WriteRequest]) -> list[WriteResult]:
         results = [self._add_write(write) for write in writes]
@@ -81,10 +77,10 @@ class BatchPlan:
         self._replace_version(current, version)
         return self._claim_code(version, write.code_hash)
 
-    def _find_record(self, record_id: UUID | None) -> RecordHeader | None:
+    def _find_record(self, record_id: str | None) -> RecordHeader | None:
         return self._state.records.get(record_id) if record_id else None
 
-    def _find_planned_version(self, record_id: UUID) -> RecordVersion | None:
+    def _find_planned_version(self, record_id: str) -> RecordVersion | None:
         return self.inserts.get(record_id) or self.updates.get(record_id)
 
     def _get_replay_status(self, write: WriteRequest, current: RecordHeader) -> WriteStatus | None:
@@ -147,14 +143,11 @@ class BatchPlan:
     def _build_version(self, write: WriteRequest, current: RecordHeader | None) -> RecordVersion:
         return RecordVersion(
             id=write.record_id,
-            project_id=self._project_id,
             collection=write.collection,
             asset_id=write.asset_id,
             sample_id=write.sample_id,
             created_by=current.created_by if current else self._user_id,
-            updated_by=self._user_id,
             updated_at=write.updated_at,
-            received_at=self._received_at,
             deleted=write.op == WriteOperation.DELETE,
             key_version=write.key_version,
             code_hash=None,

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from quadrat.schemas import ApiModel, Base64Of32Bytes, Base64Text, KeyVersion
+from quadrat.schemas import ApiModel, Base64Of32Bytes, Base64Text, KeyVersion, UuidText
 
 MAX_BATCH_WRITE_COUNT = 1_000
 MAX_TIMESTAMP_MS = 8_640_000_000_000_000
@@ -35,12 +35,12 @@ class WriteStatus(StrEnum):
 
 
 class WriteRequest(ApiModel):
-    write_id: UUID
+    write_id: UuidText
     op: WriteOperation
     collection: Collection
-    record_id: UUID
-    asset_id: UUID | None
-    sample_id: UUID | None
+    record_id: UuidText
+    asset_id: UuidText | None
+    sample_id: UuidText | None
     updated_at: Annotated[int, Field(ge=0, le=MAX_TIMESTAMP_MS)]
     key_version: KeyVersion
     code_hash: Base64Of32Bytes | None
@@ -55,7 +55,7 @@ class WriteBatchRequest(ApiModel):
 
 
 class WriteResult(ApiModel):
-    write_id: UUID
+    write_id: UuidText
     status: WriteStatus
     is_asset_deleted: bool = Field(description="True for a live sample stored on a deleted asset.")
 
@@ -64,6 +64,7 @@ class WriteBatchResponse(ApiModel):
     results: list[WriteResult]
     cursor_before: int = Field(description="The project's change counter before this batch.")
     cursor_after: int
+    access_version: UUID
     server_epoch: UUID
 
 

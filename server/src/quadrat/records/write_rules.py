@@ -1,7 +1,5 @@
 """The checks of one write that depend on neither the caller nor the rest of the batch."""
 
-from uuid import UUID
-
 from quadrat.records.batch_state import RecordHeader
 from quadrat.records.schemas import Collection, WriteOperation, WriteRequest
 
@@ -28,7 +26,7 @@ def has_valid_content(write: WriteRequest, current: RecordHeader | None) -> bool
     return True
 
 
-def has_valid_ids(write: WriteRequest, project_id: UUID) -> bool:
+def has_valid_ids(write: WriteRequest, project_id: str) -> bool:
     if (write.record_id == project_id) != (write.collection == Collection.PROJECT):
         return False
 
