@@ -1,11 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { noop } from 'es-toolkit';
-import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 
 import { useOpenProject } from '@/contexts/OpenProjectContext';
+import { useFocusedStore } from '@/hooks/useFocusedStore';
 import type { RecordIndex } from '@/services/records/RecordIndex';
-
-const subscribeToNothing = () => noop;
 
 /**
  * Selects from the open project's records, live. `select` must return a primitive or a value owned
@@ -13,8 +10,10 @@ const subscribeToNothing = () => noop;
  */
 export function useRecords<Selection>(select: (records: RecordIndex) => Selection): Selection {
   const { records } = useOpenProject();
-  const isFocused = useIsFocused();
-  return useSyncExternalStore(isFocused ? records.subscribe : subscribeToNothing, () =>
-    select(records),
-  );
+  return useFocusedStore(records.subscribe, () => select(records));
+}
+
+/** False until the samples and photos are loaded. Only the Map and Scan tabs render before that. */
+export function useAreSamplesLoaded(): boolean {
+  return useStore(useOpenProject().replica.loadStage, (stage) => stage === 'complete');
 }

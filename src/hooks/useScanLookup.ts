@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePreferences } from '@/hooks/usePreferences';
 import { usePermission } from '@/hooks/useProjectSummary';
+import { useRecords } from '@/hooks/useRecords';
 import type { Asset } from '@/types/records';
 
 export interface ScanLookup {
@@ -18,7 +18,7 @@ export interface ScanLookup {
 export function useScanLookup(): ScanLookup {
   const navigation = useAppNavigation();
   const { adapters, locationTracker } = useServices();
-  const { records } = useOpenProject();
+  const findAssetByCode = useRecords((records) => records.getCodeLookup());
   const { afterScan } = usePreferences();
   const opensSampleForm = usePermission('create') && afterScan === 'addSample';
   const [lastCode, setLastCode] = useState<string | null>(null);
@@ -40,7 +40,7 @@ export function useScanLookup(): ScanLookup {
     // A second tag in the same video frame is reported before the camera unmounts.
     if (!navigation.isFocused()) return;
 
-    const asset = records.findAssetByCode(code);
+    const asset = findAssetByCode(code);
     setLastCode(code);
     adapters.playHaptic(asset ? 'success' : 'warning');
     if (asset) openAsset(asset);

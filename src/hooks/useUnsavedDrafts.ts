@@ -1,21 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import { noop } from 'es-toolkit';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 
 import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFocusedStore } from '@/hooks/useFocusedStore';
 import { usePermission, useProjectSummary } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
 import { listUnsavedDrafts, type FormDraft } from '@/services/drafts/formDraft';
 
-const subscribeToNothing = () => noop;
-
 /** The drafts of interrupted forms, latest first. A covered screen catches up when focused. */
 export function useUnsavedDrafts(): FormDraft[] {
   const { formDrafts, records } = useOpenProject();
-  const isFocused = useIsFocused();
-  const { subscribe, getState } = formDrafts.store;
-  const drafts = useSyncExternalStore(isFocused ? subscribe : subscribeToNothing, getState);
+  const drafts = useFocusedStore(formDrafts.store.subscribe, formDrafts.store.getState);
 
   return useMemo(() => listUnsavedDrafts(drafts, records), [drafts, records]);
 }

@@ -2,7 +2,6 @@ import { useCallback, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { ErrorState } from '@/components/shared/ErrorState';
-import { ListSkeleton } from '@/components/shared/ListSkeleton';
 import { Screen } from '@/components/shared/Screen';
 import { OpenProjectContext, useOpenProject } from '@/contexts/OpenProjectContext';
 import { useSyncScheduler, useUser } from '@/contexts/UserSessionContext';
@@ -17,10 +16,12 @@ import { MEASURE_SCREENS } from '@/navigation/routes/measureRoutes';
 import { MEMBER_SCREENS } from '@/navigation/routes/memberRoutes';
 import { RECORD_SCREENS } from '@/navigation/routes/recordRoutes';
 import { TRANSFER_SCREENS } from '@/navigation/routes/transferRoutes';
+import { applySampleGate } from '@/navigation/SampleGate';
 import { renderScreens, Stack, STACK_OPTIONS } from '@/navigation/stack';
 import { AccessEndedScreen } from '@/screens/AccessEndedScreen';
 import { AwaitingApprovalScreen } from '@/screens/AwaitingApprovalScreen';
 import { FirstSyncScreen } from '@/screens/FirstSyncScreen';
+import { OpeningProjectScreen } from '@/screens/OpeningProjectScreen';
 import { ProjectSettingsScreen } from '@/screens/ProjectSettingsScreen';
 import { SyncScreen } from '@/screens/SyncScreen';
 import type { ProjectStatus } from '@/types/projects';
@@ -67,29 +68,27 @@ function ProjectStack(): ReactNode {
   const scheduler = useSyncScheduler();
   const status = useStore(project.summary.store, (summary) => summary.status);
   const hasInitialData = useStore(project.sync.progress, (progress) => progress.hasInitialData);
+  const hasMapRecords = useStore(project.replica.loadStage, (stage) => stage !== 'none');
   const loading = useAsyncResult(useCallback(() => project.replica.loadRecords(), [project]));
 
   useEffect(() => scheduler.watchProject(project), [scheduler, project]);
 
-  if (loading.status !== 'success') {
+  if (loading.status === 'error') {
     return (
       <Screen title={projectName}>
-        {loading.status === 'error' ? (
-          <ErrorState
-            title="Could not open this project"
-            error={loading.error}
-            onRetry={loading.retry}
-          />
-        ) : (
-          <ListSkeleton rowCount={6} />
-        )}
+        <ErrorState
+          title="Could not open this project"
+          error={loading.error}
+          onRetry={loading.retry}
+        />
       </Screen>
     );
   }
+  if (!hasMapRecords) return <OpeningProjectScreen />;
 
   const state = status === 'ready' && !hasInitialData ? 'firstSync' : status;
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={applySampleGate}>
       <Stack.Group navigationKey={state}>{renderScreens(SCREENS_BY_STATE[state])}</Stack.Group>
     </Stack.Navigator>
   );

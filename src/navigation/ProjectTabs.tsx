@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import type { TabParamList } from '@/navigation/paramLists';
+import { applySampleGate } from '@/navigation/SampleGate';
 import { TabBar } from '@/navigation/TabBar';
 import { ChartsScreen } from '@/screens/ChartsScreen';
 import { MapScreen } from '@/screens/MapScreen';
@@ -16,6 +17,7 @@ export function ProjectTabs(): ReactNode {
     <Tab.Navigator
       backBehavior="none"
       screenOptions={{ headerShown: false }}
+      screenLayout={applySampleGate}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Map" component={MapScreen} />

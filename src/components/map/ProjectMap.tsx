@@ -39,7 +39,9 @@ export function ProjectMap({ storedState }: { storedState: StoredMapState }): Re
   const { membership } = useProjectSummary();
   const hasAssets = useRecords((records) => records.getAssets().length > 0);
   const projectPositions = useProjectPositions();
-  const { options, updateOptions } = useMapOptions(storedState.options);
+  const { chosenOptions, options, isAwaitingSamples, updateOptions } = useMapOptions(
+    storedState.options,
+  );
   const [cardHeightPx, setCardHeightPx] = useState(0);
 
   const mapRef = useRef<MapHandle>(null);
@@ -82,7 +84,8 @@ export function ProjectMap({ storedState }: { storedState: StoredMapState }): Re
           onLongPress={canCreate ? handleLongPress : undefined}
           onViewportChange={camera.handleViewportChange}
         />
-        <MapToolbars camera={camera} options={options} onOptionsChange={updateOptions}>
+        <MapToolbars camera={camera} options={chosenOptions} onOptionsChange={updateOptions}>
+          {isAwaitingSamples && <Badge tone="info" icon="hourglass-top" label="Loading samples…" />}
           <OfflineBadges tracker={camera.tracker} />
           {hasLimitedView(membership) && (
             <Badge tone="info" icon="visibility" label="Limited view" />

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import { normalizeCode } from '@/services/records/codes';
 import { DEFAULT_MARKER_COLOR } from '@/theme/colors';
 import type {
@@ -12,36 +14,48 @@ import type {
   Shape,
 } from '@/types/records';
 
+interface RecordGroup {
+  changeCount: number;
+  recordsById: Map<string, ProjectRecord>;
+}
+
+/** Largest first, which is the order in which an id is most likely to be found. */
+const COLLECTIONS: Collection[] = ['sample', 'photo', 'asset', 'shape', 'sample_field', 'project'];
+
 /**
  * Queries over a project's visible records. A list keeps its identity until one of its inputs
  * changes, so it can be a React snapshot or a memo dependency. Lists exclude deleted records.
  */
 export class RecordIndex {
-  private readonly recordsById = new Map<string, ProjectRecord>();
   /** Keyed by collection, and by asset id for an asset's samples and photos. */
-  private readonly groups = new Map<
-    string,
-    { version: number; records: Map<string, ProjectRecord> }
-  >();
-  private readonly results = new Map<string, { version: number; value: unknown }>();
+  private readonly groups = new Map<string, RecordGroup>();
+  private readonly results = new Map<string, { changeCount: number; value: unknown }>();
 
   /** Includes deleted records. */
   findById(id: string): ProjectRecord | undefined {
-    return this.recordsById.get(id);
+    for (const collection of COLLECTIONS) {
+      const record = this.findRecord(collection, id);
+      if (record) return record;
+    }
+    return undefined;
   }
 
   /** Includes deleted records. */
   findRecord<C extends Collection>(collection: C, id: string): RecordOf<C> | undefined {
-    const record = this.recordsById.get(id);
-    return record?.collection === collection ? (record as RecordOf<C>) : undefined;
+    return this.groups.get(collection)?.recordsById.get(id) as RecordOf<C> | undefined;
   }
 
   findAssetByCode(code: string): Asset | undefined {
-    const assetsByCode = this.memoize('assetsByCode', ['asset'], () => {
+    return this.getCodeLookup()(code);
+  }
+
+  /** Indexes the codes now, so that the returned function takes constant time. */
+  getCodeLookup(): (code: string) => Asset | undefined {
+    return this.memoize('codeLookup', ['asset'], () => {
       const owners = this.getAssets().filter((asset) => asset.code && !asset.hasCodeConflict);
-      return new Map(owners.map((asset) => [normalizeCode(asset.code ?? ''), asset]));
+      const assetsByCode = new Map(owners.map((asset) => [normalizeCode(asset.code ?? ''), asset]));
+      return (code) => assetsByCode.get(normalizeCode(code));
     });
-    return assetsByCode.get(normalizeCode(code));
   }
 
   findSettings(): ProjectSettings | undefined {
@@ -77,16 +91,19 @@ export class RecordIndex {
 
   /** Unordered. Excludes the samples of a deleted asset. */
   getSamples(): readonly Sample[] {
-    return this.memoize('samples', ['asset', 'sample'], () =>
-      this.listLive('sample').filter((sample) => this.isLive(sample.assetId)),
-    );
+    return this.memoize('samples', ['asset', 'sample'], () => {
+      const samples = this.listLive('sample');
+      if (!this.hasOrphans()) return samples;
+      return samples.filter((sample) => this.isLive('asset', sample.assetId));
+    });
   }
 
   /** Unordered. Excludes the photos of a deleted asset or sample. */
   getPhotos(): readonly Photo[] {
     return this.memoize('photos', ['asset', 'sample', 'photo'], () =>
       this.listLive('photo').filter(
-        (photo) => this.isLive(photo.assetId) && this.isLive(photo.sampleId ?? photo.assetId),
+        ({ assetId, sampleId }) =>
+          this.isLive('asset', assetId) && (!sampleId || this.isLive('sample', sampleId)),
       ),
     );
   }
@@ -120,63 +137,73 @@ export class RecordIndex {
   /** Most recently deleted first. */
   getDeletedRecords(): readonly ProjectRecord[] {
     return this.memoize('deleted', ['asset', 'sample', 'photo', 'shape'], () =>
-      [...this.recordsById.values()]
+      this.listRecords()
         .filter((record) => record.deleted)
         .sort((a, b) => b.updatedAt - a.updatedAt),
     );
   }
 
-  /** Returns true if the index changed. An undefined `record` removes the id. */
-  protected setRecord(id: string, record: ProjectRecord | undefined): boolean {
-    const previous = this.recordsById.get(id);
-    const subject = record ?? previous;
-    if (!subject || previous === record) return false;
+  /** Includes deleted records. */
+  protected listRecords(): ProjectRecord[] {
+    return COLLECTIONS.flatMap((collection) => this.listGroup(collection));
+  }
 
-    setOrDelete(this.recordsById, id, record);
-    this.updateGroup(subject.collection, id, record);
-    if (subject.collection === 'sample' || subject.collection === 'photo') {
-      this.updateGroup(subject.assetId, id, record);
+  protected getChangeCount(groupKeys: string[] = COLLECTIONS): number {
+    return sumBy(groupKeys, (key) => this.groups.get(key)?.changeCount ?? 0);
+  }
+
+  /** Stores `version` as the visible version of `record`, or removes `record` if it is undefined. */
+  protected setVisibleVersion(record: ProjectRecord, version: ProjectRecord | undefined): void {
+    if (this.findRecord(record.collection, record.id) === version) return;
+
+    this.updateGroup(record.collection, record.id, version);
+    if (record.collection === 'sample' || record.collection === 'photo') {
+      this.updateGroup(record.assetId, record.id, version);
     }
-    return true;
   }
 
   private updateGroup(groupKey: string, id: string, record: ProjectRecord | undefined): void {
     let group = this.groups.get(groupKey);
     if (!group) {
-      group = { version: 0, records: new Map() };
+      group = { changeCount: 0, recordsById: new Map() };
       this.groups.set(groupKey, group);
     }
 
-    setOrDelete(group.records, id, record);
-    group.version += 1;
+    if (record) group.recordsById.set(id, record);
+    else group.recordsById.delete(id);
+    group.changeCount += 1;
   }
 
-  private isLive(id: string): boolean {
-    return this.recordsById.get(id)?.deleted === false;
+  /** True if a sample or photo has no live asset. It takes one lookup per asset, not per sample. */
+  private hasOrphans(): boolean {
+    const getSize = (groupKey: string) => this.groups.get(groupKey)?.recordsById.size ?? 0;
+    return sumBy(this.getAssets(), ({ id }) => getSize(id)) < getSize('sample') + getSize('photo');
+  }
+
+  private isLive(collection: Collection, id: string): boolean {
+    return this.findRecord(collection, id)?.deleted === false;
+  }
+
+  private listGroup(groupKey: string): ProjectRecord[] {
+    return Array.from(this.groups.get(groupKey)?.recordsById.values() ?? []);
   }
 
   private listLive<C extends Collection>(
     collection: C,
     groupKey: string = collection,
   ): RecordOf<C>[] {
-    const records = [...(this.groups.get(groupKey)?.records.values() ?? [])];
-    return records.filter(
+    return this.listGroup(groupKey).filter(
       (record): record is RecordOf<C> => record.collection === collection && !record.deleted,
     );
   }
 
   private memoize<Value>(name: string, groupKeys: string[], computeValue: () => Value): Value {
-    const version = groupKeys.reduce((sum, key) => sum + (this.groups.get(key)?.version ?? 0), 0);
+    const changeCount = this.getChangeCount(groupKeys);
     const result = this.results.get(name);
-    if (result?.version === version) return result.value as Value;
+    if (result?.changeCount === changeCount) return result.value as Value;
 
     const value = computeValue();
-    this.results.set(name, { version, value });
+    this.results.set(name, { changeCount, value });
     return value;
   }
-}
-
-function setOrDelete<Value>(map: Map<string, Value>, key: string, value: Value | undefined): void {
-  if (value) map.set(key, value);
-  else map.delete(key);
 }

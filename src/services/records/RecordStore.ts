@@ -7,9 +7,11 @@ import type { ProjectRecord } from '@/types/records';
  * local work, and a rejected write needs no rollback.
  */
 export class RecordStore extends RecordIndex {
-  private confirmedById = new Map<string, ProjectRecord>();
+  /** Keyed by the id of each pending write: the confirmed version that it hides, if there is one. */
+  private readonly shadowedById = new Map<string, ProjectRecord | undefined>();
   private pendingById = new Map<string, ProjectRecord>();
   private readonly listeners = new Set<() => void>();
+  private notifiedChangeCount = 0;
 
   subscribe = (listener: () => void): Unsubscribe => {
     this.listeners.add(listener);
@@ -17,37 +19,54 @@ export class RecordStore extends RecordIndex {
   };
 
   findConfirmed(id: string): ProjectRecord | undefined {
-    return this.confirmedById.get(id);
+    return this.shadowedById.has(id) ? this.shadowedById.get(id) : this.findById(id);
   }
 
   listConfirmed(): ProjectRecord[] {
-    return [...this.confirmedById.values()];
+    return this.listRecords().flatMap(({ id }) => this.findConfirmed(id) ?? []);
   }
 
   addConfirmed(records: readonly ProjectRecord[]): void {
-    for (const record of records) this.confirmedById.set(record.id, record);
-    this.refreshRecords(records.map(({ id }) => id));
+    for (const record of records) this.setConfirmedVersion(record, record);
+    this.notifyIfChanged();
   }
 
   replaceConfirmed(records: readonly ProjectRecord[]): void {
-    const previousIds = [...this.confirmedById.keys()];
-    this.confirmedById = indexById(records);
-    this.refreshRecords([...previousIds, ...this.confirmedById.keys()]);
+    const retainedById = indexById(records);
+    for (const record of this.listConfirmed()) {
+      if (!retainedById.has(record.id)) this.setConfirmedVersion(record, undefined);
+    }
+    this.addConfirmed(records);
   }
 
   replacePending(records: readonly ProjectRecord[]): void {
-    const previousIds = [...this.pendingById.keys()];
+    const previousRecords = this.pendingById.values();
     this.pendingById = indexById(records);
-    this.refreshRecords([...previousIds, ...this.pendingById.keys()]);
+
+    for (const record of previousRecords) {
+      if (this.pendingById.has(record.id)) continue;
+
+      this.setVisibleVersion(record, this.shadowedById.get(record.id));
+      this.shadowedById.delete(record.id);
+    }
+    for (const record of this.pendingById.values()) {
+      this.shadowedById.set(record.id, this.findConfirmed(record.id));
+      this.setVisibleVersion(record, record);
+    }
+    this.notifyIfChanged();
   }
 
-  private refreshRecords(ids: string[]): void {
-    let hasChanged = false;
-    for (const id of ids) {
-      const record = this.pendingById.get(id) ?? this.confirmedById.get(id);
-      if (this.setRecord(id, record)) hasChanged = true;
-    }
-    if (hasChanged) this.listeners.forEach((listener) => listener());
+  private setConfirmedVersion(record: ProjectRecord, version: ProjectRecord | undefined): void {
+    if (this.shadowedById.has(record.id)) this.shadowedById.set(record.id, version);
+    else this.setVisibleVersion(record, version);
+  }
+
+  private notifyIfChanged(): void {
+    const changeCount = this.getChangeCount();
+    if (changeCount === this.notifiedChangeCount) return;
+
+    this.notifiedChangeCount = changeCount;
+    this.listeners.forEach((listener) => listener());
   }
 }
 

@@ -1,24 +1,30 @@
 import { Mutex } from 'async-mutex';
-import { chunk, partition } from 'es-toolkit';
+import { chunk, groupBy, noop, partition } from 'es-toolkit';
 
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { CorruptValueError } from '@/utils/errors';
 
 const MANIFEST_KEY = 'manifest';
+const DEFAULT_GROUP = 'default';
 const SEGMENT_TARGET_LENGTH = 256 * 1024;
 /** An append rewrites the last segment only while it is this small, which bounds a save's cost. */
 const MAX_REWRITTEN_LENGTH = 32 * 1024;
 const MAX_SEGMENTS_PER_WRITE = 16;
 
-interface Segment<Item> {
+interface SegmentHeader {
   id: number;
-  items: Item[];
-  /** An upper bound of the JSON length of `items`. */
+  group: string;
+  /** An upper bound of the JSON length of the segment's items. */
   jsonLength: number;
 }
 
+interface Segment<Item> extends SegmentHeader {
+  /** Undefined until the segment is loaded. */
+  items?: Item[];
+}
+
 interface Manifest<Metadata> {
-  segments: { id: number; jsonLength: number }[];
+  segments: SegmentHeader[];
   nextSegmentId: number;
   metadata: Metadata;
 }
@@ -28,89 +34,104 @@ interface Manifest<Metadata> {
  * segments are unreachable until the manifest is written, and rewritten ones are written with it.
  */
 export class SegmentedList<Item, Metadata = null> {
-  private segments: Segment<Item>[] = [];
+  private segments: Segment<Item>[];
   private nextSegmentId: number;
+  private storedMetadata: Metadata;
   private readonly mutex = new Mutex();
 
   private constructor(
     private readonly storage: EncryptedStorage,
-    private manifest: Manifest<Metadata>,
+    manifest: Manifest<Metadata>,
+    private readonly getGroup: (item: Item) => string,
   ) {
+    this.segments = manifest.segments;
     this.nextSegmentId = manifest.nextSegmentId;
+    this.storedMetadata = manifest.metadata;
   }
 
-  /** Reads only the metadata. Call `loadItems` before any other method. */
+  /**
+   * Reads only the metadata. Items with different `getGroup` results are stored in different
+   * segments, so each group loads separately. Order is kept only within a group.
+   */
   static async open<Item, Metadata>(
     storage: EncryptedStorage,
     metadata: Metadata,
+    getGroup: (item: Item) => string = () => DEFAULT_GROUP,
   ): Promise<SegmentedList<Item, Metadata>> {
     const manifest = await storage.getValue<Manifest<Metadata>>(MANIFEST_KEY);
-    return new SegmentedList(storage, manifest ?? { segments: [], nextSegmentId: 0, metadata });
+    const emptyManifest = { segments: [], nextSegmentId: 0, metadata };
+    return new SegmentedList(storage, manifest ?? emptyManifest, getGroup);
   }
 
   get metadata(): Metadata {
-    return this.manifest.metadata;
+    return this.storedMetadata;
   }
 
+  /** Throws unless every group is loaded. */
   getItems(): Item[] {
-    return this.segments.flatMap((segment) => segment.items);
+    return this.segments.flatMap(getLoadedItems);
   }
 
-  async loadItems(): Promise<void> {
-    this.segments = await Promise.all(
-      this.manifest.segments.map(async (segment) => {
-        const items = await this.storage.getValue<Item[]>(String(segment.id));
-        if (!items) throw new CorruptValueError(`Segment ${segment.id} is missing`);
-        return { ...segment, items };
-      }),
-    );
+  /** Reads one segment at a time, so a large group never blocks the JavaScript thread for long. */
+  async loadItems(group = DEFAULT_GROUP, onSegment: (items: Item[]) => void = noop): Promise<void> {
+    for (const segment of this.segments.filter((header) => header.group === group)) {
+      const items = await this.storage.getValue<Item[]>(String(segment.id));
+      if (!items) throw new CorruptValueError(`Segment ${segment.id} is missing`);
+
+      segment.items = items;
+      onSegment(items);
+    }
   }
 
   appendItems(items: readonly Item[], metadata?: Metadata): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      const lastSegment = this.segments.at(-1);
-      const canExtend =
-        items.length > 0 && lastSegment && lastSegment.jsonLength < MAX_REWRITTEN_LENGTH;
-      const segments = canExtend
-        ? [...this.segments.slice(0, -1), ...this.packItems(items, lastSegment)]
-        : [...this.segments, ...this.packItems(items)];
-      await this.commitSegments(segments, metadata);
-    });
+    return this.mutex.runExclusive(() =>
+      this.commitSegments(this.packItems(this.segments, items), metadata),
+    );
   }
 
   /** `mapItem` returns the same item to keep it, another to replace it, or null to remove it. */
   updateItems(mapItem: (item: Item) => Item | null): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const segments = this.segments
-        .map((segment) => {
-          const items = segment.items.map(mapItem).filter((item) => item !== null);
-          const isUnchanged = segment.items.every((item, index) => item === items[index]);
-          return isUnchanged ? segment : { ...segment, items };
-        })
-        .filter((segment) => segment.items.length > 0);
+      const segments = this.segments.flatMap((segment) => {
+        const storedItems = getLoadedItems(segment);
+        const items = storedItems.map(mapItem).filter((item) => item !== null);
+        if (items.length === 0) return [];
+
+        const isUnchanged = storedItems.every((item, index) => item === items[index]);
+        return isUnchanged ? segment : { ...segment, items };
+      });
       await this.commitSegments(segments);
     });
   }
 
   replaceItems(getNextItems: () => readonly Item[], metadata?: Metadata): Promise<void> {
     return this.mutex.runExclusive(() =>
-      this.commitSegments(this.packItems(getNextItems()), metadata),
+      this.commitSegments(this.packItems([], getNextItems()), metadata),
     );
   }
 
-  private packItems(items: readonly Item[], firstSegment?: Segment<Item>): Segment<Item>[] {
-    const segments = firstSegment ? [{ ...firstSegment, items: [...firstSegment.items] }] : [];
-    for (const item of items) {
-      const jsonLength = JSON.stringify(item).length;
-      const segment = segments.at(-1);
-      if (segment && segment.jsonLength + jsonLength <= SEGMENT_TARGET_LENGTH) {
-        segment.items.push(item);
-        segment.jsonLength += jsonLength;
-      } else {
-        segments.push({ id: this.nextSegmentId++, items: [item], jsonLength });
+  /** Returns `segments` with each of `items` appended to its group. */
+  private packItems(segments: Segment<Item>[], items: readonly Item[]): Segment<Item>[] {
+    const segmentsById = new Map(segments.map((segment) => [segment.id, segment]));
+
+    for (const [group, groupItems] of Object.entries(groupBy(items, this.getGroup))) {
+      const lastSegment = segments.filter((segment) => segment.group === group).at(-1);
+      let openSegment =
+        lastSegment && lastSegment.jsonLength < MAX_REWRITTEN_LENGTH
+          ? { ...lastSegment, items: [...getLoadedItems(lastSegment)] }
+          : null;
+
+      for (const item of groupItems) {
+        const jsonLength = JSON.stringify(item).length;
+        if (!openSegment || openSegment.jsonLength + jsonLength > SEGMENT_TARGET_LENGTH) {
+          openSegment = { id: this.nextSegmentId++, group, items: [], jsonLength: 0 };
+        }
+        openSegment.items.push(item);
+        openSegment.jsonLength += jsonLength;
+        segmentsById.set(openSegment.id, openSegment);
       }
     }
-    return segments;
+    return [...segmentsById.values()];
   }
 
   private async commitSegments(segments: Segment<Item>[], metadata = this.metadata): Promise<void> {
@@ -121,8 +142,8 @@ export class SegmentedList<Item, Metadata = null> {
     const [rewrittenSegments, newSegments] = partition(changedSegments, ({ id }) =>
       storedSegments.has(id),
     );
-    const manifest = {
-      segments: segments.map(({ id, jsonLength }) => ({ id, jsonLength })),
+    const manifest: Manifest<Metadata> = {
+      segments: segments.map(({ id, group, jsonLength }) => ({ id, group, jsonLength })),
       nextSegmentId: this.nextSegmentId,
       metadata,
     };
@@ -134,7 +155,7 @@ export class SegmentedList<Item, Metadata = null> {
       [MANIFEST_KEY]: manifest,
     });
     this.segments = segments;
-    this.manifest = manifest;
+    this.storedMetadata = metadata;
 
     const hasDroppedSegments = segments.length - newSegments.length < storedSegments.size;
     if (hasDroppedSegments) await this.removeUnreachableSegments();
@@ -147,6 +168,11 @@ export class SegmentedList<Item, Metadata = null> {
   }
 }
 
+function getLoadedItems<Item>({ id, items }: Segment<Item>): Item[] {
+  if (!items) throw new Error(`Segment ${id} is not loaded`);
+  return items;
+}
+
 function indexById<Item>(segments: Segment<Item>[]): Record<string, Item[]> {
-  return Object.fromEntries(segments.map(({ id, items }) => [id, items]));
+  return Object.fromEntries(segments.map((segment) => [segment.id, getLoadedItems(segment)]));
 }

@@ -8,7 +8,8 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
 const SILENCE_TIMEOUT_MS = 45_000;
 
 interface LiveHandlers {
-  onRecordsChanged: () => void;
+  /** `cursor` is the project's change counter. It is unknown when the socket opens. */
+  onRecordsChanged: (cursor?: number) => void;
   onAccessChanged: () => void;
 }
 
@@ -60,8 +61,8 @@ export class LiveConnection {
 
   private handleMessage(data: string): void {
     this.restartSilenceTimer();
-    const [, notice] = attempt(() => JSON.parse(data) as { type?: string } | null);
-    if (notice?.type === 'records') this.handlers.onRecordsChanged();
+    const [, notice] = attempt(() => JSON.parse(data) as { type?: string; cursor?: number } | null);
+    if (notice?.type === 'records') this.handlers.onRecordsChanged(notice.cursor);
     if (notice?.type === 'access') this.handlers.onAccessChanged();
   }
 

@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { STORAGE_KEYS } from '@/constants/storageKeys';
 import type { PhotoFiles } from '@/services/photos/PhotoFiles';
 import { buildResendEntry } from '@/services/records/buildOutboxEntries';
@@ -28,9 +30,16 @@ export const EMPTY_CHECKPOINT: Checkpoint = {
   corruptRecords: [],
 };
 
+/** In the `map` stage, `records` has every collection except the confirmed samples and photos. */
+export type LoadStage = 'none' | 'map' | 'complete';
+
+const MAP_GROUP = 'map';
+const SAMPLE_GROUP = 'samples';
+
 /** One project's data on this device: the confirmed cache, the outbox and their merged view. */
 export class Replica {
   readonly records = new RecordStore();
+  readonly loadStage: StoreApi<LoadStage> = createStore<LoadStage>(() => 'none');
   private loading: Promise<void> | null = null;
 
   private constructor(
@@ -44,7 +53,7 @@ export class Replica {
     const cacheStorage = storage.createScope(STORAGE_KEYS.recordCache);
     const [outbox, cache] = await Promise.all([
       Outbox.load(storage.createScope(STORAGE_KEYS.outbox)),
-      SegmentedList.open<ProjectRecord, Checkpoint>(cacheStorage, EMPTY_CHECKPOINT),
+      SegmentedList.open<ProjectRecord, Checkpoint>(cacheStorage, EMPTY_CHECKPOINT, getCacheGroup),
     ]);
     return new Replica(outbox, cache, photoFiles);
   }
@@ -92,17 +101,37 @@ export class Replica {
 
   private async readCache(): Promise<void> {
     try {
-      await this.cache.loadItems();
+      await this.readMapRecords();
+      await this.cache.loadItems(SAMPLE_GROUP, (records) => this.records.addConfirmed(records));
     } catch (error) {
       if (!(error instanceof CorruptValueError)) throw error;
       // The server has every confirmed record, so the next pull replaces a damaged cache.
       await this.cache.replaceItems(() => [], EMPTY_CHECKPOINT);
+      this.records.replaceConfirmed([]);
     }
-    this.records.addConfirmed(this.cache.getItems());
 
-    const applyPending = () =>
-      this.records.replacePending(this.outbox.getPendingWrites().map(({ record }) => record));
-    applyPending();
-    this.outbox.store.subscribe(applyPending);
+    this.applyPendingWrites();
+    this.outbox.store.subscribe(() => this.applyPendingWrites());
+    this.loadStage.setState('complete');
   }
+
+  private async readMapRecords(): Promise<void> {
+    // One update for all segments, because the project summary is derived from the whole group.
+    const segments: ProjectRecord[][] = [];
+    await this.cache.loadItems(MAP_GROUP, (records) => segments.push(records));
+    this.records.addConfirmed(segments.flat());
+    this.applyPendingWrites();
+
+    // The map shows the unsynced count, which needs the record of each unsent image.
+    const unsentImageIds = [...this.photoFiles.unsentIds.getState()];
+    if (unsentImageIds.every((id) => this.records.findById(id))) this.loadStage.setState('map');
+  }
+
+  private applyPendingWrites(): void {
+    this.records.replacePending(this.outbox.getPendingWrites().map(({ record }) => record));
+  }
+}
+
+function getCacheGroup({ collection }: ProjectRecord): string {
+  return collection === 'sample' || collection === 'photo' ? SAMPLE_GROUP : MAP_GROUP;
 }

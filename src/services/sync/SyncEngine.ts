@@ -46,10 +46,18 @@ export class SyncEngine {
       pulledCount: 0,
       error: null,
     }));
+    // Loading a damaged cache resets the checkpoint.
+    options.replica.loadStage.subscribe(() => this.progress.setState(this.readCheckpoint()));
   }
 
   syncIfOnline(): void {
     if (this.options.context.connectivity.getState().isOnline) void this.syncNow();
+  }
+
+  /** Makes no request if the pass in progress reaches `cursor`, as after this device's own push. */
+  async syncToCursor(cursor: number | undefined): Promise<void> {
+    await this.mutex.waitForUnlock();
+    if (cursor !== this.options.replica.checkpoint.cursor) this.syncIfOnline();
   }
 
   /** Runs `task` while no push or pull is in progress. */
@@ -100,14 +108,14 @@ export class SyncEngine {
     await replica.loadRecords();
     // A pull can queue writes, after a server restore.
     do {
-      try {
-        await pushWrites({ ...transfer, limit: this.pushLimit });
-      } catch (error) {
-        // A queue that the server defers must not hold back teammates' changes.
-        if (error instanceof ApiError) await pull();
-        throw error;
-      }
-      await pull();
+      const { isCacheCurrent } = await pushWrites({ ...transfer, limit: this.pushLimit }).catch(
+        async (error: unknown) => {
+          // A queue that the server defers must not hold back teammates' changes.
+          if (error instanceof ApiError) await pull();
+          throw error;
+        },
+      );
+      if (!isCacheCurrent) await pull();
     } while (replica.outbox.getPendingWrites().length > 0);
     await reconcileRejectedWrites(transfer, this.reconciledEntries);
     await onSynced();

@@ -33,7 +33,7 @@ export class SyncScheduler {
   /** Keeps the open project live until the returned function is called. */
   watchProject(project: ProjectSession): Unsubscribe {
     const connection = new LiveConnection(this.user.api, project.id, {
-      onRecordsChanged: () => project.sync.syncIfOnline(),
+      onRecordsChanged: (cursor) => void project.sync.syncToCursor(cursor),
       onAccessChanged: () => runInBackground(this.refreshAll()),
     });
     this.watched = { project, connection };

@@ -2,7 +2,7 @@ import { delay, memoize, takeWhile } from 'es-toolkit';
 
 import { hasErrorCode, NetworkError } from '@/api/errors';
 import { encryptRecord } from '@/services/crypto/envelopes';
-import type { Replica } from '@/services/sync/Replica';
+import type { Checkpoint, Replica } from '@/services/sync/Replica';
 import type { TransferContext } from '@/services/sync/transferContext';
 import type { Schemas, WriteRequest, WriteResult } from '@/types/api';
 import type { ProjectRecord } from '@/types/records';
@@ -13,26 +13,43 @@ const BATCH_BYTES_PER_WRITE = 2048;
 const REQUEST_DISPATCH_MS = 5;
 
 type EncryptEntry = (entry: OutboxEntry) => Promise<WriteRequest>;
+type BatchResponse = Schemas['WriteBatchResponse'];
+
+interface PushOutcome {
+  /** True if the last response shows that a pull would return nothing. */
+  isCacheCurrent: boolean;
+}
 
 /** Sends the queue in order until it is empty. */
-export async function pushWrites(context: TransferContext): Promise<void> {
+export async function pushWrites(context: TransferContext): Promise<PushOutcome> {
   const { keyring, replica } = context;
   const encryptEntry: EncryptEntry = memoize(({ record, op }: OutboxEntry) =>
     encryptRecord(keyring, record, op),
   );
 
+  let lastResponse: BatchResponse | null = null;
   let queue = replica.outbox.getPendingWrites();
   while (queue.length > 0) {
-    await pushFirstBatch(context, queue, encryptEntry);
+    lastResponse = await pushFirstBatch(context, queue, encryptEntry);
     queue = replica.outbox.getPendingWrites();
   }
+  return { isCacheCurrent: lastResponse !== null && isCurrent(replica.checkpoint, lastResponse) };
+}
+
+function isCurrent(checkpoint: Checkpoint, response: BatchResponse): boolean {
+  return (
+    checkpoint.isComplete &&
+    checkpoint.cursor === response.cursorAfter &&
+    checkpoint.accessVersion === response.accessVersion &&
+    checkpoint.serverEpoch === response.serverEpoch
+  );
 }
 
 async function pushFirstBatch(
   context: TransferContext,
   queue: OutboxEntry[],
   encryptEntry: EncryptEntry,
-): Promise<void> {
+): Promise<BatchResponse | null> {
   const { api, keyring, replica, limit } = context;
   const encryptFrom = (index: number) =>
     Promise.all(queue.slice(index, index + limit.value).map(encryptEntry));
@@ -47,10 +64,12 @@ async function pushFirstBatch(
         delay(REQUEST_DISPATCH_MS).then(() => encryptFrom(batch.length)),
     ]);
     await storeResults(replica, batch, response);
+    return response;
   } catch (error) {
     // Each failure shrinks the batch, until the write that the server cannot accept is alone.
     if (batch.length === 1 && hasErrorCode(error, 'invalid_request', 'request_too_large')) {
-      return replica.outbox.setStatus(batch, 'invalid');
+      await replica.outbox.setStatus(batch, 'invalid');
+      return null;
     }
     if (hasErrorCode(error, 'forbidden')) await replica.outbox.setStatus(queue, 'forbidden');
     throw error;
@@ -71,7 +90,7 @@ function takeWithinBytes(writes: WriteRequest[], maxBytes: number): WriteRequest
 async function storeResults(
   replica: Replica,
   entries: OutboxEntry[],
-  response: Schemas['WriteBatchResponse'],
+  response: BatchResponse,
 ): Promise<void> {
   const confirmedRecords: ProjectRecord[] = [];
   const statusByWriteId = new Map<string, OutboxStatus | null>();

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
+
+import type { Unsubscribe } from '@/types/coreAdapters';
+
+/**
+ * `useSyncExternalStore`, paused while the screen is covered. Unlike `useIsFocused`, a change of
+ * focus renders the component only if its snapshot has changed in the meantime.
+ */
+export function useFocusedStore<Snapshot>(
+  subscribe: (listener: () => void) => Unsubscribe,
+  getSnapshot: () => Snapshot,
+): Snapshot {
+  const navigation = useNavigation();
+  const subscribeWhileFocused = useCallback(
+    (listener: () => void) => {
+      const removeFocusListener = navigation.addListener('focus', listener);
+      const unsubscribe = subscribe(() => {
+        if (navigation.isFocused()) listener();
+      });
+
+      return () => {
+        removeFocusListener();
+        unsubscribe();
+      };
+    },
+    [navigation, subscribe],
+  );
+
+  return useSyncExternalStore(subscribeWhileFocused, getSnapshot);
+}
