@@ -1,7 +1,7 @@
 import { mean } from 'd3-array';
 
 import type { LngLat } from '@/types/geo';
-import valley from '@dev/browser/map/alder-valley.json';
+import valley from '@dev/public/alder-valley.json';
 
 interface ValleyFeature {
   properties: { kind: string; name?: string };

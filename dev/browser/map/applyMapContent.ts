@@ -1,10 +1,11 @@
 import { isEqual } from 'es-toolkit';
-import type { FeatureCollection } from 'geojson';
 import type { GeoJSONSource, LayerSpecification, Map as MapLibreMap } from 'maplibre-gl';
 
 import type { MapSource, MapViewProps } from '@/types/mapAdapters';
-import valley from '@dev/browser/map/alder-valley.json';
 import { buildValleyLayers, VALLEY_SOURCE_ID } from '@dev/browser/map/valleyLayers';
+
+/** Served from `dev/public`. MapLibre's worker fetches it, off the main thread like a phone's tiles. */
+const VALLEY_URL = '/alder-valley.json';
 
 export type MapContent = Pick<MapViewProps, 'baseLayer' | 'colorScheme' | 'sources'>;
 
@@ -17,8 +18,7 @@ export function applyMapContent(
   { baseLayer, colorScheme, sources }: MapContent,
   previous: MapContent | null,
 ): void {
-  if (!previous)
-    map.addSource(VALLEY_SOURCE_ID, { type: 'geojson', data: valley as FeatureCollection });
+  if (!previous) map.addSource(VALLEY_SOURCE_ID, { type: 'geojson', data: VALLEY_URL });
 
   const previousSources = previous?.sources ?? [];
   const hasNewBase = previous?.baseLayer !== baseLayer || previous.colorScheme !== colorScheme;

@@ -1,4 +1,5 @@
-import type BwipJs from 'bwip-js/browser';
+// The react-native entry point needs a zlib package for PNG output. `raw` uses neither it nor the DOM.
+import bwipjs from 'bwip-js/browser';
 
 const QUIET_ZONE_MODULE_COUNT = 1;
 /** Without this declaration, scanners read the bytes as ISO 8859-1. */
@@ -12,7 +13,7 @@ export interface DataMatrix {
 
 export function encodeDataMatrix(text: string): DataMatrix {
   const prefix = /[^ -~]/.test(text) ? UTF8_ECI : '';
-  const [symbol] = loadBwipJs().raw('datamatrix', prefix + text.replaceAll('^', '^^'), 'parsefnc');
+  const [symbol] = bwipjs.raw('datamatrix', prefix + text.replaceAll('^', '^^'), 'parsefnc');
   if (!symbol || !('pixs' in symbol)) throw new Error('bwipjs.raw returned no matrix symbol');
 
   const squares = symbol.pixs.map((isDark, index) => {
@@ -21,10 +22,4 @@ export function encodeDataMatrix(text: string): DataMatrix {
     return isDark ? `M${x} ${y}h1v1h-1z` : '';
   });
   return { size: symbol.pixx + 2 * QUIET_ZONE_MODULE_COUNT, path: squares.join('') };
-}
-
-/** The react-native entry point needs a zlib package for PNG output. `raw` uses neither it nor the DOM. */
-function loadBwipJs(): typeof BwipJs {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro evaluates the 2 MB module on first use, not at start-up
-  return require('bwip-js/browser') as typeof BwipJs;
 }
