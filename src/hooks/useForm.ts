@@ -1,6 +1,7 @@
+import { noop } from 'es-toolkit';
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
 import type { ObjectSchema } from 'joi';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
@@ -22,8 +23,11 @@ export interface Form<Values> {
   /** The message for a failure of `onSubmit`, until the next edit. The values are kept. */
   submitError: string | null;
   submit: () => void;
+  /** Keeps its identity, like `registerInput`, so a memoised field renders only for its own changes. */
   setValue: <Name extends FieldName<Values>>(name: Name, value: Values[Name]) => void;
-  /** Errors appear after the first attempt to submit, then follow the typing. */
+  /** The first invalid input is focused on submit. */
+  registerInput: (name: FieldName<Values>, input: TextInput | null) => void;
+  /** Errors appear after the first invalid submit, then follow the typing. */
   getError: (name: FieldName<Values>) => string | undefined;
   /** Props for a `TextField`. */
   getTextProps: (name: FieldName<Values>) => {
@@ -41,24 +45,40 @@ export function useForm<Values extends FormikValues, Parsed = Values>(
   const [submitError, setSubmitError] = useState<string | null>(null);
   const [inputs] = useState(() => new Map<string, TextInput | null>());
 
+  // Formik's submit renders the form several times, so it runs only to reveal the errors.
   const formik = useFormik<Values>({
     initialValues,
     validate: (values) => collectErrors(schema, values),
-    onSubmit: (values) => onSubmit(schema.validate(values).value as Parsed),
+    onSubmit: noop,
   });
   const submission = useAction(async () => {
     setSubmitError(null);
-    // Focusing scrolls the first invalid input into view.
-    const [invalidName = ''] = Object.keys(collectErrors(schema, formik.values));
-    inputs.get(invalidName)?.focus();
+    const [invalidName] = Object.keys(collectErrors(schema, formik.values));
+    if (invalidName !== undefined) {
+      // Focusing scrolls the input into view.
+      inputs.get(invalidName)?.focus();
+      return formik.submitForm();
+    }
 
-    await formik.submitForm().catch((error: unknown) => setSubmitError(getErrorMessage(error)));
+    try {
+      await onSubmit(schema.validate(formik.values).value as Parsed);
+    } catch (error) {
+      setSubmitError(getErrorMessage(error));
+    }
   });
 
-  function setValue(name: string, value: unknown): void {
-    setSubmitError(null);
-    void formik.setFieldValue(name, value);
-  }
+  const { setFieldValue } = formik;
+  const setValue = useCallback(
+    (name: string, value: unknown) => {
+      setSubmitError(null);
+      void setFieldValue(name, value);
+    },
+    [setFieldValue],
+  );
+  const registerInput = useCallback(
+    (name: string, input: TextInput | null) => void inputs.set(name, input),
+    [inputs],
+  );
 
   const getError = (name: string) =>
     formik.submitCount > 0 ? formik.getFieldMeta(name).error : undefined;
@@ -70,11 +90,12 @@ export function useForm<Values extends FormikValues, Parsed = Values>(
     submitError,
     submit: () => submission.run(),
     setValue,
+    registerInput,
     getError,
     getTextProps: (name) => ({
       value: String(formik.values[name]),
       error: getError(name),
-      ref: (input) => void inputs.set(name, input),
+      ref: (input) => registerInput(name, input),
       onChangeText: (text) => setValue(name, text),
     }),
   };

@@ -1,6 +1,7 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useFocusedStore } from '@/hooks/useFocusedStore';
 import type { ProjectSession } from '@/services/projects/ProjectSession';
 import { countUnsynced } from '@/services/sync/countUnsynced';
 import { isPending } from '@/services/sync/Outbox';
@@ -14,8 +15,9 @@ interface SyncCounts {
 }
 
 export function useSyncCounts(project: ProjectSession): SyncCounts {
-  const entries = useStore(project.outbox.store);
-  const uploads = useStore(project.photoUploader.uploads);
+  const { outbox, photoUploader } = project;
+  const entries = useFocusedStore(outbox.store.subscribe, outbox.store.getState);
+  const uploads = useFocusedStore(photoUploader.uploads.subscribe, photoUploader.uploads.getState);
   const hasCodeConflict = useConflictingAssets(project).length > 0;
 
   return useMemo(() => {
@@ -32,7 +34,7 @@ export function useSyncCounts(project: ProjectSession): SyncCounts {
 
 export function useConflictingAssets({ summary, records }: ProjectSession): readonly Asset[] {
   const membership = useStore(summary.store, (value) => value.membership);
-  const assets = useSyncExternalStore(records.subscribe, () => records.getAssets());
+  const assets = useFocusedStore(records.subscribe, () => records.getAssets());
 
   return useMemo(() => listConflictingAssets(assets, membership), [assets, membership]);
 }

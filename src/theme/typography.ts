@@ -1,8 +1,8 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export const DISPLAY_FONT = 'RobotoSlab_600SemiBold';
 
-export const TEXT_VARIANTS = {
+export const TEXT_VARIANTS = StyleSheet.create({
   readout: { fontFamily: DISPLAY_FONT, fontSize: 34, lineHeight: 42 },
   headline: { fontFamily: DISPLAY_FONT, fontSize: 26, lineHeight: 34 },
   title: { fontFamily: DISPLAY_FONT, fontSize: 19, lineHeight: 25 },
@@ -13,6 +13,6 @@ export const TEXT_VARIANTS = {
   note: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 13, lineHeight: 18 },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { AssetLocatorMap } from '@/components/asset/AssetLocatorMap';
 import { AssetSummary } from '@/components/asset/AssetSummary';
@@ -18,13 +18,12 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMemberName } from '@/hooks/useMemberName';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { usePermission, useProjectName } from '@/hooks/useProjectSummary';
-import { useRecords } from '@/hooks/useRecords';
 import { buildPhotoInputs } from '@/services/photos/buildPhotoInputs';
 import type { Asset } from '@/types/records';
 import { formatRelativeDay } from '@/utils/formatDate';
 import { formatCount } from '@/utils/formatNumber';
 
-export function AssetDetail({ asset }: { asset: Asset }): ReactNode {
+export const AssetDetail = memo(function AssetDetail({ asset }: { asset: Asset }): ReactNode {
   const assetId = asset.id;
   const project = useOpenProject();
   const navigation = useAppNavigation();
@@ -33,7 +32,6 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactNode {
   const getMemberName = useMemberName();
   const canCreate = usePermission('create');
   const canEdit = usePermission('edit', asset);
-  const samples = useRecords((records) => records.getAssetSamples(assetId));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { openPicker, pickerSheet } = usePhotoPicker(async (drafts) => {
     await project.saveRecords(buildPhotoInputs(drafts, { assetId, sampleId: null }));
@@ -75,9 +73,9 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactNode {
           <Button variant="secondary" icon="add-a-photo" label="Add Photo" onPress={openPicker} />
         )}
       </ButtonRow>
-      <TrendCard samples={samples} />
+      <TrendCard assetId={assetId} />
       <SavedPhotos record={asset} />
-      <RecentSamples assetId={assetId} samples={samples} />
+      <RecentSamples assetId={assetId} />
       <AppText variant="caption" color="textMuted" isCentered>
         {`Added by ${getMemberName(asset.createdBy)} ${formatRelativeDay(asset.createdAt)}`}
       </AppText>
@@ -105,4 +103,4 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactNode {
       )}
     </Screen>
   );
-}
+});

@@ -6,18 +6,15 @@ import { ListRow } from '@/components/shared/ListRow';
 import { SectionTitle } from '@/components/shared/SectionTitle';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePermission, useProjectSummary } from '@/hooks/useProjectSummary';
-import type { Sample } from '@/types/records';
+import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
 import { formatNumber } from '@/utils/formatNumber';
 
 const MAX_ROW_COUNT = 5;
 
-interface RecentSamplesProps {
-  assetId: string;
-  /** Newest first. */
-  samples: readonly Sample[];
-}
-
-export function RecentSamples({ assetId, samples }: RecentSamplesProps): ReactNode {
+export function RecentSamples({ assetId }: { assetId: string }): ReactNode {
+  const samples = useRecords((records) => records.getAssetSamples(assetId));
+  const todayMs = useToday();
   const navigation = useAppNavigation();
   const canCreate = usePermission('create');
   const { sampleScope } = useProjectSummary().membership;
@@ -32,7 +29,8 @@ export function RecentSamples({ assetId, samples }: RecentSamplesProps): ReactNo
         title={sampleScope === 'own' ? 'Your recent samples' : 'Recent samples'}
         action={samples.length > MAX_ROW_COUNT ? seeAllAction : undefined}
       />
-      <ListGroup>
+      {/* Remounts the memoised rows after midnight, when `Today` becomes `Yesterday`. */}
+      <ListGroup key={todayMs}>
         {samples.slice(0, MAX_ROW_COUNT).map((sample) => (
           <SampleRow key={sample.id} sample={sample} />
         ))}

@@ -7,11 +7,11 @@ import { Card } from '@/components/shared/Card';
 import { Readout } from '@/components/shared/Readout';
 import { useRecords } from '@/hooks/useRecords';
 import { findSampleTrend } from '@/services/samples/sampleTrend';
-import type { Sample } from '@/types/records';
 import { formatNumber } from '@/utils/formatNumber';
 
 /** The latest value of an asset's first number field, with its recent trend. */
-export function TrendCard({ samples }: { samples: readonly Sample[] }): ReactNode {
+export function TrendCard({ assetId }: { assetId: string }): ReactNode {
+  const samples = useRecords((records) => records.getAssetSamples(assetId));
   const fields = useRecords((records) => records.getActiveFields());
   const trend = useMemo(() => findSampleTrend(samples, fields), [samples, fields]);
   if (!trend) return null;

@@ -1,5 +1,5 @@
 import { unionBy } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoGrid } from '@/components/photo/PhotoGrid';
@@ -28,7 +28,11 @@ interface PhotoDraftFieldProps {
 }
 
 /** A form's photos. It stores the file of an added photo and deletes that of a removed one. */
-export function PhotoDraftField({ record, drafts, onChange }: PhotoDraftFieldProps): ReactNode {
+export const PhotoDraftField = memo(function PhotoDraftField({
+  record,
+  drafts,
+  onChange,
+}: PhotoDraftFieldProps): ReactNode {
   const { colors } = useTheme();
   const { photoFiles } = useOpenProject();
   const navigation = useAppNavigation();
@@ -86,7 +90,7 @@ export function PhotoDraftField({ record, drafts, onChange }: PhotoDraftFieldPro
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   addTile: { borderWidth: 1, borderStyle: 'dashed' },

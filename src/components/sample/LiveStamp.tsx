@@ -1,5 +1,5 @@
 import { startOfMinute } from 'date-fns';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { memo, useSyncExternalStore, type ReactNode } from 'react';
 
 import { LocationPermissionBanner } from '@/components/location/LocationPermissionBanner';
 import { ClockErrorBanner } from '@/components/sample/ClockErrorBanner';
@@ -12,7 +12,7 @@ import type { Asset } from '@/types/records';
 const CLOCK_INTERVAL_MS = 1_000;
 
 /** The stamp that a save would take now. Only this component renders again on each fix. */
-export function LiveStamp({ asset }: { asset: Asset }): ReactNode {
+export const LiveStamp = memo(function LiveStamp({ asset }: { asset: Asset }): ReactNode {
   const { fix } = useLocation();
   const minuteMs = useSyncExternalStore(subscribeToClock, getCurrentMinuteMs);
 
@@ -23,7 +23,7 @@ export function LiveStamp({ asset }: { asset: Asset }): ReactNode {
       <ClockErrorBanner />
     </>
   );
-}
+});
 
 function subscribeToClock(listener: () => void): Unsubscribe {
   const interval = setInterval(listener, CLOCK_INTERVAL_MS);

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { ChoiceField } from '@/components/sample/ChoiceField';
@@ -19,20 +19,24 @@ const BOOLEAN_OPTIONS = [
 ];
 
 interface SampleFieldInputProps {
-  /** Set for a number or text field. */
-  ref: Ref<TextInput>;
   field: SampleField;
   input: FieldInput;
   /** The value in the asset's previous sample. */
   previousValue: SampleValue | undefined;
   error: string | undefined;
   autoFocus: boolean;
-  onChange: (input: FieldInput) => void;
+  /** Called for a number or text field. */
+  registerInput: (fieldId: string, textInput: TextInput | null) => void;
+  onChange: (fieldId: string, input: FieldInput) => void;
 }
 
 /** The labelled control for one field definition. */
-export function SampleFieldInput(props: SampleFieldInputProps): ReactNode {
-  const { ref, field, input, previousValue, error, autoFocus, onChange } = props;
+export const SampleFieldInput = memo(function SampleFieldInput(
+  props: SampleFieldInputProps,
+): ReactNode {
+  const { field, input, previousValue, error, autoFocus, registerInput, onChange } = props;
+  const ref = (textInput: TextInput | null) => registerInput(field.id, textInput);
+  const handleChange = (nextInput: FieldInput) => onChange(field.id, nextInput);
   const labelProps = { label: field.label, isRequired: isRequired(field) };
   const hint = field.isArchived ? 'This field is archived. Its value is kept.' : undefined;
   const detail =
@@ -52,7 +56,7 @@ export function SampleFieldInput(props: SampleFieldInputProps): ReactNode {
         hint={hint}
         autoFocus={autoFocus}
         multiline
-        onChangeText={onChange}
+        onChangeText={handleChange}
         style={styles.textInput}
       />
     );
@@ -75,7 +79,7 @@ export function SampleFieldInput(props: SampleFieldInputProps): ReactNode {
               label={field.label}
               options={BOOLEAN_OPTIONS}
               value={input}
-              onSelect={(answer) => onChange(answer === input ? '' : answer)}
+              onSelect={(answer) => handleChange(answer === input ? '' : answer)}
             />
           </View>
         </View>
@@ -89,16 +93,16 @@ export function SampleFieldInput(props: SampleFieldInputProps): ReactNode {
           text={String(input)}
           hasError={Boolean(error)}
           autoFocus={autoFocus}
-          onChange={onChange}
+          onChange={handleChange}
         />
       )}
       {field.type === 'choice' && (
-        <ChoiceField field={field} value={String(input)} onChange={onChange} />
+        <ChoiceField field={field} value={String(input)} onChange={handleChange} />
       )}
       <FieldMessage error={error} hint={hint} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   textInput: { minHeight: SIZE.control - 2 },

@@ -29,8 +29,10 @@ export function SampleForm({ asset, sample, isFromScan }: SampleFormProps): Reac
   const savedValues = sample?.values ?? {};
   const allFields = useRecords((records) => records.getFields());
   const fields = listVisibleFields(allFields, { ...savedValues, ...form.values });
-  const earlierSamples = useRecords((records) => records.getAssetSamples(asset.id)).filter(
-    ({ id, takenAt }) => id !== form.sampleId && takenAt <= (sample?.takenAt ?? Infinity),
+  const previousSample = useRecords((records) =>
+    records
+      .getAssetSamples(asset.id)
+      .find(({ id, takenAt }) => id !== form.sampleId && takenAt <= (sample?.takenAt ?? Infinity)),
   );
 
   const footer = (
@@ -80,7 +82,7 @@ export function SampleForm({ asset, sample, isFromScan }: SampleFormProps): Reac
       />
       <DeletedRecordBanner record={sample} message="Saving restores it with your changes." />
       {sample ? <StampCard stamp={sample} asset={asset} /> : <LiveStamp asset={asset} />}
-      {!sample && <SampledTodayBanner samples={earlierSamples} />}
+      {!sample && <SampledTodayBanner assetId={asset.id} ownSampleId={form.sampleId} />}
       {isFromScan && <AssetNotes notes={asset.notes} />}
       {fields.length === 0 && (
         <Banner
@@ -94,13 +96,13 @@ export function SampleForm({ asset, sample, isFromScan }: SampleFormProps): Reac
         {fields.map((field, index) => (
           <SampleFieldInput
             key={field.id}
-            ref={form.getTextProps(field.id).ref}
             field={field}
             input={form.values[field.id] ?? toFieldInput(savedValues[field.id])}
-            previousValue={earlierSamples[0]?.values[field.id]}
+            previousValue={previousSample?.values[field.id]}
             error={form.getError(field.id)}
             autoFocus={isFromScan && index === 0}
-            onChange={(input) => form.setValue(field.id, input)}
+            registerInput={form.registerInput}
+            onChange={form.setValue}
           />
         ))}
         <PhotoDraftField record={sample} drafts={form.photos} onChange={form.setPhotos} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { UnsyncedBadge } from '@/components/record/UnsyncedBadge';
@@ -12,7 +12,7 @@ import { describeSample } from '@/services/samples/describeSample';
 import type { Sample } from '@/types/records';
 import { formatDateTime } from '@/utils/formatDate';
 
-export function SampleRow({ sample }: { sample: Sample }): ReactNode {
+export const SampleRow = memo(function SampleRow({ sample }: { sample: Sample }): ReactNode {
   const navigation = useAppNavigation();
   const getMemberName = useMemberName();
   const fields = useRecords((records) => records.getFields());
@@ -39,4 +39,4 @@ export function SampleRow({ sample }: { sample: Sample }): ReactNode {
       onPress={() => navigation.navigate('SampleDetail', { sampleId: sample.id })}
     />
   );
-}
+});

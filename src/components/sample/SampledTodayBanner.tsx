@@ -4,13 +4,23 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/shared/Banner';
 import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useMemberName } from '@/hooks/useMemberName';
-import type { Sample } from '@/types/records';
+import { useRecords } from '@/hooks/useRecords';
 
-/** Warns of a second visit on one day. `samples` is newest first. */
-export function SampledTodayBanner({ samples }: { samples: readonly Sample[] }): ReactNode {
+interface SampledTodayBannerProps {
+  assetId: string;
+  /** The form's own sample, which is saved before the form closes. */
+  ownSampleId: string;
+}
+
+/** Warns of a second visit on one day. */
+export function SampledTodayBanner({ assetId, ownSampleId }: SampledTodayBannerProps): ReactNode {
   const { userId } = useOpenProject().context;
   const getMemberName = useMemberName();
-  const sample = samples.find(({ takenAt }) => isToday(takenAt));
+  const sample = useRecords((records) =>
+    records
+      .getAssetSamples(assetId)
+      .find(({ id, takenAt }) => id !== ownSampleId && isToday(takenAt)),
+  );
   if (!sample) return null;
 
   const author = sample.createdBy === userId ? 'You' : getMemberName(sample.createdBy);

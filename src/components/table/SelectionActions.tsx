@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/shared/Button';
@@ -5,14 +6,18 @@ import { ButtonRow } from '@/components/shared/ButtonRow';
 import { RecolorSheet } from '@/components/table/RecolorSheet';
 import type { AssetSelection } from '@/components/table/useAssetSelection';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { usePermission } from '@/hooks/useProjectSummary';
 
+/** Shown in selection mode, which Android's back button ends. */
 export function SelectionActions({ selection }: { selection: AssetSelection }): ReactNode {
   const { selectedAssets, stopSelecting } = selection;
   const navigation = useAppNavigation();
   const canEdit = usePermission('edit');
   const [isRecoloring, setIsRecoloring] = useState(false);
   const isEmpty = selectedAssets.length === 0;
+
+  useHardwareBack(stopSelecting, useIsFocused());
 
   function openLabels(): void {
     navigation.navigate('TagLabels', { assetIds: selectedAssets.map(({ id }) => id) });

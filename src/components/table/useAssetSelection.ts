@@ -1,7 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRecords } from '@/hooks/useRecords';
 import { useSelection, type Selection } from '@/hooks/useSelection';
 import type { Asset } from '@/types/records';
@@ -14,7 +12,7 @@ export interface AssetSelection extends Pick<Selection, 'selectedIds' | 'setSele
   stopSelecting: () => void;
 }
 
-/** The selection mode of the asset table. Android's back button ends it. */
+/** The selection mode of the asset table. */
 export function useAssetSelection(): AssetSelection {
   const assets = useRecords((records) => records.getAssets());
   const { selectedIds, setSelected, clearSelection } = useSelection();
@@ -29,9 +27,6 @@ export function useAssetSelection(): AssetSelection {
     setIsSelecting(false);
     clearSelection();
   }, [clearSelection]);
-
-  const isFocused = useIsFocused();
-  useHardwareBack(stopSelecting, isSelecting && isFocused);
 
   return { isSelecting, selectedIds, selectedAssets, setSelected, startSelecting, stopSelecting };
 }
