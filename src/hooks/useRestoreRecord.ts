@@ -1,7 +1,7 @@
 import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAction } from '@/hooks/useAction';
-import { findCodeError } from '@/services/assets/assetSchema';
+import { findCodeError } from '@/services/assets/codeConflict';
 import { getRecordName, type DeletableRecord } from '@/services/history/describeRecord';
 
 /** Saves a deleted record, or an earlier version of a record, as the current version. */

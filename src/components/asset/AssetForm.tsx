@@ -16,7 +16,7 @@ import { TextField } from '@/components/shared/TextField';
 import { useAssetForm } from '@/hooks/useAssetForm';
 import { useProjectName } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
-import { describeCodeConflict } from '@/services/assets/assetSchema';
+import { describeCodeConflict } from '@/services/assets/codeConflict';
 import type { AssetDraftRequest } from '@/services/drafts/openDraft';
 import { SPACING } from '@/theme/metrics';
 

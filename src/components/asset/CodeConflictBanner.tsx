@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/shared/Banner';
 import { useRecords } from '@/hooks/useRecords';
-import { findCodeError } from '@/services/assets/assetSchema';
+import { findCodeError } from '@/services/assets/codeConflict';
 import type { Asset } from '@/types/records';
 
 interface CodeConflictBannerProps {
@@ -13,7 +13,9 @@ interface CodeConflictBannerProps {
 
 export function CodeConflictBanner({ asset, onFix }: CodeConflictBannerProps): ReactNode {
   // Null if the other asset is hidden from this member, or has since released the code.
-  const codeError = useRecords((records) => findCodeError(records, asset));
+  const codeError = useRecords((records) =>
+    asset.hasCodeConflict ? findCodeError(records, asset) : null,
+  );
   if (!asset.hasCodeConflict) return null;
 
   return (

@@ -2,24 +2,17 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
+import { AfterScanPicker } from '@/components/scanner/AfterScanPicker';
 import { AssetSuggestions } from '@/components/scanner/AssetSuggestions';
 import { ScanResult } from '@/components/scanner/ScanResult';
-import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
-import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { TextField } from '@/components/shared/TextField';
 import { MAX_CODE_LENGTH } from '@/constants/limits';
 import { useTheme } from '@/contexts/ThemeContext';
-import { usePreferences } from '@/hooks/usePreferences';
 import { usePermission } from '@/hooks/useProjectSummary';
 import type { ScanLookup } from '@/hooks/useScanLookup';
-import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACING } from '@/theme/metrics';
 import type { Asset } from '@/types/records';
-
-const AFTER_SCAN_OPTIONS = [
-  { value: 'openAsset', label: 'Open asset' },
-  { value: 'addSample', label: 'Add sample' },
-] as const;
 
 /** The scan result, manual entry and the `afterScan` preference, below the camera. */
 export function ScanPanel({
@@ -29,7 +22,6 @@ export function ScanPanel({
   hasCamera,
 }: ScanLookup & { hasCamera: boolean }): ReactNode {
   const { colors } = useTheme();
-  const { afterScan, updatePreferences } = usePreferences();
   const canCreate = usePermission('create');
   const [text, setText] = useState('');
   const typedCode = text.trim();
@@ -90,24 +82,7 @@ export function ScanPanel({
           text !== '' && <IconButton icon="close" label="Clear code" onPress={clearEntry} />
         }
       />
-      {canCreate && typedCode === '' && (
-        <View style={styles.preference}>
-          <AppText
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-          >
-            After a scan
-          </AppText>
-          <SegmentedControl
-            label="After a scan"
-            options={AFTER_SCAN_OPTIONS}
-            value={afterScan}
-            onChange={(value) => updatePreferences({ afterScan: value })}
-            style={styles.control}
-          />
-        </View>
-      )}
+      {canCreate && typedCode === '' && <AfterScanPicker />}
     </View>
   );
 }
@@ -123,11 +98,4 @@ const styles = StyleSheet.create({
   },
   results: { flexGrow: 0 },
   resultsContent: { gap: SPACING.md },
-  preference: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-  },
-  control: { flexGrow: 1, flexBasis: 196 },
 });
