@@ -3,8 +3,16 @@ export class UserError extends Error {}
 
 export class StorageError extends Error {}
 
-/** A stored value is missing or does not decrypt, so reading it again cannot succeed. */
+/** A value is missing or does not decrypt, so reading it again cannot succeed. */
 export class CorruptValueError extends Error {}
+
+/** Resolves to null if the value is corrupt. Any other failure can be transient, so it is rethrown. */
+export function ignoreCorruption<Value>(reading: Promise<Value>): Promise<Value | null> {
+  return reading.catch((error: unknown) => {
+    if (error instanceof CorruptValueError) return null;
+    throw error;
+  });
+}
 
 export function toError(thrown: unknown): Error {
   return thrown instanceof Error ? thrown : new Error(String(thrown));

@@ -11,7 +11,7 @@ import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { recordServerTime, type ConnectivityStore } from '@/services/sync/connectivity';
 import type { Account, Schemas } from '@/types/api';
 import type { ServiceAdapters } from '@/types/coreAdapters';
-import { runInBackground } from '@/utils/errors';
+import { ignoreCorruption, runInBackground } from '@/utils/errors';
 
 export interface UserSession extends UserContext {
   account: AccountManager;
@@ -51,7 +51,9 @@ export class Authenticator {
 
     const { userId, token } = JSON.parse(json) as { userId: string; token: string };
     // The iOS keychain outlives an uninstall, so a token can exist without its account.
-    const account = await this.getUserStorage(userId).getValue<Account>(STORAGE_KEYS.account);
+    const account = await ignoreCorruption(
+      this.getUserStorage(userId).getValue<Account>(STORAGE_KEYS.account),
+    );
     if (account) this.state.setState({ user: await this.loadUser({ account, token }) });
   }
 

@@ -1,11 +1,12 @@
 import { x25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { attemptAsync, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import { decryptJson, deriveKey, encryptJson, KEY_BYTE_COUNT } from '@/services/crypto/primitives';
 import { formatRecoveryKey, RECOVERY_KEY_BYTE_COUNT } from '@/services/crypto/recoveryKey';
 import type { Cipher, CipherKey } from '@/types/coreAdapters';
 import { fromBase64, toBase64 } from '@/utils/bytes';
+import { ignoreCorruption } from '@/utils/errors';
 
 const FINGERPRINT_GROUP_COUNT = 6;
 const FINGERPRINT_GROUP_DIGITS = 5;
@@ -44,7 +45,7 @@ export async function recoverAccountKey(
   recoveryKeyBytes: Uint8Array,
 ): Promise<AccountKey | null> {
   const wrappingKey = await importWrappingKey(cipher, recoveryKeyBytes);
-  const [, privateKey] = await attemptAsync(() =>
+  const privateKey = await ignoreCorruption(
     decryptJson(wrappingKey, encryptedPrivateKey, [publicKey]),
   );
   if (typeof privateKey !== 'string') return null;

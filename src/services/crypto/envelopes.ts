@@ -1,12 +1,11 @@
 /** Converts between records and the encrypted envelopes that the server stores. */
-import { attemptAsync } from 'es-toolkit';
-
 import type { Keyring } from '@/services/crypto/Keyring';
 import { decryptJson, encryptJson, type CipherContext } from '@/services/crypto/primitives';
 import { getAssetId, getContent, getSampleId } from '@/services/records/recordParts';
 import { isRecordContent } from '@/services/records/recordStructure';
 import type { Envelope, WriteOperation, WriteRequest } from '@/types/api';
 import type { ProjectRecord } from '@/types/records';
+import { ignoreCorruption } from '@/utils/errors';
 
 type BoundFields = Pick<
   Envelope,
@@ -51,7 +50,7 @@ export async function decryptEnvelope(
   envelope: Envelope,
 ): Promise<ProjectRecord | null> {
   const key = keyring.getKey(envelope.keyVersion);
-  const [, content] = await attemptAsync(() =>
+  const content = await ignoreCorruption(
     decryptJson(key, envelope.ciphertext, buildContext(keyring, envelope)),
   );
   if (!isRecordContent(content, envelope.collection)) return null;

@@ -4,6 +4,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Cipher, CipherKey } from '@/types/coreAdapters';
 import { decodeJson, encodeJson, fromBase64, toBase64 } from '@/utils/bytes';
+import { CorruptValueError } from '@/utils/errors';
 
 export const KEY_BYTE_COUNT = 32;
 /** The AES-GCM nonce and tag. */
@@ -26,12 +27,25 @@ export async function encryptJson(
   return toBase64(await key.encrypt(encodeJson(value), encodeContext(context)));
 }
 
+/** Throws `CorruptValueError` for a bad ciphertext, and the cipher's own error if the cipher fails. */
 export async function decryptJson(
   key: CipherKey,
   ciphertext: string,
   context: CipherContext,
 ): Promise<unknown> {
-  return decodeJson(await key.decrypt(fromBase64(ciphertext), encodeContext(context)));
+  const associatedData = encodeContext(context);
+  const readValue = async () =>
+    decodeJson(await key.decrypt(fromBase64(ciphertext), associatedData));
+
+  try {
+    return await readValue();
+  } catch {
+    // The platform's errors do not distinguish the two cases, so a round trip tests the cipher.
+    await key.decrypt(await key.encrypt(associatedData, associatedData), associatedData);
+    return readValue().catch((cause: unknown) => {
+      throw new CorruptValueError(`ciphertext of ${context.join()} does not decrypt`, { cause });
+    });
+  }
 }
 
 export function deriveKey(secret: Uint8Array, context: CipherContext): Uint8Array {

@@ -6,6 +6,7 @@ import { openGrant } from '@/services/crypto/grants';
 import { Keyring } from '@/services/crypto/Keyring';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import type { Schemas } from '@/types/api';
+import { ignoreCorruption } from '@/utils/errors';
 
 /** The keyring that this device trusts for one project. */
 export class KeyringStore {
@@ -16,7 +17,8 @@ export class KeyringStore {
   ) {}
 
   static async load(context: UserContext, storage: EncryptedStorage): Promise<KeyringStore> {
-    const dataKeys = await storage.getValue<string[]>(STORAGE_KEYS.keyring);
+    // The next refresh restores a corrupt keyring from its grant.
+    const dataKeys = await ignoreCorruption(storage.getValue<string[]>(STORAGE_KEYS.keyring));
     const keyring = dataKeys && (await Keyring.importKeys(context.adapters.cipher, dataKeys));
     return new KeyringStore(context, storage, keyring);
   }

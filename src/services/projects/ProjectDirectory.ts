@@ -20,7 +20,7 @@ import { PersistedValue } from '@/services/storage/PersistedValue';
 import type { Membership, ReceivedInvite, Schemas } from '@/types/api';
 import type { ProjectSummary } from '@/types/projects';
 import { coalesceCalls } from '@/utils/coalesceCalls';
-import { toError, UserError } from '@/utils/errors';
+import { ignoreCorruption, toError, UserError } from '@/utils/errors';
 
 interface DirectoryState {
   projects: readonly ProjectSession[];
@@ -67,8 +67,11 @@ export class ProjectDirectory {
 
     for (const id of listing.value?.projectIds ?? []) {
       const storage = context.storage.createScope(STORAGE_KEYS.getProjectScope(id));
-      const summary = await storage.getValue<ProjectSummary>(STORAGE_KEYS.summary);
+      const summary = await ignoreCorruption(
+        storage.getValue<ProjectSummary>(STORAGE_KEYS.summary),
+      );
       // The summary is missing if the app was killed while it removed the project.
+      // If it is corrupt, the next refresh loads the project with its outbox.
       if (summary) directory.addProject(await directory.loadProject(id, summary));
     }
     return directory;

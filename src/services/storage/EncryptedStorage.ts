@@ -4,7 +4,7 @@ import { SECURE_KEYS } from '@/constants/storageKeys';
 import { decryptJson, encryptJson, KEY_BYTE_COUNT } from '@/services/crypto/primitives';
 import type { CipherKey, KeyValueStore, ServiceAdapters } from '@/types/coreAdapters';
 import { fromBase64, toBase64 } from '@/utils/bytes';
-import { CorruptValueError, StorageError } from '@/utils/errors';
+import { StorageError } from '@/utils/errors';
 
 const MAX_KEYS_PER_CALL = 400;
 
@@ -41,11 +41,7 @@ export class EncryptedStorage {
     const ciphertext = (await this.store.getMany([fullKey]))[fullKey];
     if (!ciphertext) return null;
 
-    try {
-      return (await decryptJson(this.deviceKey, ciphertext, [fullKey])) as Value;
-    } catch (cause) {
-      throw new CorruptValueError(`Value at ${fullKey} does not decrypt`, { cause });
-    }
+    return (await decryptJson(this.deviceKey, ciphertext, [fullKey])) as Value;
   }
 
   /** Atomic: stores every value or none. */

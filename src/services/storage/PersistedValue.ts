@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+import { ignoreCorruption } from '@/utils/errors';
 
 /** A small observable value. Subscribers see a change only after it is stored. */
 export class PersistedValue<Value> {
@@ -18,12 +19,13 @@ export class PersistedValue<Value> {
     this.store = createStore(() => value);
   }
 
+  /** A corrupt value loads as `defaultValue`, so store only what can be fetched or chosen again. */
   static async load<Value>(
     storage: EncryptedStorage,
     key: string,
     defaultValue: Value,
   ): Promise<PersistedValue<Value>> {
-    const storedValue = await storage.getValue<Value>(key);
+    const storedValue = await ignoreCorruption(storage.getValue<Value>(key));
     return new PersistedValue(storage, key, storedValue ?? defaultValue, storedValue !== null);
   }
 

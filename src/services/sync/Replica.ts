@@ -10,7 +10,7 @@ import { SegmentedList } from '@/services/storage/SegmentedList';
 import { Outbox } from '@/services/sync/Outbox';
 import type { ProjectRecord } from '@/types/records';
 import type { CorruptRecord } from '@/types/sync';
-import { CorruptValueError } from '@/utils/errors';
+import { CorruptValueError, ignoreCorruption } from '@/utils/errors';
 
 /** Stored in the same write as the records that it describes. */
 export interface Checkpoint {
@@ -33,6 +33,8 @@ export const EMPTY_CHECKPOINT: Checkpoint = {
 /** In the `map` stage, `records` has every collection except the confirmed samples and photos. */
 export type LoadStage = 'none' | 'map' | 'complete';
 
+type RecordCache = SegmentedList<ProjectRecord, Checkpoint>;
+
 const MAP_GROUP = 'map';
 const SAMPLE_GROUP = 'samples';
 
@@ -44,16 +46,15 @@ export class Replica {
 
   private constructor(
     readonly outbox: Outbox,
-    private readonly cache: SegmentedList<ProjectRecord, Checkpoint>,
+    private readonly cache: RecordCache,
     private readonly photoFiles: PhotoFiles,
   ) {}
 
   /** Reads the outbox and the checkpoint. `loadRecords` reads the cache, which can be large. */
   static async open(storage: EncryptedStorage, photoFiles: PhotoFiles): Promise<Replica> {
-    const cacheStorage = storage.createScope(STORAGE_KEYS.recordCache);
     const [outbox, cache] = await Promise.all([
       Outbox.load(storage.createScope(STORAGE_KEYS.outbox)),
-      SegmentedList.open<ProjectRecord, Checkpoint>(cacheStorage, EMPTY_CHECKPOINT, getCacheGroup),
+      openCache(storage.createScope(STORAGE_KEYS.recordCache)),
     ]);
     return new Replica(outbox, cache, photoFiles);
   }
@@ -105,7 +106,7 @@ export class Replica {
       await this.cache.loadItems(SAMPLE_GROUP, (records) => this.records.addConfirmed(records));
     } catch (error) {
       if (!(error instanceof CorruptValueError)) throw error;
-      // The server has every confirmed record, so the next pull replaces a damaged cache.
+
       await this.cache.replaceItems(() => [], EMPTY_CHECKPOINT);
       this.records.replaceConfirmed([]);
     }
@@ -130,6 +131,12 @@ export class Replica {
   private applyPendingWrites(): void {
     this.records.replacePending(this.outbox.getPendingWrites().map(({ record }) => record));
   }
+}
+
+/** The server has every confirmed record, so the next pull replaces a damaged cache. */
+async function openCache(storage: EncryptedStorage): Promise<RecordCache> {
+  const openList = () => SegmentedList.open(storage, EMPTY_CHECKPOINT, getCacheGroup);
+  return (await ignoreCorruption(openList())) ?? storage.clear().then(openList);
 }
 
 function getCacheGroup({ collection }: ProjectRecord): string {
