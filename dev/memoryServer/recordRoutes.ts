@@ -69,6 +69,7 @@ export const RECORD_ROUTES: Routes = {
     return {
       records: page.map(({ envelope }) => envelope),
       cursor: nextRecord ? nextRecord.changeSeq - 1 : caller.project.changeSeq,
+      latestCursor: caller.project.changeSeq,
       hasMore: nextRecord !== undefined,
       accessVersion: caller.membership.accessVersion,
       serverEpoch: request.state.serverEpoch,

@@ -5,11 +5,11 @@ import { Banner } from '@/components/shared/Banner';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { ErrorState } from '@/components/shared/ErrorState';
 import { ListSkeleton } from '@/components/shared/ListSkeleton';
+import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Screen } from '@/components/shared/Screen';
 import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProjectName } from '@/hooks/useProjectSummary';
-import { formatCount } from '@/utils/formatNumber';
 
 export function FirstSyncScreen(): ReactNode {
   return (
@@ -21,7 +21,7 @@ export function FirstSyncScreen(): ReactNode {
 
 function DownloadState(): ReactNode {
   const { sync } = useOpenProject();
-  const { error, isSyncing, pulledCount } = useStore(sync.progress);
+  const { error, isSyncing, pulledFraction } = useStore(sync.progress);
   const isOnline = useIsOnline();
 
   if (!isOnline) {
@@ -50,12 +50,9 @@ function DownloadState(): ReactNode {
         tone="info"
         icon="cloud-download"
         title="Downloading for offline use."
-        message={
-          pulledCount > 0
-            ? `${formatCount(pulledCount, 'record')} so far.`
-            : 'It carries on if you go back.'
-        }
+        message="It carries on if you go back."
       />
+      <ProgressBar label="Download" fraction={pulledFraction} />
       <ListSkeleton rowCount={6} />
     </>
   );

@@ -28,8 +28,8 @@ export interface SyncProgress {
   isSyncing: boolean;
   /** False until the first pull has completed on this device. */
   hasInitialData: boolean;
-  /** Records received by the pull in progress. */
-  pulledCount: number;
+  /** The share of the project's changes that the latest pull has reached, from 0 to 1. */
+  pulledFraction: number;
   corruptRecords: readonly CorruptRecord[];
   error: Error | null;
 }

@@ -36,6 +36,12 @@ def test_json_that_postgresql_builds_matches_the_response_schema(project, owner,
     assert ChangesResponse.model_validate(page).model_dump(mode="json", by_alias=True) == page
 
 
+def test_first_page_has_the_cursor_of_the_last_page(project, owner, asset):
+    first_page = project.pull_page(owner, limit=1)
+
+    assert first_page["latestCursor"] == project.pull_page(owner)["cursor"]
+
+
 def test_pull_from_the_latest_cursor_is_empty(project, owner, asset):
     cursor = project.pull_page(owner)["cursor"]
 

@@ -43,7 +43,7 @@ export class SyncEngine {
     this.progress = createStore<SyncProgress>(() => ({
       ...this.readCheckpoint(),
       isSyncing: false,
-      pulledCount: 0,
+      pulledFraction: 0,
       error: null,
     }));
     // Loading a damaged cache resets the checkpoint.
@@ -68,7 +68,7 @@ export class SyncEngine {
   }
 
   private async runPass(): Promise<void> {
-    this.progress.setState({ isSyncing: true, pulledCount: 0 });
+    this.progress.setState({ isSyncing: true });
     try {
       await this.transferWithCurrentAccess();
       this.progress.setState({ isSyncing: false, error: null });
@@ -102,7 +102,7 @@ export class SyncEngine {
         limit: this.pullLimit,
         userId: context.userId,
         rebuild: this.rebuild,
-        onProgress: (pulledCount) => this.progress.setState({ pulledCount }),
+        onProgress: (pulledFraction) => this.progress.setState({ pulledFraction }),
       });
 
     await replica.loadRecords();

@@ -30,7 +30,7 @@ interface CacheRebuild {
 interface PullContext extends TransferContext {
   userId: string;
   rebuild: CacheRebuild;
-  onProgress: (pulledCount: number) => void;
+  onProgress: (pulledFraction: number) => void;
 }
 
 export function createCacheRebuild(): CacheRebuild {
@@ -39,16 +39,13 @@ export function createCacheRebuild(): CacheRebuild {
 
 /** Brings the cache up to date. Each page is stored with its cursor, so a pull can resume. */
 export async function pullChanges(context: PullContext): Promise<void> {
-  const { replica, onProgress } = context;
-  let pulledCount = 0;
+  const { replica } = context;
 
   let page: Page | null = await fetchPage(context, replica.checkpoint.cursor);
   while (page) {
     if (!canContinueFrom(replica.checkpoint, page)) return rebuildCache(context);
 
-    pulledCount += page.records.length;
     page = await storePageAndFetchNext(context, page);
-    onProgress(pulledCount);
   }
 }
 
@@ -62,14 +59,16 @@ async function storePageAndFetchNext(context: PullContext, page: Page): Promise<
   return nextPage;
 }
 
-async function storePage({ keyring, replica }: PullContext, page: Page): Promise<void> {
+async function storePage(context: PullContext, page: Page): Promise<void> {
+  const { keyring, replica, onProgress } = context;
   const { records, checkpoint } = await decryptPage(keyring, page, replica.checkpoint);
   if (!isEqual(checkpoint, replica.checkpoint)) await replica.addConfirmed(records, checkpoint);
+  onProgress(page.cursor / page.latestCursor);
 }
 
 /** Pulls everything again after an access change or a server restore, then swaps the cache. */
 async function rebuildCache(context: PullContext): Promise<void> {
-  const { keyring, replica, rebuild, onProgress } = context;
+  const { keyring, replica, rebuild } = context;
 
   let hasMore = true;
   while (hasMore) {
@@ -83,7 +82,6 @@ async function rebuildCache(context: PullContext): Promise<void> {
     records.forEach((record) => rebuild.recordsById.set(record.id, record));
     rebuild.checkpoint = checkpoint;
     hasMore = page.hasMore;
-    onProgress(rebuild.recordsById.size);
   }
 
   const { checkpoint, recordsById } = rebuild;

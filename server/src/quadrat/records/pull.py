@@ -39,6 +39,7 @@ SELECT_CHANGES = text("""
     SELECT CAST(row_to_json(response) AS text) FROM (
         SELECT records, has_more AS "hasMore",
             CASE WHEN has_more THEN last_seq ELSE counter.change_seq END AS cursor,
+            counter.change_seq AS "latestCursor",
             access_version AS "accessVersion", epoch AS "serverEpoch"
         FROM page, server_state, project_counter counter JOIN membership USING (project_id)
         WHERE project_id = :project_id AND user_id = :user_id

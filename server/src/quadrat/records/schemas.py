@@ -86,6 +86,7 @@ class Envelope(ApiModel):
 class ChangesResponse(ApiModel):
     records: list[Envelope]
     cursor: int = Field(description="The next `since`; the project's counter on the last page.")
+    latest_cursor: int = Field(description="The project's counter, for showing progress.")
     has_more: bool
     access_version: UUID
     server_epoch: UUID
