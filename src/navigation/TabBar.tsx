@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Icon, type IconName } from '@/components/shared/Icon';
@@ -16,6 +16,9 @@ const TABS: { name: keyof TabParamList; label: string; icon: IconName }[] = [
   { name: 'Charts', label: 'Charts', icon: 'insert-chart-outlined' },
   { name: 'Overview', label: 'Project', icon: 'folder-open' },
 ];
+
+/** iOS has no trait for `tab`, so VoiceOver would announce no role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar(props: BottomTabBarProps): ReactNode {
   const { scheme } = useTheme();
@@ -48,7 +51,7 @@ function TabList({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -23,7 +23,7 @@ it('opens the project when the member is approved', async () => {
 
   await act(() => owner.project.approveMember(member.user.getOwnMemberKey()));
 
-  expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Map' })).toBeOnTheScreen();
 });
 
 describe('an Owner who reset their key', () => {
@@ -50,7 +50,7 @@ describe('an Owner who reset their key', () => {
     await fillField('Recovery key', getRecoveryKey(firstOwner));
     await pressButton('Add key');
 
-    expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Map' })).toBeOnTheScreen();
   });
 
   it('can delete the project without knowing its name', async () => {

@@ -23,7 +23,7 @@ it('creates a project with the fields of the chosen starting point', async () =>
   await selectOption('Start from', 'Soil');
   await submitName('Cores');
 
-  await screen.findByRole('tab', { name: 'Map' });
+  await screen.findByRole('button', { name: 'Map' });
   const [project] = services.auth.state.getState().user.projects.listProjects();
   expect(project.records.getFields().map(({ label }) => label)).toContain('Core depth');
 });

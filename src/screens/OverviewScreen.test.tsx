@@ -6,7 +6,7 @@ import { renderProject } from '@dev/testing/renderApp';
 
 async function renderProjectTab(access: Parameters<typeof addMember>[1]): Promise<void> {
   await renderProject(await addMember(await createOwner(createMemoryServer()), access));
-  await userEvent.press(await screen.findByRole('tab', { name: 'Project' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Project' }));
   await screen.findByRole('button', { name: 'Export' });
 }
 

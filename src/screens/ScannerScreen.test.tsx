@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 async function renderScanner(member = owner, deviceState: Partial<FakeDeviceState> = {}) {
   const app = await renderProject(member, deviceState);
-  await userEvent.press(await screen.findByRole('tab', { name: 'Scan' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Scan' }));
   await screen.findByRole('heading', { name: 'Scan a tag' });
 
   return {
@@ -178,7 +178,7 @@ describe('the camera', () => {
   it('is released on another tab', async () => {
     const { findLastCall } = await renderScanner();
 
-    await userEvent.press(screen.getByRole('tab', { name: 'Map' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Map' }));
 
     expect(findLastCall('camera')).toBe('camera:stop');
   });

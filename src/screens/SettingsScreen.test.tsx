@@ -130,6 +130,8 @@ it('closes the open project before it opens one to hand over', async () => {
 
   await pressButton(/Soil plots/);
 
-  await screen.findByRole('tab', { name: 'Map' });
-  expect(screen.getAllByRole('tab', { name: 'Map', includeHiddenElements: true })).toHaveLength(1);
+  await screen.findByRole('button', { name: 'Map' });
+  expect(screen.getAllByRole('button', { name: 'Map', includeHiddenElements: true })).toHaveLength(
+    1,
+  );
 });
