@@ -70,3 +70,50 @@ it('does not match a code to the asset that lost it', () => {
 
   expect(store.findAssetByCode('t-014')).toBe(asset);
 });
+
+it('shows the version that was pulled during a pending edit once the edit is removed', () => {
+  const store = buildStore([asset]);
+  store.replacePending([{ ...asset, name: 'Local' }]);
+  store.addConfirmed([{ ...asset, name: 'Remote' }]);
+
+  store.replacePending([]);
+
+  expect(store.getAssets()).toMatchObject([{ name: 'Remote' }]);
+});
+
+it('lists no pending write as confirmed', () => {
+  const store = buildStore([asset]);
+
+  store.replacePending([{ ...asset, name: 'First edit' }, sample]);
+  store.replacePending([{ ...asset, name: 'Second edit' }, sample]);
+
+  expect(store.listConfirmed()).toEqual([asset]);
+});
+
+it('drops a record that left the cache during its pending edit once the edit is removed', () => {
+  const store = buildStore([asset]);
+  store.replacePending([{ ...asset, name: 'Local' }]);
+  store.replaceConfirmed([]);
+
+  store.replacePending([]);
+
+  expect(store.getAssets()).toEqual([]);
+});
+
+it('hides a sample whose asset is missing', () => {
+  const store = buildStore([asset, sample, buildSample({ assetId: buildAsset().id })]);
+
+  expect(store.getSamples()).toEqual([sample]);
+});
+
+it('does not notify when a pending write is confirmed unchanged', () => {
+  const store = buildStore([asset]);
+  store.replacePending([sample]);
+  const listener = jest.fn();
+  store.subscribe(listener);
+
+  store.addConfirmed([sample]);
+  store.replacePending([]);
+
+  expect(listener).not.toHaveBeenCalled();
+});

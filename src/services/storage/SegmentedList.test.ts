@@ -81,3 +81,38 @@ it('deletes the segments that it no longer needs', async () => {
 
   expect(await disk.values.getAllKeys()).toEqual(['manifest']);
 });
+
+describe('with groups', () => {
+  const openGroupedList = async (disk) =>
+    SegmentedList.open(await openTestStorage(disk), null, (item) => typeof item);
+
+  async function createMixedDisk() {
+    const disk = createMemoryDisk();
+    const list = await openGroupedList(disk);
+    await list.appendItems([1, 'a', 2]);
+    await list.appendItems(['b', 3]);
+    return disk;
+  }
+
+  it('loads only the items of one group, in order', async () => {
+    const list = await openGroupedList(await createMixedDisk());
+    const loadedItems = [];
+
+    await list.loadItems('number', (items) => loadedItems.push(...items));
+
+    expect(loadedItems).toEqual([1, 2, 3]);
+  });
+
+  it('extends the last segment of each group', async () => {
+    const disk = await createMixedDisk();
+
+    expect((await disk.values.getAllKeys()).sort()).toEqual(['0', '1', 'manifest']);
+  });
+
+  it('refuses to rewrite a segment that is not loaded', async () => {
+    const list = await openGroupedList(await createMixedDisk());
+    await list.loadItems('number');
+
+    await expect(list.appendItems(['c'])).rejects.toThrow('is not loaded');
+  });
+});

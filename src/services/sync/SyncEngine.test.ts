@@ -1,12 +1,14 @@
-import { range } from 'es-toolkit';
+import { invariant, range } from 'es-toolkit';
 
 import { StorageError } from '@/utils/errors';
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset, buildSample } from '@dev/testing/builders';
 import {
   addMember,
+  addUnapprovedMember,
   changeAccess,
   createOwner,
+  restartClient,
   restartMember,
   saveAndSync,
   syncMember,
@@ -226,4 +228,85 @@ it('sends back a record that the server lost in a restore', async () => {
   expect(owner.project.records.getSamples()).toMatchObject([
     { id: sample.id, createdBy: editor.user.userId },
   ]);
+});
+
+describe('after a push', () => {
+  async function createTeamWithQueuedSample() {
+    const team = await createTeam();
+    await saveOffline(team.editor, [buildSample({ assetId: asset.id })]);
+    return team;
+  }
+
+  it('does not pull if nobody else has written', async () => {
+    const { editor } = await createTeamWithQueuedSample();
+    const pullChanges = jest.spyOn(editor.user.api, 'pullChanges');
+
+    await editor.project.sync.syncNow();
+
+    expect(pullChanges).not.toHaveBeenCalled();
+  });
+
+  it("pulls a teammate's earlier change", async () => {
+    const { owner, editor } = await createTeamWithQueuedSample();
+    await saveAndSync(owner, [buildAsset()]);
+
+    await editor.project.sync.syncNow();
+
+    expect(editor.project.records.getAssets()).toHaveLength(2);
+  });
+
+  it('applies a narrower scope', async () => {
+    const { owner, editor } = await createTeamWithQueuedSample();
+    await changeAccess(owner, editor, { assetScope: 'assigned' });
+
+    await editor.project.sync.syncNow();
+
+    expect(editor.project.records.getAssets()).toEqual([]);
+  });
+
+  it('adopts the epoch of a restored server', async () => {
+    const { server, editor } = await createTeamWithQueuedSample();
+    server.state.serverEpoch = crypto.randomUUID();
+
+    await editor.project.sync.syncNow();
+
+    expect(editor.project.replica.checkpoint.serverEpoch).toBe(server.state.serverEpoch);
+  });
+});
+
+it.each(['project-listing', 'summary', 'members', 'keyring', 'cache/manifest'])(
+  'sends the queue after a restart with a corrupt %s',
+  async (name) => {
+    const { owner, editor } = await createTeam();
+    await saveOffline(editor, [buildSample({ assetId: asset.id })]);
+    const keys = await editor.disk.values.getAllKeys();
+    const corruptKey = keys.find((key) => key.endsWith(`/${name}`));
+    invariant(corruptKey, `No key ends with ${name}`);
+    await editor.disk.values.setMany({ [corruptKey]: 'AAAA' });
+
+    const { user } = await restartClient(editor);
+    await user.projects.refreshProjects();
+    await user.projects.getProject(owner.project.id).sync.syncNow();
+
+    await syncMember(owner);
+    expect(owner.project.records.getSamples()).toHaveLength(1);
+  },
+);
+
+it('reports the share of the changes that an interrupted first pull has reached', async () => {
+  const owner = await createOwner(createMemoryServer(), {
+    records: range(3).map(() => buildAsset()),
+  });
+  const editor = await addUnapprovedMember(owner);
+  await owner.project.approveMember(editor.user.getOwnMemberKey());
+  await editor.user.projects.refreshProjects();
+  const firstPage = await editor.user.api.pullChanges(owner.project.id, 0, 1);
+  jest
+    .spyOn(editor.user.api, 'pullChanges')
+    .mockResolvedValueOnce(firstPage)
+    .mockRejectedValue(new Error('timeout'));
+
+  await editor.project.sync.syncNow();
+
+  expect(editor.project.sync.progress.getState().pulledFraction).toBe(1 / 4);
 });

@@ -65,3 +65,17 @@ it('closes the socket in the background', async () => {
 
   expect(server.state.sockets.size).toBe(0);
 });
+
+it("does not pull on the notice of the device's own push", async () => {
+  const owner = await createOwner(createMemoryServer());
+  await startScheduler(owner, { isProjectOpen: true });
+  const pullChanges = jest.spyOn(owner.user.api, 'pullChanges');
+  const syncToCursor = jest.spyOn(owner.project.sync, 'syncToCursor');
+
+  await owner.project.saveRecords([buildAsset()]);
+
+  await waitFor(() => expect(syncToCursor).toHaveBeenCalled());
+  await syncToCursor.mock.results[0].value;
+  await waitFor(() => expect(owner.project.sync.progress.getState().isSyncing).toBe(false));
+  expect(pullChanges).not.toHaveBeenCalled();
+});
