@@ -73,10 +73,9 @@ test('an unfinished shape survives a restart', async ({ backend, launchProject }
   await expect(app.getText('(1.00 ha)')).toBeVisible();
 });
 
-/** The draft store runs its calls in order, so a read resolves after every earlier write. */
 async function waitForDraftWrites({ page }: AppPage, projectId: string): Promise<void> {
   await page.evaluate(async (id) => {
     const { auth } = await window.quadratDev.services;
-    await auth.state.getState().user?.projects.getProject(id).drafts.loadDraft('drawing/new');
+    await auth.state.getState().user?.projects.getProject(id).drawingDrafts.flushChanges();
   }, projectId);
 }

@@ -155,3 +155,19 @@ test('project tab and settings', async ({ backend, launchProject }) => {
   await app.getButton('Delete project').click();
   await captureScreen(app, 'project-delete');
 });
+
+test('project whose samples are still loading', async ({ backend, launchProject }) => {
+  const { owner } = await createDemoTeam(backend);
+  const app = await launchProject(owner);
+  // The real stage is too short to capture.
+  await app.page.evaluate(async (projectId) => {
+    const { user } = (await window.quadratDev.services).auth.state.getState();
+    user?.projects.getProject(projectId).replica.loadStage.setState('map');
+  }, owner.project.id);
+  await app.getButton('Show heatmap').click();
+  await app.getText('Loading samples…').waitFor();
+  await captureScreen(app, 'map-loading-samples');
+
+  await app.openTab('Tables');
+  await captureScreen(app, 'project-opening');
+});

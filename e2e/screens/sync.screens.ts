@@ -11,6 +11,7 @@ import {
 
 import { getLoadedThumbnails, saveRecords, takePhoto } from '../support/capture';
 import { captureScreen } from '../support/captureScreen';
+import { openDrawingScreen, tapPositions } from '../support/drawing';
 import { test } from '../support/fixtures';
 
 const LONG_NAME =
@@ -85,6 +86,28 @@ test('drafts after a restart', async ({ backend, launchProject }) => {
 
   await app.getButton(/^Photo · /).click();
   await captureScreen(app, 'sync-rejected-image');
+});
+
+test('unfinished drawing', async ({ backend, launchProject }) => {
+  const owner = await createOwner(backend);
+  const editor = await addMember(owner);
+  const app = await launchProject(editor);
+  await openDrawingScreen(app, [145.35, -36.42], 15);
+  await tapPositions(app, [
+    [145.349, -36.42],
+    [145.351, -36.42],
+    [145.35, -36.419],
+  ]);
+  await app.getButton('Close').click();
+  await app.navigate('Sync');
+  await app.getButton(/^Drawing/).click();
+  await app.getText('kept for next time').waitFor({ state: 'hidden' });
+  await captureScreen(app, 'sync-drawing');
+
+  await app.getButton('Close').click();
+  await removeMember(owner, editor);
+  await app.getText('You no longer have access').waitFor();
+  await captureScreen(app, 'sync-drawing-access-lost');
 });
 
 test('sync notice', async ({ backend, launchProject }) => {

@@ -26,5 +26,6 @@ export const STORAGE_KEYS = {
   mapCamera: 'map-camera',
   mapOptions: 'map-options',
   importHistory: 'import-history',
-  getDraft: (name: string): string => `draft/${name}`,
+  formDrafts: 'form-drafts',
+  drawingDrafts: 'drawing-drafts',
 };

@@ -5,11 +5,13 @@ import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useErrorToast } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePermission } from '@/hooks/useProjectSummary';
+import type { DrawingDraft } from '@/services/drafts/drawingDraft';
 import { isEmptyDrawing, type Drawing } from '@/services/shapes/drawing';
 import type { DrawingEditor } from '@/services/shapes/DrawingEditor';
 
 export interface DrawingDraftOptions {
-  draftName: string;
+  recordId: DrawingDraft['recordId'];
   /** The drawing without the user's changes. It needs no draft. */
   initialDrawing: Drawing;
   /** The draft that was stored when the screen opened. */
@@ -22,16 +24,29 @@ export interface DrawingDraftOptions {
  */
 export function useDrawingDraft(
   editor: DrawingEditor,
-  { draftName, initialDrawing, restoredDrawing }: DrawingDraftOptions,
+  { recordId, initialDrawing, restoredDrawing }: DrawingDraftOptions,
 ): (remainder: Drawing | null) => void {
-  const { drafts } = useOpenProject();
+  const { drawingDrafts } = useOpenProject();
+  const canCreate = usePermission('create');
   const navigation = useAppNavigation();
   const { showToast } = useOverlays();
   const showError = useErrorToast();
   const isUnfinished = useRef(restoredDrawing !== null);
 
+  function buildDraft(drawing: Drawing): DrawingDraft {
+    const storedDraft = drawingDrafts.findDraft(recordId);
+    return {
+      recordId,
+      drawing,
+      startedAt: storedDraft?.startedAt ?? Date.now(),
+      isSavable: canCreate || Boolean(storedDraft?.isSavable),
+    };
+  }
+
   function storeDraft(drawing: Drawing | null): void {
-    const write = drawing ? drafts.saveDraft(draftName, drawing) : drafts.removeDraft(draftName);
+    const write = drawing
+      ? drawingDrafts.saveDraft(buildDraft(drawing))
+      : drawingDrafts.removeDraft(recordId);
     write.catch(showError);
   }
 

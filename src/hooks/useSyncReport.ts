@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useOpenProject } from '@/contexts/OpenProjectContext';
+import { useFocusedStore } from '@/hooks/useFocusedStore';
 import { usePermission } from '@/hooks/useProjectSummary';
 import { useConflictingAssets } from '@/hooks/useSyncCounts';
 import { useUnsavedDrafts } from '@/hooks/useUnsavedDrafts';
@@ -9,8 +10,9 @@ import { buildSyncReport, type SyncReport } from '@/services/syncReport/syncItem
 
 export function useSyncReport(): SyncReport {
   const project = useOpenProject();
-  const { records } = project;
+  const { records, drawingDrafts } = project;
   const drafts = useUnsavedDrafts();
+  const drawings = useFocusedStore(drawingDrafts.store.subscribe, drawingDrafts.store.getState);
   const canUpload = usePermission('create');
   const entries = useStore(project.outbox.store);
   const uploads = useStore(project.photoUploader.uploads);
@@ -21,6 +23,7 @@ export function useSyncReport(): SyncReport {
     () =>
       buildSyncReport({
         drafts,
+        drawings,
         entries,
         uploads,
         canUpload,
@@ -28,6 +31,6 @@ export function useSyncReport(): SyncReport {
         corruptRecords,
         records,
       }),
-    [drafts, entries, uploads, canUpload, conflictingAssets, corruptRecords, records],
+    [drafts, drawings, entries, uploads, canUpload, conflictingAssets, corruptRecords, records],
   );
 }

@@ -35,7 +35,7 @@ function ShapeDetail({ shape }: { shape: Shape }): ReactNode {
   const getMemberName = useMemberName();
   const canEdit = usePermission('edit', shape);
   const share = useShareShape(shape);
-  const hasUnsavedEdit = useStoredDrawing(shape.id).drawing !== null;
+  const hasUnsavedEdit = useStoredDrawing(shape.id) !== undefined;
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const openEditor = () => navigation.navigate('Measure', { mode: 'draw', shapeId: shape.id });

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
-import { DraftSheet } from '@/components/sync/DraftSheet';
+import { DrawingDraftSheet } from '@/components/sync/DrawingDraftSheet';
+import { FormDraftSheet } from '@/components/sync/FormDraftSheet';
 import { NoticeSheet } from '@/components/sync/NoticeSheet';
 import { RejectedImageSheet } from '@/components/sync/RejectedImageSheet';
 import { RejectedWriteSheet } from '@/components/sync/RejectedWriteSheet';
@@ -66,7 +67,10 @@ export function SyncScreen(): ReactNode {
         onSyncNow={canSync ? syncNow.run : undefined}
       />
       {selectedItem?.kind === 'draft' && (
-        <DraftSheet draft={selectedItem.draft} onClose={closeSheet} />
+        <FormDraftSheet draft={selectedItem.draft} onClose={closeSheet} />
+      )}
+      {selectedItem?.kind === 'drawing' && (
+        <DrawingDraftSheet draft={selectedItem.draft} onClose={closeSheet} />
       )}
       {selectedItem?.kind === 'rejectedImage' && (
         <RejectedImageSheet photo={selectedItem.photo} onClose={closeSheet} />

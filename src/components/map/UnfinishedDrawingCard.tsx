@@ -5,10 +5,12 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { IconButton } from '@/components/shared/IconButton';
 import { Touchable } from '@/components/shared/Touchable';
+import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStoredDrawing } from '@/hooks/useStoredDrawing';
+import { NEW_DRAWING_ID, type DrawingDraft } from '@/services/drafts/drawingDraft';
 import { describeDraft } from '@/services/shapes/describeDrawing';
 import { FLOATING_SHADOW, MAX_CHROME_FONT_SCALE, SIZE, SPACING } from '@/theme/metrics';
 
@@ -16,17 +18,20 @@ import { FLOATING_SHADOW, MAX_CHROME_FONT_SCALE, SIZE, SPACING } from '@/theme/m
 export function UnfinishedDrawingCard(): ReactNode {
   const navigation = useAppNavigation();
   const { showToast } = useOverlays();
-  const { drawing, replaceDrawing } = useStoredDrawing();
+  const { drawingDrafts } = useOpenProject();
+  const draft = useStoredDrawing(NEW_DRAWING_ID);
 
-  const restoration = useAction(replaceDrawing);
-  const removal = useAction(async () => {
-    await replaceDrawing(null);
+  const restoration = useAction((removedDraft: DrawingDraft) =>
+    drawingDrafts.saveDraft(removedDraft),
+  );
+  const removal = useAction(async (removedDraft: DrawingDraft) => {
+    await drawingDrafts.removeDraft(removedDraft.recordId);
     showToast({
       message: 'Drawing discarded',
-      action: { label: 'Undo', onPress: () => restoration.run(drawing) },
+      action: { label: 'Undo', onPress: () => restoration.run(removedDraft) },
     });
   });
-  if (!drawing) return null;
+  if (!draft) return null;
 
   return (
     <Card style={styles.card}>
@@ -38,10 +43,14 @@ export function UnfinishedDrawingCard(): ReactNode {
           Resume drawing
         </AppText>
         <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-          {describeDraft(drawing)}
+          {describeDraft(draft.drawing)}
         </AppText>
       </Touchable>
-      <IconButton icon="delete-outline" label="Discard the drawing" onPress={removal.run} />
+      <IconButton
+        icon="delete-outline"
+        label="Discard the drawing"
+        onPress={() => removal.run(draft)}
+      />
     </Card>
   );
 }

@@ -3,44 +3,44 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/shared/Banner';
 import { EnteredValues } from '@/components/sync/EnteredValues';
 import { UnsentWorkSheet } from '@/components/sync/UnsentWorkSheet';
-import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useDiscardWork } from '@/hooks/useDiscardWork';
-import { useRecords } from '@/hooks/useRecords';
-import { useContinueDraft } from '@/hooks/useUnsavedDrafts';
-import { getDraftTitle, listDraftValues } from '@/services/drafts/describeDraft';
-import { discardDraft } from '@/services/drafts/discardDraft';
-import type { FormDraft } from '@/services/drafts/formDraft';
+import type { PhotoDraft } from '@/services/photos/PhotoFiles';
+import type { LabelledValue } from '@/services/syncReport/listWriteValues';
 import { formatDateTime } from '@/utils/formatDate';
 
 interface DraftSheetProps {
-  draft: FormDraft;
+  title: string;
+  values: readonly LabelledValue[];
+  photos: readonly PhotoDraft[];
+  startedAt: number;
+  removeDraft: () => Promise<void>;
+  /** Omitted if the user cannot save the draft. */
+  onContinue?: () => void;
   onClose: () => void;
 }
 
-export function DraftSheet({ draft, onClose }: DraftSheetProps): ReactNode {
-  const project = useOpenProject();
-  const fields = useRecords((records) => records.getFields());
-  const continueDraft = useContinueDraft(draft);
+export function DraftSheet(props: DraftSheetProps): ReactNode {
+  const { title, values, photos, startedAt, removeDraft, onContinue, onClose } = props;
   const discardWork = useDiscardWork();
-  const startedRow = { label: 'Started', value: formatDateTime(draft.startedAt) };
+  const startedRow = { label: 'Started', value: formatDateTime(startedAt) };
 
   function handleContinue(): void {
     onClose();
-    continueDraft?.();
+    onContinue?.();
   }
 
   function handleDiscard(): void {
     discardWork({
       title: 'Discard this draft?',
       message: 'It exists only on this phone, so you cannot get it back.',
-      removeWork: () => discardDraft(project, draft),
+      removeWork: removeDraft,
     });
   }
 
   return (
     <UnsentWorkSheet
-      title={getDraftTitle(draft)}
-      action={continueDraft && { label: 'Continue', onPress: handleContinue }}
+      title={title}
+      action={onContinue && { label: 'Continue', onPress: handleContinue }}
       onDiscard={handleDiscard}
       onClose={onClose}
     >
@@ -49,15 +49,12 @@ export function DraftSheet({ draft, onClose }: DraftSheetProps): ReactNode {
         icon="edit-note"
         title="Not saved yet."
         message={
-          continueDraft
+          onContinue
             ? 'Only this phone has it.'
             : 'It is kept on this phone, so you can save it if your access returns.'
         }
       />
-      <EnteredValues
-        values={[...listDraftValues(draft, fields), startedRow]}
-        photos={draft.photos}
-      />
+      <EnteredValues values={[...values, startedRow]} photos={photos} />
     </UnsentWorkSheet>
   );
 }

@@ -73,6 +73,8 @@ export function SyncItemRow({ item, onShowDetails }: SyncItemRowProps): ReactNod
       return <ListRow {...text} icon="photo-camera" tone="danger" onPress={showDetails} />;
     case 'draft':
       return <ListRow {...text} icon="edit-note" tone="warning" onPress={showDetails} />;
+    case 'drawing':
+      return <ListRow {...text} icon="polyline" tone="warning" onPress={showDetails} />;
     case 'corruptRecord':
       return <ListRow {...text} icon="report" tone="warning" />;
     default:

@@ -1,8 +1,10 @@
 import { compact } from 'es-toolkit';
 
 import type { AssetValues } from '@/services/assets/assetSchema';
+import type { DrawingDraft } from '@/services/drafts/drawingDraft';
 import type { FormDraft } from '@/services/drafts/formDraft';
 import { formatCoordinates } from '@/services/geo/formatPosition';
+import type { RecordIndex } from '@/services/records/RecordIndex';
 import { formatSampleValue } from '@/services/samples/describeSample';
 import type { SampleInputs } from '@/services/samples/sampleSchema';
 import type { LabelledValue } from '@/services/syncReport/listWriteValues';
@@ -17,6 +19,12 @@ export function getDraftAssetName({ assetName, changes }: FormDraft): string {
 export function getDraftTitle(draft: FormDraft): string {
   const change = `${draft.isNewRecord ? 'New' : 'Edited'} ${draft.collection}`;
   return compact([change, getDraftAssetName(draft)]).join(' · ');
+}
+
+/** Examples: `Drawing`, `Drawing · Outbreak zone`. */
+export function getDrawingTitle({ recordId }: DrawingDraft, records: RecordIndex): string {
+  const subject = records.findRecord('shape', recordId) ?? records.findRecord('asset', recordId);
+  return compact(['Drawing', subject?.name]).join(' · ');
 }
 
 /** Returns the inputs as they were typed, because a draft is not validated. Blanks are omitted. */

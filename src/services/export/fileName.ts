@@ -12,3 +12,8 @@ export function buildFileName(projectName: string, subject: string, extension: s
   const slug = trim(characters.slice(0, MAX_SLUG_LENGTH).join(''), '-') || 'project';
   return `${slug}_${subject}_${format(Date.now(), 'yyyyMMdd')}.${extension}`;
 }
+
+/** The path of an image inside a zip file. */
+export function getPhotoPath(photoId: string): string {
+  return `photos/${photoId}.jpg`;
+}

@@ -1,7 +1,10 @@
 import { strFromU8, unzipSync } from 'fflate';
 
+import { NEW_DRAWING_ID } from '@/services/drafts/drawingDraft';
+import { openSampleDraft } from '@/services/drafts/openDraft';
 import { buildUnsentWorkFile } from '@/services/export/unsentWork';
 import { buildPhotoInputs } from '@/services/photos/buildPhotoInputs';
+import { appendVertex, createEmptyDrawing } from '@/services/shapes/drawing';
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildAsset, buildField, buildSample } from '@dev/testing/builders';
 import { addMember, createOwner, removeMember, type TestMember } from '@dev/testing/clients';
@@ -77,4 +80,46 @@ it('rejects when everything has been sent', async () => {
   const { project } = await createOfflineEditor();
 
   await expect(buildUnsentWorkFile(project)).rejects.toThrow('nothing to share');
+});
+
+describe('drafts', () => {
+  it('writes an input as it was typed', async () => {
+    const { project } = await createOfflineEditor();
+    await project.formDrafts.saveDraft({
+      ...openSampleDraft(project, ASSET),
+      changes: { [FIELD.id]: '7 or 8' },
+    });
+
+    const file = await buildUnsentWorkFile(project);
+
+    expect(strFromU8(file.bytes)).toMatch(
+      /^draft,startedAt,field,value\r\nNew sample · Weir,.*,Count,7 or 8\r\n$/,
+    );
+  });
+
+  it('includes the image of a photo', async () => {
+    const { project } = await createOfflineEditor();
+    const photo = await project.photoFiles.storeImage(IMAGE);
+    await project.formDrafts.saveDraft({ ...openSampleDraft(project, ASSET), photos: [photo] });
+
+    const file = await buildUnsentWorkFile(project);
+
+    expect(unzipSync(file.bytes)[`photos/${photo.id}.jpg`]).toEqual(IMAGE.bytes);
+  });
+
+  it('writes the vertices of a drawing after access is lost', async () => {
+    const { owner, editor, project } = await createOfflineEditor();
+    const drawing = appendVertex(createEmptyDrawing('line'), [145.35, -36.42]);
+    await project.drawingDrafts.saveDraft({
+      recordId: NEW_DRAWING_ID,
+      startedAt: 0,
+      drawing,
+      isSavable: true,
+    });
+    await revokeAccess(owner, editor);
+
+    const file = await buildUnsentWorkFile(editor.user.projects.getProject(project.id));
+
+    expect(strFromU8(file.bytes)).toContain('lngLatPairs,"[[145.35,-36.42]]"');
+  });
 });

@@ -9,7 +9,8 @@ import {
   deduplicateHeaders,
   type FindAsset,
 } from '@/services/export/columns';
-import { buildFileName } from '@/services/export/fileName';
+import { DRAFT_COLUMNS, listDraftRows } from '@/services/export/draftRows';
+import { buildFileName, getPhotoPath } from '@/services/export/fileName';
 import { formatTimestamp } from '@/services/export/formatTimestamp';
 import { getProjectName } from '@/services/projects/describeProject';
 import type { ProjectSession } from '@/services/projects/ProjectSession';
@@ -58,7 +59,17 @@ export async function buildUnsentWorkFile(project: ProjectSession): Promise<Shar
   const records = listUnsentRecords(project, entries);
 
   const files = buildCsvFiles(project, records, entries);
-  for (const { id } of records) {
+  const draftRows = listDraftRows(project);
+  if (draftRows.length > 0) {
+    files.push({
+      name: buildFileName(projectName, 'unsent-drafts', 'csv'),
+      mimeType: 'text/csv',
+      bytes: writeCsv(DRAFT_COLUMNS, draftRows),
+    });
+  }
+
+  const draftPhotoIds = draftRows.flatMap(({ photoId }) => photoId ?? []);
+  for (const id of [...records.map((record) => record.id), ...draftPhotoIds]) {
     if (!project.photoFiles.unsentIds.getState().has(id)) continue;
 
     const bytes = await project.photoFiles.readUnsentImage(id);
@@ -136,8 +147,4 @@ function buildPhotoColumns(findAsset: FindAsset): Column<Photo>[] {
     { header: 'sampleId', getValue: ({ sampleId }) => sampleId },
     { header: 'takenAt', getValue: ({ takenAt }) => formatTimestamp(takenAt) },
   ];
-}
-
-function getPhotoPath(photoId: string): string {
-  return `photos/${photoId}.jpg`;
 }

@@ -6,7 +6,9 @@ import { canWriteRecord } from '@/services/access/canWriteRecord';
 import type { UserContext } from '@/services/auth/userContext';
 import type { Keyring } from '@/services/crypto/Keyring';
 import { generateId } from '@/services/crypto/primitives';
-import { FormDraftStore } from '@/services/drafts/FormDraftStore';
+import { DraftStore } from '@/services/drafts/DraftStore';
+import { listSavableDrawings, type DrawingDraft } from '@/services/drafts/drawingDraft';
+import type { FormDraft } from '@/services/drafts/formDraft';
 import { approveMemberKey } from '@/services/keys/keyManagement';
 import { KeyringStore } from '@/services/keys/KeyringStore';
 import { PhotoFiles } from '@/services/photos/PhotoFiles';
@@ -15,7 +17,6 @@ import { removeOrphanImages } from '@/services/photos/removeOrphanImages';
 import { summarizeRecords } from '@/services/projects/projectSummary';
 import { buildOutboxEntries } from '@/services/records/buildOutboxEntries';
 import type { RecordStore } from '@/services/records/RecordStore';
-import { DraftStore } from '@/services/storage/DraftStore';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { PersistedValue } from '@/services/storage/PersistedValue';
 import type { Outbox } from '@/services/sync/Outbox';
@@ -38,7 +39,8 @@ interface ProjectParts {
   keys: KeyringStore;
   photoFiles: PhotoFiles;
   replica: Replica;
-  formDrafts: FormDraftStore;
+  formDrafts: DraftStore<FormDraft>;
+  drawingDrafts: DraftStore<DrawingDraft>;
 }
 
 /** One project on this device. Screens read from `records` and write through `saveRecords`. */
@@ -57,8 +59,8 @@ export class ProjectSession {
   readonly replica: Replica;
   readonly records: RecordStore;
   readonly outbox: Outbox;
-  readonly drafts: DraftStore;
-  readonly formDrafts: FormDraftStore;
+  readonly formDrafts: DraftStore<FormDraft>;
+  readonly drawingDrafts: DraftStore<DrawingDraft>;
   readonly photoUploader: PhotoUploader;
   readonly sync: SyncEngine;
   readonly refreshMembers = coalesceCalls(() => this.fetchMembers());
@@ -77,8 +79,8 @@ export class ProjectSession {
     this.replica = replica;
     this.records = replica.records;
     this.outbox = replica.outbox;
-    this.drafts = new DraftStore(parts.storage);
     this.formDrafts = parts.formDrafts;
+    this.drawingDrafts = parts.drawingDrafts;
     this.photoUploader = new PhotoUploader(parts.photoFiles, replica.records, context.connectivity);
     this.sync = new SyncEngine({
       context,
@@ -95,7 +97,7 @@ export class ProjectSession {
   ): Promise<ProjectSession> {
     const storage = context.storage.createScope(STORAGE_KEYS.getProjectScope(id));
     const photoFiles = await PhotoFiles.open(context, id);
-    const [summary, members, keys, replica, formDrafts] = await Promise.all([
+    const [summary, members, keys, replica, formDrafts, drawingDrafts] = await Promise.all([
       PersistedValue.load(storage, STORAGE_KEYS.summary, initialSummary),
       PersistedValue.load<Schemas['MemberListResponse'] | null>(
         storage,
@@ -104,7 +106,8 @@ export class ProjectSession {
       ),
       KeyringStore.load(context, storage),
       Replica.open(storage, photoFiles),
-      FormDraftStore.load(storage),
+      DraftStore.load<FormDraft>(storage.createScope(STORAGE_KEYS.formDrafts)),
+      DraftStore.load<DrawingDraft>(storage.createScope(STORAGE_KEYS.drawingDrafts)),
     ]);
     return new ProjectSession({
       id,
@@ -117,11 +120,17 @@ export class ProjectSession {
       photoFiles,
       replica,
       formDrafts,
+      drawingDrafts,
     });
   }
 
   generateId(): string {
     return generateId(this.context.adapters.cipher);
+  }
+
+  countDrafts(): number {
+    const drawings = listSavableDrawings(this.drawingDrafts.listDrafts());
+    return this.formDrafts.listDrafts().length + drawings.length;
   }
 
   getKeyring(): Keyring {

@@ -85,10 +85,10 @@ export async function revokeAccess(project: ProjectSession, serverEpoch?: string
   });
 }
 
-export function hasUnsentWork({ outbox, formDrafts }: ProjectSession): boolean {
+export function hasUnsentWork(project: ProjectSession): boolean {
   return (
-    outbox.getPendingWrites().length > 0 ||
-    outbox.getRejectedWrites().length > 0 ||
-    formDrafts.listDrafts().length > 0
+    project.outbox.getPendingWrites().length > 0 ||
+    project.outbox.getRejectedWrites().length > 0 ||
+    project.countDrafts() > 0
   );
 }

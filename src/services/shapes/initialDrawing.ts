@@ -23,8 +23,3 @@ export function createInitialDrawing({ mode, shape, asset }: DrawingSubject): Dr
 
   return createEmptyDrawing(mode === 'draw' ? 'polygon' : 'line');
 }
-
-/** Each shape and asset has its own draft, so opening one never replaces another's. */
-export function getDrawingDraftName(recordId = 'new'): string {
-  return `drawing/${recordId}`;
-}

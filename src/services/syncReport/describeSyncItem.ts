@@ -1,12 +1,13 @@
 import { format, isToday } from 'date-fns';
 import { compact, upperFirst } from 'es-toolkit';
 
-import { getDraftTitle, listDraftValues } from '@/services/drafts/describeDraft';
+import { getDraftTitle, getDrawingTitle, listDraftValues } from '@/services/drafts/describeDraft';
 import type { FormDraft } from '@/services/drafts/formDraft';
 import { getRecordTitle } from '@/services/history/describeRecord';
 import { MAX_UPLOAD_RETRY_COUNT } from '@/services/photos/PhotoUploader';
 import type { RecordIndex } from '@/services/records/RecordIndex';
 import { describeSample } from '@/services/samples/describeSample';
+import { describeDraft } from '@/services/shapes/describeDrawing';
 import type { SyncItem } from '@/services/syncReport/syncItems';
 import { listGroupPhotos, type WriteGroup } from '@/services/syncReport/writeGroups';
 import type { Collection } from '@/types/records';
@@ -53,6 +54,11 @@ export function describeSyncItem(
       return { title: getRecordTitle(item.photo, records), subtitle: REASON_BY_STATUS.forbidden };
     case 'draft':
       return { title: getDraftTitle(item.draft), subtitle: summarizeDraft(item.draft, records) };
+    case 'drawing':
+      return {
+        title: getDrawingTitle(item.draft, records),
+        subtitle: formatSummary(describeDraft(item.draft.drawing), 0, item.draft.startedAt),
+      };
     case 'corruptRecord': {
       const { collection, updatedBy, updatedAt } = item.record;
       return {

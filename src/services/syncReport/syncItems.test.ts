@@ -4,6 +4,7 @@ import { buildAsset, buildMembership, buildPhoto } from '@dev/testing/builders';
 
 const NO_SOURCES = {
   drafts: [],
+  drawings: [],
   entries: [],
   uploads: [],
   canUpload: true,

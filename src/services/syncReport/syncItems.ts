@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import { hasPermission } from '@/services/access/permissions';
+import { listSavableDrawings, type DrawingDraft } from '@/services/drafts/drawingDraft';
 import type { FormDraft } from '@/services/drafts/formDraft';
 import type { PhotoUpload } from '@/services/photos/PhotoUploader';
 import { buildResendEntry } from '@/services/records/buildOutboxEntries';
@@ -31,6 +32,7 @@ export type SyncItem =
   | { key: string; kind: 'duplicateCode'; asset: Asset }
   | PhotoItem
   | { key: string; kind: 'draft'; draft: FormDraft }
+  | { key: string; kind: 'drawing'; draft: DrawingDraft }
   | { key: string; kind: 'corruptRecord'; record: CorruptRecord };
 
 export interface SyncReport {
@@ -38,12 +40,13 @@ export interface SyncReport {
   attentionItems: SyncItem[];
   waitingItems: SyncItem[];
   rejectedItemCount: number;
-  /** True if a record or an image exists only on this device. */
+  /** True if a record, an image or a draft exists only on this device. */
   hasUnsentWork: boolean;
 }
 
 interface SyncSources {
   drafts: readonly FormDraft[];
+  drawings: readonly DrawingDraft[];
   entries: readonly OutboxEntry[];
   uploads: readonly PhotoUpload[];
   canUpload: boolean;
@@ -54,8 +57,7 @@ interface SyncSources {
 
 /** Builds no text: only the rows on screen are described, so a long queue stays cheap. */
 export function buildSyncReport(sources: SyncSources): SyncReport {
-  const { drafts, entries, uploads, canUpload, conflictingAssets, corruptRecords, records } =
-    sources;
+  const { entries, uploads, canUpload, conflictingAssets, corruptRecords, records } = sources;
   const [pendingEntries, settledEntries] = partition(entries, isPending);
   const [rejectedEntries, noticeEntries] = partition(settledEntries, isRejected);
   const pendingIds = new Set(pendingEntries.map(({ record }) => record.id));
@@ -64,9 +66,10 @@ export function buildSyncReport(sources: SyncSources): SyncReport {
   );
   const uploadEntries = activeUploads.map(({ photo }) => buildResendEntry(photo, records));
   const rejectedItems = buildWriteItems('rejected', rejectedEntries);
+  const draftItems = buildDraftItems(sources);
 
   return {
-    draftItems: drafts.map((draft) => ({ key: `draft/${draft.recordId}`, kind: 'draft', draft })),
+    draftItems,
     attentionItems: [
       ...conflictingAssets.map((asset): SyncItem => ({
         key: asset.id,
@@ -88,7 +91,9 @@ export function buildSyncReport(sources: SyncSources): SyncReport {
     ],
     waitingItems: buildWriteItems('waiting', [...pendingEntries, ...uploadEntries]),
     rejectedItemCount: rejectedItems.length,
-    hasUnsentWork: pendingEntries.length + rejectedEntries.length + uploads.length > 0,
+    hasUnsentWork: [pendingEntries, rejectedEntries, uploads, draftItems].some(
+      (items) => items.length > 0,
+    ),
   };
 }
 
@@ -97,6 +102,17 @@ export function listConflictingAssets(assets: readonly Asset[], membership: Memb
   return assets.filter(
     (asset) => asset.hasCodeConflict && hasPermission(membership, 'edit', asset),
   );
+}
+
+function buildDraftItems({ drafts, drawings }: SyncSources): SyncItem[] {
+  return [
+    ...drafts.map((draft): SyncItem => ({ key: `draft/${draft.recordId}`, kind: 'draft', draft })),
+    ...listSavableDrawings(drawings).map((draft): SyncItem => ({
+      key: `drawing/${draft.recordId}`,
+      kind: 'drawing',
+      draft,
+    })),
+  ];
 }
 
 function buildWriteItems(kind: WriteItem['kind'], entries: readonly OutboxEntry[]): WriteItem[] {
