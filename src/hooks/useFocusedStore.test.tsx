@@ -1,22 +1,65 @@
-import { act, screen } from '@testing-library/react-native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { act, render } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
+import { createStore } from 'zustand/vanilla';
 
-import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
-import { buildAsset } from '@dev/testing/builders';
-import { createOwner } from '@dev/testing/clients';
-import { renderProject } from '@dev/testing/renderApp';
-import { pressButton } from '@dev/testing/screenActions';
+import { useFocusedStore } from '@/hooks/useFocusedStore';
+import { Stack } from '@/navigation/stack';
 
-async function addAssetWhileMapIsCovered() {
-  const owner = await createOwner(createMemoryServer(), { records: [buildAsset()] });
-  const { project, navigate } = await renderProject(owner, { isAirplaneMode: true });
-  await navigate('Shapes');
-  await act(() => project.saveRecords([buildAsset()]));
+/** Renders a subscriber and covers it. `onRender` receives the snapshot of each later render. */
+function renderCoveredSubscriber() {
+  const store = createStore(() => 'initial');
+  const navigation = createNavigationContainerRef();
+  const onRender = jest.fn(() => null);
+  const Subscriber = () => onRender(useFocusedStore(store.subscribe, store.getState));
+  const Cover = () => null;
+
+  render(
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator>
+        <Stack.Screen name="Projects" component={Subscriber} />
+        <Stack.Screen name="Settings" component={Cover} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  onRender.mockClear();
+  act(() => navigation.navigate('Settings'));
+  return { store, onRender, goBack: () => act(() => navigation.goBack()) };
 }
 
-it('shows a change that was made while the screen was covered', async () => {
-  await addAssetWhileMapIsCovered();
+afterEach(() => jest.useRealTimers());
 
-  await pressButton('Back');
+it('does not render for a change while covered', () => {
+  const { store, onRender } = renderCoveredSubscriber();
 
-  expect(await screen.findByText('Owner · 2 assets')).toBeOnTheScreen();
+  act(() => store.setState('changed'));
+
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+it('renders that change on focus', () => {
+  const { store, onRender, goBack } = renderCoveredSubscriber();
+  act(() => store.setState('changed'));
+
+  goBack();
+
+  expect(onRender.mock.calls).toEqual([['changed']]);
+});
+
+it('does not render on focus if nothing changed', () => {
+  const { onRender, goBack } = renderCoveredSubscriber();
+
+  goBack();
+
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+it('renders on focus after midnight', () => {
+  jest.useFakeTimers();
+  const { onRender, goBack } = renderCoveredSubscriber();
+  jest.setSystemTime(addDays(Date.now(), 1));
+
+  goBack();
+
+  expect(onRender).toHaveBeenCalledTimes(1);
 });

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '@/types/coreAdapters';
 
 /**
  * `useSyncExternalStore`, paused while the screen is covered. Unlike `useIsFocused`, a change of
- * focus renders the component only if its snapshot has changed in the meantime.
+ * focus renders the component only if its snapshot or the date has changed in the meantime.
  */
 export function useFocusedStore<Snapshot>(
   subscribe: (listener: () => void) => Unsubscribe,
@@ -27,5 +27,11 @@ export function useFocusedStore<Snapshot>(
     [navigation, subscribe],
   );
 
+  // Labels such as `Today` are formatted during a render.
+  useSyncExternalStore(subscribeWhileFocused, getDayOfMonth);
   return useSyncExternalStore(subscribeWhileFocused, getSnapshot);
+}
+
+function getDayOfMonth(): number {
+  return new Date().getDate();
 }

@@ -60,6 +60,8 @@ export function useForm<Values extends FormikValues, Parsed = Values>(
       return formik.submitForm();
     }
 
+    // The schema can change, which makes a value valid without an edit.
+    if (formik.submitCount > 0) formik.setErrors({});
     try {
       await onSubmit(schema.validate(formik.values).value as Parsed);
     } catch (error) {

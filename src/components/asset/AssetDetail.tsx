@@ -18,6 +18,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMemberName } from '@/hooks/useMemberName';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { usePermission, useProjectName } from '@/hooks/useProjectSummary';
+import { useToday } from '@/hooks/useToday';
 import { buildPhotoInputs } from '@/services/photos/buildPhotoInputs';
 import type { Asset } from '@/types/records';
 import { formatRelativeDay } from '@/utils/formatDate';
@@ -32,6 +33,8 @@ export const AssetDetail = memo(function AssetDetail({ asset }: { asset: Asset }
   const getMemberName = useMemberName();
   const canCreate = usePermission('create');
   const canEdit = usePermission('edit', asset);
+  // Renders again after midnight, when `today` becomes `yesterday`.
+  useToday();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { openPicker, pickerSheet } = usePhotoPicker(async (drafts) => {
     await project.saveRecords(buildPhotoInputs(drafts, { assetId, sampleId: null }));
