@@ -5,13 +5,11 @@ import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useErrorToast } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { usePermission } from '@/hooks/useProjectSummary';
 import type { DrawingDraft } from '@/services/drafts/drawingDraft';
 import { isEmptyDrawing, type Drawing } from '@/services/shapes/drawing';
 import type { DrawingEditor } from '@/services/shapes/DrawingEditor';
 
-export interface DrawingDraftOptions {
-  recordId: DrawingDraft['recordId'];
+interface DrawingDraftOptions extends Pick<DrawingDraft, 'recordId' | 'subject' | 'isSavable'> {
   /** The drawing without the user's changes. It needs no draft. */
   initialDrawing: Drawing;
   /** The draft that was stored when the screen opened. */
@@ -24,10 +22,9 @@ export interface DrawingDraftOptions {
  */
 export function useDrawingDraft(
   editor: DrawingEditor,
-  { recordId, initialDrawing, restoredDrawing }: DrawingDraftOptions,
+  { recordId, subject, isSavable, initialDrawing, restoredDrawing }: DrawingDraftOptions,
 ): (remainder: Drawing | null) => void {
   const { drawingDrafts } = useOpenProject();
-  const canCreate = usePermission('create');
   const navigation = useAppNavigation();
   const { showToast } = useOverlays();
   const showError = useErrorToast();
@@ -37,9 +34,10 @@ export function useDrawingDraft(
     const storedDraft = drawingDrafts.findDraft(recordId);
     return {
       recordId,
+      subject,
       drawing,
       startedAt: storedDraft?.startedAt ?? Date.now(),
-      isSavable: canCreate || Boolean(storedDraft?.isSavable),
+      isSavable: isSavable || Boolean(storedDraft?.isSavable),
     };
   }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@dev/memoryServer/createMemoryServer';
 import { buildShape } from '@dev/testing/builders';
@@ -84,4 +84,18 @@ it('shows an unfinished edit on Shape Detail', async () => {
   await app.navigate('ShapeDetail', { shapeId: shape.id });
 
   expect(await screen.findByText(/unsaved changes to this shape/)).toBeOnTheScreen();
+});
+
+it('keeps an edit when its shape is deleted and then restored', async () => {
+  const shape = buildShape({ kind: 'line', coords: [[0, 0]] });
+  const member = await createOwner(createMemoryServer(), { records: [shape] });
+  const app = await renderMeasure({ member, params: { shapeId: shape.id } });
+  await tapMap([50, 50], [100, 0]);
+  await act(() => app.project.saveRecords([{ ...shape, deleted: true }]));
+  await pressButton('Restore');
+  await openMeasure(app, { shapeId: shape.id });
+
+  await tapMap([-100, -100]);
+
+  expect(app.project.drawingDrafts.findDraft(shape.id).drawing.vertices).toHaveLength(4);
 });

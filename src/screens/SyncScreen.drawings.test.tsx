@@ -5,10 +5,10 @@ import { addMember, createOwner, removeMember } from '@dev/testing/clients';
 import { drawHectare, renderMeasure } from '@dev/testing/renderMeasure';
 import { pressButton } from '@dev/testing/screenActions';
 
-async function renderUnfinishedDrawing(role) {
+async function renderUnfinishedDrawing(role, mode = 'draw') {
   const owner = await createOwner(createMemoryServer());
   const member = await addMember(owner, { role });
-  const app = await renderMeasure({ member });
+  const app = await renderMeasure({ member, params: { mode } });
   await drawHectare();
   await pressButton('Close');
   await app.navigate('Sync');
@@ -33,8 +33,11 @@ it('keeps an unfinished drawing after access is lost', async () => {
   expect(screen.getByRole('button', { name: /4 unsaved points/ })).toBeOnTheScreen();
 });
 
-it("does not keep a project for a former Viewer's measurement", async () => {
-  const { endAccess } = await renderUnfinishedDrawing('viewer');
+it.each([
+  ['viewer', 'draw'],
+  ['editor', 'measure'],
+])('does not keep a project for the measurement of a former %s in %s mode', async (role, mode) => {
+  const { endAccess } = await renderUnfinishedDrawing(role, mode);
 
   await endAccess();
 

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,36 +9,37 @@ import { DrawingControls } from '@/components/measure/DrawingControls';
 import { DrawingMap } from '@/components/measure/DrawingMap';
 import { DrawingPanel } from '@/components/measure/DrawingPanel';
 import { Screen } from '@/components/shared/Screen';
+import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBoundaryWalk } from '@/hooks/useBoundaryWalk';
 import { useDrawingCamera } from '@/hooks/useDrawingCamera';
-import { useDrawingDraft, type DrawingDraftOptions } from '@/hooks/useDrawingDraft';
+import { useDrawingDraft } from '@/hooks/useDrawingDraft';
 import { useDrawingEditor } from '@/hooks/useDrawingEditor';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useProjectPositions } from '@/hooks/useProjectPositions';
+import { usePermission } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
+import { NEW_DRAWING_ID } from '@/services/drafts/drawingDraft';
 import { toLngLat } from '@/services/geo/coordinates';
 import { closeBoundary } from '@/services/shapes/boundaryWalk';
 import { getDrawingHint } from '@/services/shapes/describeDrawing';
 import { getGeometry } from '@/services/shapes/drawing';
+import { createInitialDrawing, type DrawingSubject } from '@/services/shapes/initialDrawing';
 import { measureShape } from '@/services/shapes/measureShape';
 import { SPACING } from '@/theme/metrics';
 import type { MapCamera, MapHandle } from '@/types/mapAdapters';
-import type { Shape } from '@/types/records';
 
-interface DrawingWorkspaceProps {
+interface DrawingWorkspaceProps extends DrawingSubject {
   title: string;
-  draft: DrawingDraftOptions;
-  /** The saved shape that is being edited. */
-  shape?: Shape;
   /** The camera of the map that the user came from. */
   originCamera?: MapCamera;
 }
 
 export function DrawingWorkspace({
   title,
-  draft,
+  mode,
   shape,
+  asset,
   originCamera,
 }: DrawingWorkspaceProps): ReactNode {
   const { locationTracker } = useServices();
@@ -46,9 +48,22 @@ export function DrawingWorkspace({
   const [units, setUnits] = useState(usePreferences().units);
   const mapRef = useRef<MapHandle>(null);
   const camera = useDrawingCamera(mapRef);
-  const editor = useDrawingEditor(draft.restoredDrawing ?? draft.initialDrawing);
-  const finishDraft = useDrawingDraft(editor, draft);
+  const canCreate = usePermission('create');
+  const { drawingDrafts } = useOpenProject();
+
+  const subjectRecord = shape ?? asset;
+  const recordId = subjectRecord?.id ?? NEW_DRAWING_ID;
+  const initialDrawing = createInitialDrawing({ mode, shape, asset });
+  const [restoredDrawing] = useState(() => drawingDrafts.findDraft(recordId)?.drawing ?? null);
+  const editor = useDrawingEditor(restoredDrawing ?? initialDrawing);
   const walk = useBoundaryWalk(editor, camera.revealPosition);
+  const finishDraft = useDrawingDraft(editor, {
+    recordId,
+    subject: subjectRecord ? pick(subjectRecord, ['collection', 'name']) : null,
+    isSavable: canCreate && (mode === 'draw' || walk.isStarted),
+    initialDrawing,
+    restoredDrawing,
+  });
 
   const drawing = useStore(editor.store, (state) => state.throttledPreview ?? state.drawing);
   // During a walk, the figures are those that finishing it would give.
@@ -58,7 +73,7 @@ export function DrawingWorkspace({
   );
   const geometry = useMemo(() => getGeometry(measuredDrawing), [measuredDrawing]);
   const hint = useMemo(() => getDrawingHint(drawing, assets), [drawing, assets]);
-  const isRestored = drawing === draft.restoredDrawing;
+  const isRestored = drawing === restoredDrawing;
   const sharedProps = { editor, camera, units };
 
   const [initialView] = useState(() => {

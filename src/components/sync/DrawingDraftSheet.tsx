@@ -5,9 +5,8 @@ import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePermission, useProjectSummary } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
-import { getDrawingTitle } from '@/services/drafts/describeDraft';
+import { getDrawingTitle, summarizeDrawing } from '@/services/drafts/describeDraft';
 import { NEW_DRAWING_ID, type DrawingDraft } from '@/services/drafts/drawingDraft';
-import { describeDraft } from '@/services/shapes/describeDrawing';
 
 interface DrawingDraftSheetProps {
   draft: DrawingDraft;
@@ -19,7 +18,6 @@ export function DrawingDraftSheet({ draft, onClose }: DrawingDraftSheetProps): R
   const navigation = useAppNavigation();
   const { drawingDrafts } = useOpenProject();
   const { status } = useProjectSummary();
-  const title = useRecords((records) => getDrawingTitle(draft, records));
   const shape = useRecords((records) => records.findRecord('shape', recordId));
   const asset = useRecords((records) => records.findRecord('asset', recordId));
   const canSave = usePermission(shape ? 'edit' : 'create', shape);
@@ -30,8 +28,8 @@ export function DrawingDraftSheet({ draft, onClose }: DrawingDraftSheetProps): R
 
   return (
     <DraftSheet
-      title={title}
-      values={[{ label: 'Drawn so far', value: describeDraft(draft.drawing) }]}
+      title={getDrawingTitle(draft)}
+      values={[{ label: 'Drawn so far', value: summarizeDrawing(draft) }]}
       photos={[]}
       startedAt={draft.startedAt}
       removeDraft={() => drawingDrafts.removeDraft(recordId)}

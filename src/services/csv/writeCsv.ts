@@ -6,7 +6,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
 const QUOTED_TEXT_PATTERN = /[",\r\n]/;
 
-type CellValue = string | number | boolean | null | undefined;
+export type CellValue = string | number | boolean | null | undefined;
 
 export interface Column<Row> {
   header: string;

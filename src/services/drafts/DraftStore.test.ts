@@ -4,8 +4,8 @@ import { createFakeDevice } from '@dev/fakes/device';
 import { createMemoryDisk } from '@dev/fakes/storage';
 import { openTestStorage } from '@dev/testing/openTestStorage';
 
-const EARLIER_DRAFT = { recordId: 'a', startedAt: 1 };
-const LATER_DRAFT = { recordId: 'b', startedAt: 2 };
+const EARLIER_DRAFT = { recordId: 'a' };
+const LATER_DRAFT = { recordId: 'b' };
 
 const loadStore = async (disk, device) => DraftStore.load(await openTestStorage(disk, device));
 
@@ -17,10 +17,16 @@ async function createDiskWithDrafts() {
   return disk;
 }
 
-it('restores the drafts, latest first', async () => {
-  const store = await loadStore(await createDiskWithDrafts());
+it('restores the most recently changed draft first', async () => {
+  const disk = await createDiskWithDrafts();
 
-  expect(store.listDrafts()).toEqual([LATER_DRAFT, EARLIER_DRAFT]);
+  await (await loadStore(disk)).saveDraft({ recordId: 'c' });
+
+  expect((await loadStore(disk)).listDrafts()).toEqual([
+    { recordId: 'c' },
+    LATER_DRAFT,
+    EARLIER_DRAFT,
+  ]);
 });
 
 it('skips only the draft that is corrupt', async () => {
@@ -63,4 +69,15 @@ it('stores a draft that a full disk refused with the next change', async () => {
   await store.saveDraft(LATER_DRAFT);
 
   expect((await loadStore(disk)).listDrafts()).toEqual([LATER_DRAFT, EARLIER_DRAFT]);
+});
+
+it('removes a draft on the second attempt after a write error', async () => {
+  const disk = await createDiskWithDrafts();
+  jest.spyOn(disk.values, 'removeMany').mockRejectedValueOnce(new Error('database is locked'));
+  const store = await loadStore(disk);
+  await expect(store.removeDraft(LATER_DRAFT.recordId)).rejects.toThrow(StorageError);
+
+  await store.removeDraft(LATER_DRAFT.recordId);
+
+  expect((await loadStore(disk)).listDrafts()).toEqual([EARLIER_DRAFT]);
 });

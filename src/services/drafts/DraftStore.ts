@@ -5,39 +5,42 @@ import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { coalesceCalls } from '@/utils/coalesceCalls';
 import { ignoreCorruption } from '@/utils/errors';
 
-interface StoredDraft {
-  recordId: string;
-  startedAt: number;
+interface StoredDraft<Draft> {
+  draft: Draft;
+  /** Higher for a later change. */
+  changeIndex: number;
 }
 
 /**
  * Unsaved forms or drawings, stored as one value each. A change applies in memory first, so a full
  * disk does not drop it.
  */
-export class DraftStore<Draft extends StoredDraft> {
-  /** Latest first. */
+export class DraftStore<Draft extends { recordId: string }> {
+  /** The most recently changed draft is first. */
   readonly store: StoreApi<readonly Draft[]>;
   /** Resolves when every earlier change is stored, including any whose write failed. */
   readonly flushChanges = coalesceCalls(() => this.writeChanges());
   /** Keyed by record id. Null is a removal. */
-  private readonly unwrittenChanges = new Map<string, Draft | null>();
+  private readonly unwrittenChanges = new Map<string, StoredDraft<Draft> | null>();
+  private lastChangeIndex: number;
 
   private constructor(
     private readonly storage: EncryptedStorage,
-    drafts: readonly Draft[],
+    latestFirst: readonly StoredDraft<Draft>[],
   ) {
-    this.store = createStore(() => drafts);
+    this.store = createStore<readonly Draft[]>(() => latestFirst.map(({ draft }) => draft));
+    this.lastChangeIndex = latestFirst[0]?.changeIndex ?? 0;
   }
 
   /** Skips a corrupt draft, which must not block the project. */
-  static async load<Draft extends StoredDraft>(
+  static async load<Draft extends { recordId: string }>(
     storage: EncryptedStorage,
   ): Promise<DraftStore<Draft>> {
     const keys = await storage.listKeys();
     const drafts = await Promise.all(
-      keys.map((key) => ignoreCorruption(storage.getValue<Draft>(key))),
+      keys.map((key) => ignoreCorruption(storage.getValue<StoredDraft<Draft>>(key))),
     );
-    const latestFirst = compact(drafts).sort((a, b) => b.startedAt - a.startedAt);
+    const latestFirst = compact(drafts).sort((a, b) => b.changeIndex - a.changeIndex);
     return new DraftStore<Draft>(storage, latestFirst);
   }
 
@@ -54,13 +57,14 @@ export class DraftStore<Draft extends StoredDraft> {
   }
 
   async removeDraft(recordId: string): Promise<void> {
-    if (this.findDraft(recordId)) await this.applyChange(recordId, null);
+    if (this.findDraft(recordId) || this.unwrittenChanges.has(recordId))
+      await this.applyChange(recordId, null);
   }
 
   private applyChange(recordId: string, draft: Draft | null): Promise<void> {
     const otherDrafts = this.listDrafts().filter((other) => other.recordId !== recordId);
     this.store.setState(draft ? [draft, ...otherDrafts] : otherDrafts, true);
-    this.unwrittenChanges.set(recordId, draft);
+    this.unwrittenChanges.set(recordId, draft && { draft, changeIndex: ++this.lastChangeIndex });
     return this.flushChanges();
   }
 

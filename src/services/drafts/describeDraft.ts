@@ -4,9 +4,9 @@ import type { AssetValues } from '@/services/assets/assetSchema';
 import type { DrawingDraft } from '@/services/drafts/drawingDraft';
 import type { FormDraft } from '@/services/drafts/formDraft';
 import { formatCoordinates } from '@/services/geo/formatPosition';
-import type { RecordIndex } from '@/services/records/RecordIndex';
 import { formatSampleValue } from '@/services/samples/describeSample';
 import type { SampleInputs } from '@/services/samples/sampleSchema';
+import { describeDraft } from '@/services/shapes/describeDrawing';
 import type { LabelledValue } from '@/services/syncReport/listWriteValues';
 import type { SampleField } from '@/types/records';
 
@@ -22,9 +22,12 @@ export function getDraftTitle(draft: FormDraft): string {
 }
 
 /** Examples: `Drawing`, `Drawing · Outbreak zone`. */
-export function getDrawingTitle({ recordId }: DrawingDraft, records: RecordIndex): string {
-  const subject = records.findRecord('shape', recordId) ?? records.findRecord('asset', recordId);
+export function getDrawingTitle({ subject }: DrawingDraft): string {
   return compact(['Drawing', subject?.name]).join(' · ');
+}
+
+export function summarizeDrawing({ subject, drawing }: DrawingDraft): string {
+  return subject?.collection === 'shape' ? 'Unsaved changes' : describeDraft(drawing);
 }
 
 /** Returns the inputs as they were typed, because a draft is not validated. Blanks are omitted. */

@@ -1,4 +1,5 @@
 import type { Drawing } from '@/services/shapes/drawing';
+import type { Asset, Shape } from '@/types/records';
 
 /** The `recordId` of a drawing that started from neither a shape nor an asset. */
 export const NEW_DRAWING_ID = 'new';
@@ -7,9 +8,11 @@ export const NEW_DRAWING_ID = 'new';
 export interface DrawingDraft {
   /** The edited shape or the centre asset, so opening one never replaces the draft of another. */
   recordId: string;
+  /** A copy of that record's name, so the draft can be listed after access to it ends. */
+  subject: Pick<Shape | Asset, 'collection' | 'name'> | null;
   startedAt: number;
   drawing: Drawing;
-  /** False if its author could only measure. It then does not count as unsaved work. */
+  /** False for a measurement, which does not count as unsaved work. */
   isSavable: boolean;
 }
 

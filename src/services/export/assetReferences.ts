@@ -1,5 +1,5 @@
-import { groupByKey } from '@/services/tables/groupByKey';
 import type { Asset } from '@/types/records';
+import { groupByKey } from '@/utils/groupByKey';
 
 /**
  * Returns the `assetCode` and `assetName` of sample rows, keyed by asset id. The id replaces the

@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 
 import { NEW_DRAWING_ID } from '@/services/drafts/drawingDraft';
-import { openSampleDraft } from '@/services/drafts/openDraft';
+import { openAssetDraft, openSampleDraft } from '@/services/drafts/openDraft';
 import { buildUnsentWorkFile } from '@/services/export/unsentWork';
 import { buildPhotoInputs } from '@/services/photos/buildPhotoInputs';
 import { appendVertex, createEmptyDrawing } from '@/services/shapes/drawing';
@@ -93,8 +93,18 @@ describe('drafts', () => {
     const file = await buildUnsentWorkFile(project);
 
     expect(strFromU8(file.bytes)).toMatch(
-      /^draft,startedAt,field,value\r\nNew sample · Weir,.*,Count,7 or 8\r\n$/,
+      /^draft,id,assetId,startedAt,field,value\r\nNew sample · Weir,.*,Count,7 or 8\r\n$/,
     );
+  });
+
+  it("writes a new asset's position as numbers", async () => {
+    const { project } = await createOfflineEditor();
+    const position = { lat: -36.42, lng: 145.35, accuracyM: 3 };
+    await project.formDrafts.saveDraft({ ...openAssetDraft(project, {}), changes: { position } });
+
+    const file = await buildUnsentWorkFile(project);
+
+    expect(strFromU8(file.bytes)).toMatch(/,lat,-36\.42\r\n.*,lng,145\.35\r\n$/);
   });
 
   it('includes the image of a photo', async () => {
@@ -112,6 +122,7 @@ describe('drafts', () => {
     const drawing = appendVertex(createEmptyDrawing('line'), [145.35, -36.42]);
     await project.drawingDrafts.saveDraft({
       recordId: NEW_DRAWING_ID,
+      subject: null,
       startedAt: 0,
       drawing,
       isSavable: true,

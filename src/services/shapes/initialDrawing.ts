@@ -4,7 +4,7 @@ import type { Asset, Shape } from '@/types/records';
 
 const ASSET_ZONE_RADIUS_M = 100;
 
-interface DrawingSubject {
+export interface DrawingSubject {
   mode: 'draw' | 'measure';
   /** The saved shape to edit. */
   shape?: Shape;

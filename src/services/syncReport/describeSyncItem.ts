@@ -1,13 +1,17 @@
 import { format, isToday } from 'date-fns';
 import { compact, upperFirst } from 'es-toolkit';
 
-import { getDraftTitle, getDrawingTitle, listDraftValues } from '@/services/drafts/describeDraft';
+import {
+  getDraftTitle,
+  getDrawingTitle,
+  listDraftValues,
+  summarizeDrawing,
+} from '@/services/drafts/describeDraft';
 import type { FormDraft } from '@/services/drafts/formDraft';
 import { getRecordTitle } from '@/services/history/describeRecord';
 import { MAX_UPLOAD_RETRY_COUNT } from '@/services/photos/PhotoUploader';
 import type { RecordIndex } from '@/services/records/RecordIndex';
 import { describeSample } from '@/services/samples/describeSample';
-import { describeDraft } from '@/services/shapes/describeDrawing';
 import type { SyncItem } from '@/services/syncReport/syncItems';
 import { listGroupPhotos, type WriteGroup } from '@/services/syncReport/writeGroups';
 import type { Collection } from '@/types/records';
@@ -56,8 +60,8 @@ export function describeSyncItem(
       return { title: getDraftTitle(item.draft), subtitle: summarizeDraft(item.draft, records) };
     case 'drawing':
       return {
-        title: getDrawingTitle(item.draft, records),
-        subtitle: formatSummary(describeDraft(item.draft.drawing), 0, item.draft.startedAt),
+        title: getDrawingTitle(item.draft),
+        subtitle: formatSummary(summarizeDrawing(item.draft), 0, item.draft.startedAt),
       };
     case 'corruptRecord': {
       const { collection, updatedBy, updatedAt } = item.record;
