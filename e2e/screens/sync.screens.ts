@@ -146,3 +146,13 @@ test('sync after a demotion and a removal', async ({ backend, launchProject }) =
   await app.getButton(/^New asset/).click();
   await captureScreen(app, 'sync-rejected-write');
 });
+
+test('damaged outbox', async ({ backend, launchProject }) => {
+  const owner = await createOwner(backend, { records: [buildAsset()] });
+  const app = await launchProject(owner);
+  await app.page.evaluate(async (projectId) => {
+    const { user } = (await window.quadratDev.services).auth.state.getState();
+    user?.projects.getProject(projectId).outbox.wasDamaged.setState(true);
+  }, owner.project.id);
+  await captureScreen(app, 'map-damaged-outbox');
+});

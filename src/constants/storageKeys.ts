@@ -15,13 +15,14 @@ export const STORAGE_KEYS = {
   account: 'account',
   isRecoveryKeySaved: 'is-recovery-key-saved',
   projectListing: 'project-listing',
+  projects: 'project',
   getProjectScope: (projectId: string): string => `project/${projectId}`,
 
   // Project scope
   summary: 'summary',
   keyring: 'keyring',
   members: 'members',
-  recordCache: 'cache',
+  recordCache: 'record-cache',
   outbox: 'outbox',
   mapCamera: 'map-camera',
   mapOptions: 'map-options',

@@ -10,7 +10,7 @@ import { pressButton } from '@dev/testing/screenActions';
 
 const ASSET = buildAsset({ name: 'Packhouse east' });
 /** The project record and the asset are in segment 0. */
-const SAMPLE_SEGMENT_KEY = /\/cache\/1$/;
+const SAMPLE_SEGMENT_KEY = /\/record-cache\/1$/;
 
 /** Opens a project with one sample, whose read blocks until `finishLoading` is called. */
 async function renderWhileLoading() {
@@ -67,4 +67,21 @@ it('draws a heatmap that was requested early once the samples are loaded', async
   await finishLoading();
 
   expect(await screen.findByLabelText(/^Legend:/)).toBeOnTheScreen();
+});
+
+it('applies no round filter while the samples load', async () => {
+  const { navigate } = await renderWhileLoading();
+
+  await navigate('Tabs', { screen: 'Map', params: { roundFilter: 'notInWeek' } });
+
+  await screen.findByText('Loading samples…');
+  expect(screen.queryByText(/^Not in 7 days/)).toBeNull();
+});
+
+it('opens the scanner while the samples load', async () => {
+  await renderWhileLoading();
+
+  await pressButton('Scan');
+
+  expect(await screen.findByLabelText('Type a code')).toBeOnTheScreen();
 });

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/shared/Banner';
+import { Card } from '@/components/shared/Card';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { ErrorState } from '@/components/shared/ErrorState';
+import { FieldLabel } from '@/components/shared/FieldLabel';
 import { ListSkeleton } from '@/components/shared/ListSkeleton';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Screen } from '@/components/shared/Screen';
@@ -52,7 +55,12 @@ function DownloadState(): ReactNode {
         title="Downloading for offline use."
         message="It carries on if you go back."
       />
-      <ProgressBar label="Download" fraction={pulledFraction} />
+      <Card>
+        <View>
+          <FieldLabel label="Downloaded" detail={`${Math.round(100 * pulledFraction)}%`} />
+          <ProgressBar label="Downloaded" fraction={pulledFraction} />
+        </View>
+      </Card>
       <ListSkeleton rowCount={6} />
     </>
   );

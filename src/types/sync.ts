@@ -28,7 +28,7 @@ export interface SyncProgress {
   isSyncing: boolean;
   /** False until the first pull has completed on this device. */
   hasInitialData: boolean;
-  /** The share of the project's changes that the latest pull has reached, from 0 to 1. */
+  /** The share of the project's changes that an unfinished pull has reached, from 0 to 1. */
   pulledFraction: number;
   corruptRecords: readonly CorruptRecord[];
   error: Error | null;

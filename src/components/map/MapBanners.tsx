@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MapTokenBanner } from '@/components/map/MapTokenBanner';
 import { ApprovalBanner } from '@/components/member/ApprovalBanner';
 import { UnsavedDraftBanner } from '@/components/record/UnsavedDraftBanner';
+import { DamagedOutboxBanner } from '@/components/sync/DamagedOutboxBanner';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAreSamplesLoaded } from '@/hooks/useRecords';
 
@@ -14,6 +15,7 @@ export function MapBanners(): ReactNode {
 
   return (
     <View style={{ backgroundColor: colors.warningSoft }}>
+      <DamagedOutboxBanner />
       {areSamplesLoaded && <UnsavedDraftBanner />}
       <ApprovalBanner />
       <MapTokenBanner />

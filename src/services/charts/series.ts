@@ -10,9 +10,9 @@ import {
   type Summary,
 } from '@/services/charts/statistics';
 import { resolveDateRange, type DateRange } from '@/services/filters/dateRange';
-import { groupByKey } from '@/services/tables/groupByKey';
 import { sortRows } from '@/services/tables/sortRows';
 import type { Asset } from '@/types/records';
+import { groupByKey } from '@/utils/groupByKey';
 
 const MAX_PERIOD_COUNTS = { day: 32, week: 53 };
 /** A chart of this many periods is readable however few of them have observations. */

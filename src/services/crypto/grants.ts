@@ -1,13 +1,20 @@
 /** A grant is a keyring encrypted to one account key: `ephemeral public key ‖ ciphertext`. */
 import { x25519 } from '@noble/curves/ed25519.js';
 import { concatBytes } from '@noble/hashes/utils.js';
+import { attempt } from 'es-toolkit';
 
 import type { AccountKey } from '@/services/crypto/accountKey';
 import { Keyring } from '@/services/crypto/Keyring';
-import { deriveKey, encodeContext, KEY_BYTE_COUNT } from '@/services/crypto/primitives';
+import {
+  decryptJson,
+  deriveKey,
+  encodeContext,
+  KEY_BYTE_COUNT,
+} from '@/services/crypto/primitives';
 import type { MemberKey, Schemas } from '@/types/api';
 import type { Cipher, CipherKey } from '@/types/coreAdapters';
-import { decodeJson, encodeJson, fromBase64, toBase64 } from '@/utils/bytes';
+import { encodeJson, fromBase64, toBase64 } from '@/utils/bytes';
+import { ignoreCorruption } from '@/utils/errors';
 
 export async function createGrant(
   cipher: Cipher,
@@ -26,27 +33,42 @@ export async function createGrant(
   return { userId, publicKey, ciphertext: toBase64(concatBytes(ephemeralPublicKey, ciphertext)) };
 }
 
+/** Returns null for a corrupt or forged grant. Throws only if the cipher fails. */
 export async function openGrant(
   cipher: Cipher,
   projectId: string,
   ciphertext: string,
   accountKey: AccountKey,
-): Promise<Keyring> {
+): Promise<Keyring | null> {
+  const [, parts] = attempt(() => splitGrant(ciphertext, accountKey));
+  if (!parts) return null;
+
+  const { sharedSecret, ephemeralPublicKey, encryptedKeys } = parts;
+  const key = await importGrantKey(cipher, sharedSecret, ephemeralPublicKey, accountKey.publicKey);
+  const dataKeys = await ignoreCorruption(decryptJson(key, encryptedKeys, [projectId]));
+  if (!Array.isArray(dataKeys) || dataKeys.length === 0 || !dataKeys.every(isDataKey)) return null;
+
+  const keyring = await Keyring.importKeys(cipher, dataKeys);
+  return keyring.projectId === projectId ? keyring : null;
+}
+
+function splitGrant(
+  ciphertext: string,
+  { privateKey }: AccountKey,
+): { sharedSecret: Uint8Array; ephemeralPublicKey: Uint8Array; encryptedKeys: string } {
   const bytes = fromBase64(ciphertext);
   const ephemeralPublicKey = bytes.slice(0, KEY_BYTE_COUNT);
-  const sharedSecret = x25519.getSharedSecret(
-    fromBase64(accountKey.privateKey),
+  return {
+    sharedSecret: x25519.getSharedSecret(fromBase64(privateKey), ephemeralPublicKey),
     ephemeralPublicKey,
+    encryptedKeys: toBase64(bytes.slice(KEY_BYTE_COUNT)),
+  };
+}
+
+function isDataKey(value: unknown): value is string {
+  return (
+    typeof value === 'string' && attempt(() => fromBase64(value))[1]?.length === KEY_BYTE_COUNT
   );
-
-  const key = await importGrantKey(cipher, sharedSecret, ephemeralPublicKey, accountKey.publicKey);
-  const plaintext = await key.decrypt(bytes.slice(KEY_BYTE_COUNT), encodeContext([projectId]));
-  const keyring = await Keyring.importKeys(cipher, decodeJson(plaintext) as string[]);
-
-  if (keyring.projectId !== projectId) {
-    throw new Error(`Keyring derives project id ${keyring.projectId}; expected ${projectId}`);
-  }
-  return keyring;
 }
 
 function importGrantKey(

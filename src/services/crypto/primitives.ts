@@ -41,7 +41,9 @@ export async function decryptJson(
     return await readValue();
   } catch {
     // The platform's errors do not distinguish the two cases, so a round trip tests the cipher.
-    await key.decrypt(await key.encrypt(associatedData, associatedData), associatedData);
+    // It has the same size, in case the failure was a lack of memory.
+    const probe = await key.encrypt(new Uint8Array(ciphertext.length), associatedData);
+    await key.decrypt(probe, associatedData);
     return readValue().catch((cause: unknown) => {
       throw new CorruptValueError(`ciphertext of ${context.join()} does not decrypt`, { cause });
     });

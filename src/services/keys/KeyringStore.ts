@@ -1,5 +1,3 @@
-import { attemptAsync } from 'es-toolkit';
-
 import { STORAGE_KEYS } from '@/constants/storageKeys';
 import type { UserContext } from '@/services/auth/userContext';
 import { openGrant } from '@/services/crypto/grants';
@@ -36,9 +34,7 @@ export class KeyringStore {
       const accountKey = accountKeys.findKey(publicKey);
       if (!accountKey || keyVersion <= (this.trustedKeyring?.version ?? 0)) continue;
 
-      const [, keyring] = await attemptAsync(() =>
-        openGrant(adapters.cipher, projectId, ciphertext, accountKey),
-      );
+      const keyring = await openGrant(adapters.cipher, projectId, ciphertext, accountKey);
       if (!keyring || keyring.version > committedVersion) continue;
       if (this.trustedKeyring && !keyring.isExtensionOf(this.trustedKeyring)) continue;
 

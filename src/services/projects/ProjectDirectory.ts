@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { attemptAsync, isEqual } from 'es-toolkit';
+import { attemptAsync, isEqual, union } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hasErrorCode, ignoreErrorCode } from '@/api/errors';
@@ -14,7 +14,7 @@ import {
   revokeAccess,
 } from '@/services/projects/projectAccess';
 import { ProjectSession } from '@/services/projects/ProjectSession';
-import { buildInitialSummary } from '@/services/projects/projectSummary';
+import { buildInitialSummary, buildLostSummary } from '@/services/projects/projectSummary';
 import { sendNewProject, type NewProject } from '@/services/projects/sendNewProject';
 import { PersistedValue } from '@/services/storage/PersistedValue';
 import type { Membership, ReceivedInvite, Schemas } from '@/types/api';
@@ -42,6 +42,8 @@ export class ProjectDirectory {
   readonly refreshProjects = coalesceCalls(() => this.mutex.runExclusive(() => this.runRefresh()));
 
   private readonly mutex = new Mutex();
+  /** Stored projects whose summary is corrupt, or was deleted by an interrupted removal. */
+  private readonly unreadableIds = new Set<string>();
   private pendingCreation: { values: NewProject; keyring: Keyring } | null = null;
   private isStopped = false;
 
@@ -65,14 +67,15 @@ export class ProjectDirectory {
     );
     const directory = new ProjectDirectory(context, listing);
 
-    for (const id of listing.value?.projectIds ?? []) {
+    // The listing gives the order. The keys also reveal a project that a corrupt listing omits.
+    const storedIds = await context.storage.createScope(STORAGE_KEYS.projects).listScopeNames();
+    for (const id of union(listing.value?.projectIds ?? [], storedIds)) {
       const storage = context.storage.createScope(STORAGE_KEYS.getProjectScope(id));
       const summary = await ignoreCorruption(
         storage.getValue<ProjectSummary>(STORAGE_KEYS.summary),
       );
-      // The summary is missing if the app was killed while it removed the project.
-      // If it is corrupt, the next refresh loads the project with its outbox.
       if (summary) directory.addProject(await directory.loadProject(id, summary));
+      else directory.unreadableIds.add(id);
     }
     return directory;
   }
@@ -159,10 +162,14 @@ export class ProjectDirectory {
   private async fetchListing(): Promise<Schemas['ProjectResponse'][]> {
     const { projects, invites, serverEpoch } = await this.context.api.listProjects();
     const responses = projects.filter(({ membership }) => !this.hasExpired(membership));
+    const accessibleIds = new Set(responses.map(({ id }) => id));
 
+    for (const id of this.unreadableIds) {
+      if (!accessibleIds.has(id))
+        this.addProject(await this.loadProject(id, buildLostSummary(this.context.userId)));
+    }
     for (const project of this.listProjects()) {
-      if (!responses.some(({ id }) => id === project.id))
-        await this.endAccess(project, serverEpoch);
+      if (!accessibleIds.has(project.id)) await this.endAccess(project, serverEpoch);
     }
     for (const response of responses) {
       const knownProject = this.findProject(response.id);
@@ -216,6 +223,7 @@ export class ProjectDirectory {
   }
 
   private addProject(project: ProjectSession): void {
+    this.unreadableIds.delete(project.id);
     this.state.setState(({ projects }) => ({ projects: [...projects, project] }));
   }
 

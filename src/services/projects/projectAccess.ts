@@ -62,7 +62,9 @@ export async function revokeAccess(project: ProjectSession, serverEpoch?: string
     pendingApprovalCount: 0,
     previewPositions: [],
   }));
-  if (!keys.keyring && outbox.getPendingWrites().length === 0) return;
+  const isRevoked =
+    !keys.keyring && replica.checkpoint.cursor === 0 && outbox.getPendingWrites().length === 0;
+  if (isRevoked) return;
 
   await project.sync.runExclusive(async () => {
     await replica.loadRecords();

@@ -1,11 +1,13 @@
 import type { RecordIndex } from '@/services/records/RecordIndex';
 import { DEFAULT_MARKER_COLOR } from '@/theme/colors';
-import type { Schemas } from '@/types/api';
+import type { Membership, Schemas } from '@/types/api';
 import type { ProjectSummary } from '@/types/projects';
 
 const MAX_PREVIEW_POSITION_COUNT = 48;
 
-export function buildInitialSummary(response: Schemas['ProjectResponse']): ProjectSummary {
+export function buildInitialSummary(
+  response: Pick<Schemas['ProjectResponse'], 'membership' | 'assetCount' | 'pendingApprovalCount'>,
+): ProjectSummary {
   return {
     status: 'awaitingApproval',
     membership: response.membership,
@@ -16,6 +18,22 @@ export function buildInitialSummary(response: Schemas['ProjectResponse']): Proje
     lastSyncedAt: null,
     previewPositions: [],
   };
+}
+
+/** For a project whose stored summary is unreadable and whose membership has ended. */
+export function buildLostSummary(userId: string): ProjectSummary {
+  const membership: Membership = {
+    id: '',
+    userId,
+    role: 'viewer',
+    assetScope: 'all',
+    sampleScope: 'all',
+    editScope: 'all',
+    expiresAt: null,
+    accessVersion: '',
+  };
+  const summary = buildInitialSummary({ membership, assetCount: 0, pendingApprovalCount: 0 });
+  return { ...summary, status: 'accessLost' };
 }
 
 /** Returns nothing until the records are loaded. */

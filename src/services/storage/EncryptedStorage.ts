@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 
 import { SECURE_KEYS } from '@/constants/storageKeys';
 import { decryptJson, encryptJson, KEY_BYTE_COUNT } from '@/services/crypto/primitives';
@@ -68,6 +68,11 @@ export class EncryptedStorage {
     return keys
       .filter((key) => key.startsWith(this.prefix))
       .map((key) => key.slice(this.prefix.length));
+  }
+
+  async listScopeNames(): Promise<string[]> {
+    const keys = await this.listKeys();
+    return uniq(keys.flatMap((key) => key.split('/').slice(0, -1)[0] ?? []));
   }
 
   async clear(): Promise<void> {

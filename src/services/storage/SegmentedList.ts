@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
-import { chunk, groupBy, noop, partition } from 'es-toolkit';
+import { chunk, noop, partition } from 'es-toolkit';
 
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
-import { CorruptValueError } from '@/utils/errors';
+import { CorruptValueError, ignoreCorruption } from '@/utils/errors';
+import { groupByKey } from '@/utils/groupByKey';
 
 const MANIFEST_KEY = 'manifest';
-const DEFAULT_GROUP = 'default';
 const SEGMENT_TARGET_LENGTH = 256 * 1024;
 /** An append rewrites the last segment only while it is this small, which bounds a save's cost. */
 const MAX_REWRITTEN_LENGTH = 32 * 1024;
@@ -13,7 +13,8 @@ const MAX_SEGMENTS_PER_WRITE = 16;
 
 interface SegmentHeader {
   id: number;
-  group: string;
+  /** Undefined in a list without groups. */
+  group?: string;
   /** An upper bound of the JSON length of the segment's items. */
   jsonLength: number;
 }
@@ -42,7 +43,7 @@ export class SegmentedList<Item, Metadata = null> {
   private constructor(
     private readonly storage: EncryptedStorage,
     manifest: Manifest<Metadata>,
-    private readonly getGroup: (item: Item) => string,
+    private readonly getGroup: (item: Item) => string | undefined,
   ) {
     this.segments = manifest.segments;
     this.nextSegmentId = manifest.nextSegmentId;
@@ -56,7 +57,7 @@ export class SegmentedList<Item, Metadata = null> {
   static async open<Item, Metadata>(
     storage: EncryptedStorage,
     metadata: Metadata,
-    getGroup: (item: Item) => string = () => DEFAULT_GROUP,
+    getGroup: (item: Item) => string | undefined = () => undefined,
   ): Promise<SegmentedList<Item, Metadata>> {
     const manifest = await storage.getValue<Manifest<Metadata>>(MANIFEST_KEY);
     const emptyManifest = { segments: [], nextSegmentId: 0, metadata };
@@ -73,7 +74,7 @@ export class SegmentedList<Item, Metadata = null> {
   }
 
   /** Reads one segment at a time, so a large group never blocks the JavaScript thread for long. */
-  async loadItems(group = DEFAULT_GROUP, onSegment: (items: Item[]) => void = noop): Promise<void> {
+  async loadItems(group?: string, onSegment: (items: Item[]) => void = noop): Promise<void> {
     for (const segment of this.segments.filter((header) => header.group === group)) {
       const items = await this.storage.getValue<Item[]>(String(segment.id));
       if (!items) throw new CorruptValueError(`Segment ${segment.id} is missing`);
@@ -114,7 +115,7 @@ export class SegmentedList<Item, Metadata = null> {
   private packItems(segments: Segment<Item>[], items: readonly Item[]): Segment<Item>[] {
     const segmentsById = new Map(segments.map((segment) => [segment.id, segment]));
 
-    for (const [group, groupItems] of Object.entries(groupBy(items, this.getGroup))) {
+    for (const [group, groupItems] of groupByKey(items, this.getGroup)) {
       const lastSegment = segments.filter((segment) => segment.group === group).at(-1);
       let openSegment =
         lastSegment && lastSegment.jsonLength < MAX_REWRITTEN_LENGTH
@@ -166,6 +167,31 @@ export class SegmentedList<Item, Metadata = null> {
     const keys = await this.storage.listKeys();
     await this.storage.removeValues(keys.filter((key) => !reachableKeys.has(key)));
   }
+}
+
+/** Rewrites the manifest of a list without groups, so that it names only the readable segments. */
+export async function dropCorruptSegments(
+  storage: EncryptedStorage,
+  metadata: unknown,
+): Promise<void> {
+  const storedIds = (await storage.listKeys())
+    .map(Number)
+    .filter(Number.isInteger)
+    .sort((a, b) => a - b);
+  const storedManifest = await ignoreCorruption(storage.getValue<Manifest<unknown>>(MANIFEST_KEY));
+
+  const segments: SegmentHeader[] = [];
+  for (const id of storedManifest?.segments.map((segment) => segment.id) ?? storedIds) {
+    const items = await ignoreCorruption(storage.getValue(String(id)));
+    if (items) segments.push({ id, jsonLength: JSON.stringify(items).length });
+  }
+
+  const manifest: Manifest<unknown> = {
+    segments,
+    nextSegmentId: (storedIds.at(-1) ?? 0) + 1,
+    metadata,
+  };
+  await storage.setValues({ [MANIFEST_KEY]: manifest });
 }
 
 function getLoadedItems<Item>({ id, items }: Segment<Item>): Item[] {

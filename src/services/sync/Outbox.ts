@@ -2,8 +2,15 @@ import { uniqBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
-import { SegmentedList } from '@/services/storage/SegmentedList';
+import { dropCorruptSegments, SegmentedList } from '@/services/storage/SegmentedList';
 import type { OutboxEntry, OutboxStatus } from '@/types/sync';
+import { ignoreCorruption } from '@/utils/errors';
+
+interface Repair {
+  repairedAt: number;
+}
+
+type EntryList = SegmentedList<OutboxEntry, Repair | null>;
 
 export function isPending({ status }: OutboxEntry): boolean {
   return status === 'pending';
@@ -19,15 +26,26 @@ export function isRejected({ status }: OutboxEntry): boolean {
  */
 export class Outbox {
   readonly store: StoreApi<readonly OutboxEntry[]>;
+  /** True from the repair of a damaged outbox until the user has read the warning. */
+  readonly wasDamaged: StoreApi<boolean>;
 
-  private constructor(private readonly list: SegmentedList<OutboxEntry>) {
+  private constructor(private readonly list: EntryList) {
     this.store = createStore<readonly OutboxEntry[]>(() => list.getItems());
+    this.wasDamaged = createStore(() => list.metadata !== null);
   }
 
+  /** Keeps every readable entry of a damaged outbox, so one bad value cannot block the others. */
   static async load(storage: EncryptedStorage): Promise<Outbox> {
-    const list = await SegmentedList.open<OutboxEntry, null>(storage, null);
-    await list.loadItems();
-    return new Outbox(list);
+    const list = await ignoreCorruption(loadList(storage));
+    if (list) return new Outbox(list);
+
+    await dropCorruptSegments(storage, { repairedAt: Date.now() } satisfies Repair);
+    return new Outbox(await loadList(storage));
+  }
+
+  async acknowledgeDamage(): Promise<void> {
+    await this.list.appendItems([], null);
+    this.wasDamaged.setState(false);
   }
 
   getPendingWrites(): OutboxEntry[] {
@@ -68,4 +86,10 @@ export class Outbox {
   private publishAfter(change: Promise<void>): Promise<void> {
     return change.finally(() => this.store.setState(this.list.getItems(), true));
   }
+}
+
+async function loadList(storage: EncryptedStorage): Promise<EntryList> {
+  const list = await SegmentedList.open<OutboxEntry, Repair | null>(storage, null);
+  await list.loadItems();
+  return list;
 }

@@ -7,7 +7,7 @@ import { createOwner, restartClient, saveAndSync } from '@dev/testing/clients';
 const ASSET = buildAsset();
 const SAMPLE = buildSample({ assetId: ASSET.id });
 /** The project record and the asset are in segment 0. */
-const SAMPLE_SEGMENT_KEY = /\/cache\/1$/;
+const SAMPLE_SEGMENT_KEY = /\/record-cache\/1$/;
 
 const createSampledProject = () => createOwner(createMemoryServer(), { records: [ASSET, SAMPLE] });
 

@@ -54,7 +54,10 @@ export class SyncEngine {
     if (this.options.context.connectivity.getState().isOnline) void this.syncNow();
   }
 
-  /** Makes no request if the pass in progress reaches `cursor`, as after this device's own push. */
+  /**
+   * Makes no request if the pass in progress ends exactly at `cursor`, as after this device's own
+   * push. A lower `cursor` does pull, because it can come from a restored server.
+   */
   async syncToCursor(cursor: number | undefined): Promise<void> {
     await this.mutex.waitForUnlock();
     if (cursor !== this.options.replica.checkpoint.cursor) this.syncIfOnline();
@@ -71,7 +74,7 @@ export class SyncEngine {
     this.progress.setState({ isSyncing: true });
     try {
       await this.transferWithCurrentAccess();
-      this.progress.setState({ isSyncing: false, error: null });
+      this.progress.setState({ isSyncing: false, pulledFraction: 0, error: null });
     } catch (error) {
       this.progress.setState({ isSyncing: false, error: toError(error) });
     }

@@ -68,7 +68,7 @@ async function storePage(context: PullContext, page: Page): Promise<void> {
 
 /** Pulls everything again after an access change or a server restore, then swaps the cache. */
 async function rebuildCache(context: PullContext): Promise<void> {
-  const { keyring, replica, rebuild } = context;
+  const { keyring, replica, rebuild, onProgress } = context;
 
   let hasMore = true;
   while (hasMore) {
@@ -82,6 +82,7 @@ async function rebuildCache(context: PullContext): Promise<void> {
     records.forEach((record) => rebuild.recordsById.set(record.id, record));
     rebuild.checkpoint = checkpoint;
     hasMore = page.hasMore;
+    onProgress(page.cursor / page.latestCursor);
   }
 
   const { checkpoint, recordsById } = rebuild;

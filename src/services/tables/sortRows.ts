@@ -1,6 +1,6 @@
 import { foldText } from '@/services/tables/foldText';
-import { groupByKey } from '@/services/tables/groupByKey';
 import { sortIndexes } from '@/services/tables/sortIndexes';
+import { groupByKey } from '@/utils/groupByKey';
 
 const DIGIT_RUNS = /\d+/g;
 const PADDED_DIGIT_COUNT = 20;
