@@ -7,6 +7,7 @@ import { OpenProjectContext, useOpenProject } from '@/contexts/OpenProjectContex
 import { useSyncScheduler, useUser } from '@/contexts/UserSessionContext';
 import { useRouteParams } from '@/hooks/useAppNavigation';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
+import { useModulePreload } from '@/hooks/useModulePreload';
 import { useProjectName } from '@/hooks/useProjectSummary';
 import type { ProjectParamList, ScreenMap } from '@/navigation/paramLists';
 import { ProjectTabs } from '@/navigation/ProjectTabs';
@@ -72,6 +73,7 @@ function ProjectStack(): ReactNode {
   const loading = useAsyncResult(useCallback(() => project.replica.loadRecords(), [project]));
 
   useEffect(() => scheduler.watchProject(project), [scheduler, project]);
+  useModulePreload(loading.status === 'success');
 
   if (loading.status === 'error') {
     return (

@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ColorToken } from '@/theme/colors';
@@ -13,8 +13,8 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains an icon carries the label. */
-export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 24, color = 'text' }: IconProps): ReactNode {
   const { colors } = useTheme();
 
   return <MaterialIcons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -15,7 +15,7 @@ const HEADER_TONE = { foreground: 'onHeader', background: 'headerChip' } as cons
 const UNSYNCED_TONE = { foreground: 'onAccent', background: 'highlight' } as const;
 
 /** The sync state in a project's header. It opens the Sync screen. */
-export function SyncBadge(): ReactNode {
+export const SyncBadge = memo(function SyncBadge(): ReactNode {
   const navigation = useAppNavigation();
   const badgeProps = useBadgeProps();
 
@@ -29,7 +29,7 @@ export function SyncBadge(): ReactNode {
       <Badge {...badgeProps} />
     </Touchable>
   );
-}
+});
 
 function useBadgeProps(): ComponentProps<typeof Badge> {
   const project = useOpenProject();
