@@ -43,6 +43,8 @@ def create_database_engine(settings: Settings) -> Engine:
         pool_size=settings.database_pool_size,
         max_overflow=SCHEDULED_JOB_CONNECTION_COUNT,
         pool_pre_ping=True,
+        # The most recent connection has the prepared statements and cached plans.
+        pool_use_lifo=True,
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_S,

@@ -1,4 +1,11 @@
-import { decryptJson, encryptJson, KEY_BYTE_COUNT } from '@/services/crypto/primitives';
+import { range } from 'es-toolkit';
+
+import {
+  createIdGenerator,
+  decryptJson,
+  encryptJson,
+  KEY_BYTE_COUNT,
+} from '@/services/crypto/primitives';
 import { CorruptValueError } from '@/utils/errors';
 import { webCryptoCipher } from '@dev/fakes/webCryptoCipher';
 
@@ -26,4 +33,12 @@ it('decrypts after a transient failure of the cipher', async () => {
   jest.spyOn(key, 'decrypt').mockRejectedValueOnce(new Error('native call failed'));
 
   expect(await decryptJson(key, ciphertext, ['name'])).toBe('Packhouse');
+});
+
+it('generates distinct ids across several fetches of random bytes', () => {
+  const generateNextId = createIdGenerator(webCryptoCipher, 5_000);
+
+  const ids = range(5_000).map(generateNextId);
+
+  expect(new Set(ids).size).toBe(5_000);
 });

@@ -10,6 +10,8 @@ export const KEY_BYTE_COUNT = 32;
 /** The AES-GCM nonce and tag. */
 export const ENCRYPTION_OVERHEAD_BYTES = 28;
 const UUID_BYTE_COUNT = 16;
+/** The limit of one `getRandomValues` call. */
+const MAX_RANDOM_BYTE_COUNT = 65_536;
 const FORMAT_VERSION = 1;
 
 /** Values that a ciphertext or derived key is bound to. Decryption fails if any differs. */
@@ -60,4 +62,20 @@ export function formatUuid(randomBytes: Uint8Array): string {
 
 export function generateId(cipher: Cipher): string {
   return formatUuid(cipher.getRandomBytes(UUID_BYTE_COUNT));
+}
+
+/** For about `idCount` ids. It fetches their random bytes in bulk, as each fetch is a native call. */
+export function createIdGenerator(cipher: Cipher, idCount: number): () => string {
+  let randomBytes: Uint8Array = new Uint8Array();
+
+  return () => {
+    if (randomBytes.length === 0) {
+      randomBytes = cipher.getRandomBytes(
+        Math.min(idCount * UUID_BYTE_COUNT, MAX_RANDOM_BYTE_COUNT),
+      );
+    }
+    const id = formatUuid(randomBytes);
+    randomBytes = randomBytes.subarray(UUID_BYTE_COUNT);
+    return id;
+  };
 }

@@ -1,5 +1,5 @@
 import { MAX_RECORD_BYTES, MAX_SAMPLE_FIELD_COUNT } from '@/constants/limits';
-import { ENCRYPTION_OVERHEAD_BYTES, generateId } from '@/services/crypto/primitives';
+import { createIdGenerator, ENCRYPTION_OVERHEAD_BYTES } from '@/services/crypto/primitives';
 import type { RecordIndex } from '@/services/records/RecordIndex';
 import { getAssetId, getContent } from '@/services/records/recordParts';
 import { isRecordContent } from '@/services/records/recordStructure';
@@ -23,6 +23,7 @@ export function buildOutboxEntries(
 ): OutboxEntry[] {
   const { records, cipher, userId } = context;
   const nowMs = Date.now();
+  const generateWriteId = createIdGenerator(cipher, inputs.length);
   const batchRecords = new Map<string, ProjectRecord>();
   const findRecord = (id: string) => batchRecords.get(id) ?? records.findById(id);
   checkFieldCount(inputs, records);
@@ -36,7 +37,7 @@ export function buildOutboxEntries(
       // An edit is always newer than the version it edits, so a wrong clock cannot freeze a record.
       updatedAt: Math.max(nowMs, (previous?.updatedAt ?? 0) + 1),
       deleted: input.deleted ?? false,
-      writeId: generateId(cipher),
+      writeId: generateWriteId(),
     });
     batchRecords.set(record.id, record);
 

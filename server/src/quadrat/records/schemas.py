@@ -1,9 +1,10 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, with_config
 
 from quadrat.schemas import ApiModel, Base64Of32Bytes, Base64Text, KeyVersion, UuidText
 
@@ -34,7 +35,10 @@ class WriteStatus(StrEnum):
     INVALID = auto()
 
 
-class WriteRequest(ApiModel):
+# A batch has 1,000 writes and results, and a dataclass is cheaper than a model to build and read.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class WriteRequest:
     write_id: UuidText
     op: WriteOperation
     collection: Collection
@@ -44,7 +48,9 @@ class WriteRequest(ApiModel):
     updated_at: Annotated[int, Field(ge=0, le=MAX_TIMESTAMP_MS)]
     key_version: KeyVersion
     code_hash: Base64Of32Bytes | None
-    ciphertext: Base64Text = Field(description="More than 256 KB makes the write `invalid`.")
+    ciphertext: Annotated[
+        Base64Text, Field(description="More than 256 KB makes the write `invalid`.")
+    ]
 
 
 WriteList = Annotated[list[WriteRequest], Field(min_length=1, max_length=MAX_BATCH_WRITE_COUNT)]
@@ -54,10 +60,14 @@ class WriteBatchRequest(ApiModel):
     writes: WriteList
 
 
-class WriteResult(ApiModel):
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class WriteResult:
     write_id: UuidText
     status: WriteStatus
-    is_asset_deleted: bool = Field(description="True for a live sample stored on a deleted asset.")
+    is_asset_deleted: Annotated[
+        bool, Field(description="True for a live sample stored on a deleted asset.")
+    ]
 
 
 class WriteBatchResponse(ApiModel):
