@@ -12,6 +12,8 @@ import { useToday } from '@/hooks/useToday';
 
 // FlashList would otherwise insert a teammate's new first row above the viewport.
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** About five rows beyond each edge. A sort renders every one of them again. */
+const DRAW_DISTANCE_PX = 250;
 
 export interface TableProps<Row> extends SortProps {
   rows: readonly Row[];
@@ -58,6 +60,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
           key={todayMs}
           ref={listRef}
           data={sortedRows}
+          drawDistance={DRAW_DISTANCE_PX}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
           onScrollBeginDrag={Keyboard.dismiss}
