@@ -34,6 +34,10 @@ def trigger_access_notice(project):
     project.owner.patch("/account", json={"displayName": "Renamed"}).raise_for_status()
 
 
+def build_records_notice(project):
+    return {"type": "records", "cursor": project.pull_page(project.owner)["cursor"]}
+
+
 def assert_no_records_notice(socket, project):
     """Notices arrive in commit order, so a records notice would precede this access notice."""
     trigger_access_notice(project)
@@ -89,7 +93,7 @@ def test_visible_write_sends_a_notice_to_a_limited_member(project, owner, asset)
     with open_socket(project.add_member("viewer", **build_assignment(asset)), project) as socket:
         project.add_record(owner, build_sample(asset))
 
-        assert receive_notice(socket)["type"] == "records"
+        assert receive_notice(socket) == build_records_notice(project)
 
 
 def test_new_limit_applies_to_an_open_socket(project, owner, editor):
@@ -139,7 +143,7 @@ def test_notice_reaches_a_socket_on_another_worker(start_server, project, owner,
     with open_socket(owner.connect_to(start_server()), project) as socket:
         project.add_record(editor, build_asset())
 
-        assert receive_notice(socket)["type"] == "records"
+        assert receive_notice(socket) == build_records_notice(project)
 
 
 def test_removal_closes_a_socket_on_another_worker(start_server, project, editor):
@@ -169,4 +173,4 @@ def test_notices_resume_after_a_listen_failure(database, project, owner, cause_f
     with open_socket(owner, project) as socket:
         project.add_record(owner, build_asset())
 
-        assert receive_notice(socket)["type"] == "records"
+        assert receive_notice(socket) == build_records_notice(project)
