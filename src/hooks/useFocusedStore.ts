@@ -12,9 +12,13 @@ export function useFocusedStore<Snapshot>(
   getSnapshot: () => Snapshot,
 ): Snapshot {
   const navigation = useNavigation();
+  const subscribeToFocus = useCallback(
+    (listener: () => void) => navigation.addListener('focus', listener),
+    [navigation],
+  );
   const subscribeWhileFocused = useCallback(
     (listener: () => void) => {
-      const removeFocusListener = navigation.addListener('focus', listener);
+      const removeFocusListener = subscribeToFocus(listener);
       const unsubscribe = subscribe(() => {
         if (navigation.isFocused()) listener();
       });
@@ -24,11 +28,11 @@ export function useFocusedStore<Snapshot>(
         unsubscribe();
       };
     },
-    [navigation, subscribe],
+    [navigation, subscribe, subscribeToFocus],
   );
 
   // Labels such as `Today` are formatted during a render.
-  useSyncExternalStore(subscribeWhileFocused, getDayOfMonth);
+  useSyncExternalStore(subscribeToFocus, getDayOfMonth);
   return useSyncExternalStore(subscribeWhileFocused, getSnapshot);
 }
 

@@ -48,12 +48,13 @@ export function useForm<Values extends FormikValues, Parsed = Values>(
   // Formik's submit renders the form several times, so it runs only to reveal the errors.
   const formik = useFormik<Values>({
     initialValues,
-    validate: (values) => collectErrors(schema, values),
+    validate: (values) => validateValues(schema, values).errors,
     onSubmit: noop,
   });
   const submission = useAction(async () => {
     setSubmitError(null);
-    const [invalidName] = Object.keys(collectErrors(schema, formik.values));
+    const { errors, parsedValues } = validateValues(schema, formik.values);
+    const [invalidName] = Object.keys(errors);
     if (invalidName !== undefined) {
       // Focusing scrolls the input into view.
       inputs.get(invalidName)?.focus();
@@ -63,7 +64,7 @@ export function useForm<Values extends FormikValues, Parsed = Values>(
     // The schema can change, which makes a value valid without an edit.
     if (formik.submitCount > 0) formik.setErrors({});
     try {
-      await onSubmit(schema.validate(formik.values).value as Parsed);
+      await onSubmit(parsedValues);
     } catch (error) {
       setSubmitError(getErrorMessage(error));
     }
@@ -103,12 +104,15 @@ export function useForm<Values extends FormikValues, Parsed = Values>(
   };
 }
 
-/** Returns the first message of each field. */
-function collectErrors<Values>(schema: ObjectSchema, values: Values): FormikErrors<Values> {
+/** `errors` has the first message of each field. `parsedValues` is valid only if it is empty. */
+function validateValues<Values, Parsed>(
+  schema: ObjectSchema<Parsed>,
+  values: Values,
+): { errors: FormikErrors<Values>; parsedValues: Parsed } {
   const errors: Record<string, string> = {};
-  const { error } = schema.validate(values, { abortEarly: false });
+  const { error, value } = schema.validate(values, { abortEarly: false });
   for (const { path, message } of error?.details ?? []) {
     errors[String(path[0])] ??= message;
   }
-  return errors as FormikErrors<Values>;
+  return { errors: errors as FormikErrors<Values>, parsedValues: value as Parsed };
 }

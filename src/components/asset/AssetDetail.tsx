@@ -33,8 +33,7 @@ export const AssetDetail = memo(function AssetDetail({ asset }: { asset: Asset }
   const getMemberName = useMemberName();
   const canCreate = usePermission('create');
   const canEdit = usePermission('edit', asset);
-  // Renders again after midnight, when `today` becomes `yesterday`.
-  useToday();
+  const todayMs = useToday();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { openPicker, pickerSheet } = usePhotoPicker(async (drafts) => {
     await project.saveRecords(buildPhotoInputs(drafts, { assetId, sampleId: null }));
@@ -78,7 +77,8 @@ export const AssetDetail = memo(function AssetDetail({ asset }: { asset: Asset }
       </ButtonRow>
       <TrendCard assetId={assetId} />
       <SavedPhotos record={asset} />
-      <RecentSamples assetId={assetId} />
+      {/* Remounts the memoised rows after midnight, when `Today` becomes `Yesterday`. */}
+      <RecentSamples key={todayMs} assetId={assetId} />
       <AppText variant="caption" color="textMuted" isCentered>
         {`Added by ${getMemberName(asset.createdBy)} ${formatRelativeDay(asset.createdAt)}`}
       </AppText>

@@ -7,14 +7,12 @@ import { SectionTitle } from '@/components/shared/SectionTitle';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePermission, useProjectSummary } from '@/hooks/useProjectSummary';
 import { useRecords } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
 import { formatNumber } from '@/utils/formatNumber';
 
 const MAX_ROW_COUNT = 5;
 
 export function RecentSamples({ assetId }: { assetId: string }): ReactNode {
   const samples = useRecords((records) => records.getAssetSamples(assetId));
-  const todayMs = useToday();
   const navigation = useAppNavigation();
   const canCreate = usePermission('create');
   const { sampleScope } = useProjectSummary().membership;
@@ -29,8 +27,7 @@ export function RecentSamples({ assetId }: { assetId: string }): ReactNode {
         title={sampleScope === 'own' ? 'Your recent samples' : 'Recent samples'}
         action={samples.length > MAX_ROW_COUNT ? seeAllAction : undefined}
       />
-      {/* Remounts the memoised rows after midnight, when `Today` becomes `Yesterday`. */}
-      <ListGroup key={todayMs}>
+      <ListGroup>
         {samples.slice(0, MAX_ROW_COUNT).map((sample) => (
           <SampleRow key={sample.id} sample={sample} />
         ))}
