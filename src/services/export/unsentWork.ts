@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import { zipSync } from 'fflate';
 
 import { writeCsv, type Column } from '@/services/csv/writeCsv';
@@ -58,15 +58,11 @@ export async function buildUnsentWorkFile(project: ProjectSession): Promise<Shar
     .filter((entry) => isPending(entry) || isRejected(entry));
   const records = listUnsentRecords(project, entries);
 
-  const files = buildCsvFiles(project, records, entries);
   const draftRows = listDraftRows(project);
-  if (draftRows.length > 0) {
-    files.push({
-      name: buildFileName(projectName, 'unsent-drafts', 'csv'),
-      mimeType: 'text/csv',
-      bytes: writeCsv(DRAFT_COLUMNS, draftRows),
-    });
-  }
+  const files = compact([
+    ...buildRecordFiles(project, records, entries),
+    buildCsvFile(project, 'drafts', DRAFT_COLUMNS, draftRows),
+  ]);
 
   const draftPhotoIds = draftRows.flatMap(({ photoId }) => photoId ?? []);
   for (const id of [...records.map((record) => record.id), ...draftPhotoIds]) {
@@ -95,11 +91,11 @@ function listUnsentRecords(project: ProjectSession, entries: OutboxEntry[]): Pro
   return uniqBy([...newestVersions.values(), ...photos], ({ id }) => id);
 }
 
-function buildCsvFiles(
+function buildRecordFiles(
   project: ProjectSession,
   records: ProjectRecord[],
   entries: OutboxEntry[],
-): SharedFile[] {
+): (SharedFile | null)[] {
   const copiedAssets = new Map(entries.map(({ record, asset }) => [getAssetId(record), asset]));
   const findAsset: FindAsset = (id) =>
     project.records.findRecord('asset', id) ?? copiedAssets.get(id);
@@ -115,29 +111,40 @@ function buildCsvFiles(
     { header: 'deleted', getValue: ({ deleted }) => deleted },
   ];
 
-  function buildCsvFile<C extends Collection>(
+  function buildCollectionFile<C extends Collection>(
     collection: C,
     subject: string,
     columns: readonly Column<RecordOf<C>>[],
   ): SharedFile | null {
     const rows = records.filter((row): row is RecordOf<C> => row.collection === collection);
-    if (rows.length === 0) return null;
-
-    return {
-      name: buildFileName(getProjectName(project.summary.value), `unsent-${subject}`, 'csv'),
-      mimeType: 'text/csv',
-      bytes: writeCsv(deduplicateHeaders<RecordOf<C>>([...columns, ...statusColumns]), rows),
-    };
+    const allColumns = deduplicateHeaders<RecordOf<C>>([...columns, ...statusColumns]);
+    return buildCsvFile(project, subject, allColumns, rows);
   }
 
   return [
-    buildCsvFile('asset', 'assets', ASSET_COLUMNS),
-    buildCsvFile('sample', 'samples', buildSampleColumns(fields, findAsset)),
-    buildCsvFile('photo', 'photos', buildPhotoColumns(findAsset)),
-    buildCsvFile('shape', 'shapes', SHAPE_COLUMNS),
-    buildCsvFile('sample_field', 'fields', FIELD_COLUMNS),
-    buildCsvFile('project', 'settings', SETTINGS_COLUMNS),
-  ].filter((file) => file !== null);
+    buildCollectionFile('asset', 'assets', ASSET_COLUMNS),
+    buildCollectionFile('sample', 'samples', buildSampleColumns(fields, findAsset)),
+    buildCollectionFile('photo', 'photos', buildPhotoColumns(findAsset)),
+    buildCollectionFile('shape', 'shapes', SHAPE_COLUMNS),
+    buildCollectionFile('sample_field', 'fields', FIELD_COLUMNS),
+    buildCollectionFile('project', 'settings', SETTINGS_COLUMNS),
+  ];
+}
+
+/** Returns null if `rows` is empty. */
+function buildCsvFile<Row>(
+  project: ProjectSession,
+  subject: string,
+  columns: readonly Column<Row>[],
+  rows: readonly Row[],
+): SharedFile | null {
+  if (rows.length === 0) return null;
+
+  return {
+    name: buildFileName(getProjectName(project.summary.value), `unsent-${subject}`, 'csv'),
+    mimeType: 'text/csv',
+    bytes: writeCsv(columns, rows),
+  };
 }
 
 function buildPhotoColumns(findAsset: FindAsset): Column<Photo>[] {
