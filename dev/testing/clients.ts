@@ -171,6 +171,16 @@ export async function saveAndSync(
   await syncMember(member);
 }
 
+/** Queues `records` without starting a sync. */
+export async function saveOffline(
+  member: TestMember,
+  records: readonly RecordInput[],
+): Promise<void> {
+  member.device.setState({ isAirplaneMode: true });
+  await member.project.saveRecords(records);
+  member.device.setState({ isAirplaneMode: false });
+}
+
 /** Starts the services again from the client's disk, as after the app is killed. */
 export async function restartClient(client: TestClient): Promise<TestClient> {
   const { backend, device, disk } = client;

@@ -147,12 +147,12 @@ test('sync after a demotion and a removal', async ({ backend, launchProject }) =
   await captureScreen(app, 'sync-rejected-write');
 });
 
-test('damaged outbox', async ({ backend, launchProject }) => {
+test('corrupt outbox', async ({ backend, launchProject }) => {
   const owner = await createOwner(backend, { records: [buildAsset()] });
   const app = await launchProject(owner);
   await app.page.evaluate(async (projectId) => {
     const { user } = (await window.quadratDev.services).auth.state.getState();
-    user?.projects.getProject(projectId).outbox.wasDamaged.setState(true);
+    user?.projects.getProject(projectId).outbox.wasCorrupt.setState(true);
   }, owner.project.id);
-  await captureScreen(app, 'map-damaged-outbox');
+  await captureScreen(app, 'map-corrupt-outbox');
 });

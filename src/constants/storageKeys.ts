@@ -1,3 +1,5 @@
+const PROJECTS_SCOPE = 'project';
+
 export const SECURE_KEYS = {
   deviceKey: 'device-key',
   signIn: 'sign-in',
@@ -15,8 +17,8 @@ export const STORAGE_KEYS = {
   account: 'account',
   isRecoveryKeySaved: 'is-recovery-key-saved',
   projectListing: 'project-listing',
-  projects: 'project',
-  getProjectScope: (projectId: string): string => `project/${projectId}`,
+  projects: PROJECTS_SCOPE,
+  getProjectScope: (projectId: string): string => `${PROJECTS_SCOPE}/${projectId}`,
 
   // Project scope
   summary: 'summary',

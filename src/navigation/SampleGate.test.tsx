@@ -42,7 +42,7 @@ it.each([
   ['AssetDetail', { assetId: ASSET.id }],
   ['Export', { kind: 'samples' }],
   ['Tabs', { screen: 'Tables' }],
-])('holds back %s %j while the samples load', async (name, params) => {
+])('defers %s %j while the samples load', async (name, params) => {
   const { navigate } = await renderWhileLoading();
 
   await navigate(name, params);

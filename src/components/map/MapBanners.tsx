@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { MapTokenBanner } from '@/components/map/MapTokenBanner';
 import { ApprovalBanner } from '@/components/member/ApprovalBanner';
 import { UnsavedDraftBanner } from '@/components/record/UnsavedDraftBanner';
-import { DamagedOutboxBanner } from '@/components/sync/DamagedOutboxBanner';
+import { CorruptOutboxBanner } from '@/components/sync/CorruptOutboxBanner';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAreSamplesLoaded } from '@/hooks/useRecords';
 
@@ -15,7 +15,7 @@ export function MapBanners(): ReactNode {
 
   return (
     <View style={{ backgroundColor: colors.warningSoft }}>
-      <DamagedOutboxBanner />
+      <CorruptOutboxBanner />
       {areSamplesLoaded && <UnsavedDraftBanner />}
       <ApprovalBanner />
       <MapTokenBanner />

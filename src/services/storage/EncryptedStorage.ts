@@ -71,8 +71,8 @@ export class EncryptedStorage {
   }
 
   async listScopeNames(): Promise<string[]> {
-    const keys = await this.listKeys();
-    return uniq(keys.flatMap((key) => key.split('/').slice(0, -1)[0] ?? []));
+    const scopedKeys = (await this.listKeys()).filter((key) => key.includes('/'));
+    return uniq(scopedKeys.map((key) => key.slice(0, key.indexOf('/'))));
   }
 
   async clear(): Promise<void> {

@@ -6,11 +6,8 @@ import { dropCorruptSegments, SegmentedList } from '@/services/storage/Segmented
 import type { OutboxEntry, OutboxStatus } from '@/types/sync';
 import { ignoreCorruption } from '@/utils/errors';
 
-interface Repair {
-  repairedAt: number;
-}
-
-type EntryList = SegmentedList<OutboxEntry, Repair | null>;
+/** Its metadata is the stored value of `wasCorrupt`. */
+type EntryList = SegmentedList<OutboxEntry, boolean>;
 
 export function isPending({ status }: OutboxEntry): boolean {
   return status === 'pending';
@@ -26,26 +23,26 @@ export function isRejected({ status }: OutboxEntry): boolean {
  */
 export class Outbox {
   readonly store: StoreApi<readonly OutboxEntry[]>;
-  /** True from the repair of a damaged outbox until the user has read the warning. */
-  readonly wasDamaged: StoreApi<boolean>;
+  /** True from the repair of a corrupt outbox until the user has read the warning. */
+  readonly wasCorrupt: StoreApi<boolean>;
 
   private constructor(private readonly list: EntryList) {
     this.store = createStore<readonly OutboxEntry[]>(() => list.getItems());
-    this.wasDamaged = createStore(() => list.metadata !== null);
+    this.wasCorrupt = createStore(() => list.metadata);
   }
 
-  /** Keeps every readable entry of a damaged outbox, so one bad value cannot block the others. */
+  /** Keeps every readable entry of a corrupt outbox, so one bad value cannot block the others. */
   static async load(storage: EncryptedStorage): Promise<Outbox> {
     const list = await ignoreCorruption(loadList(storage));
     if (list) return new Outbox(list);
 
-    await dropCorruptSegments(storage, { repairedAt: Date.now() } satisfies Repair);
+    await dropCorruptSegments(storage, true);
     return new Outbox(await loadList(storage));
   }
 
-  async acknowledgeDamage(): Promise<void> {
-    await this.list.appendItems([], null);
-    this.wasDamaged.setState(false);
+  async acknowledgeCorruption(): Promise<void> {
+    await this.list.appendItems([], false);
+    this.wasCorrupt.setState(false);
   }
 
   getPendingWrites(): OutboxEntry[] {
@@ -89,7 +86,7 @@ export class Outbox {
 }
 
 async function loadList(storage: EncryptedStorage): Promise<EntryList> {
-  const list = await SegmentedList.open<OutboxEntry, Repair | null>(storage, null);
+  const list = await SegmentedList.open<OutboxEntry, boolean>(storage, false);
   await list.loadItems();
   return list;
 }

@@ -75,7 +75,7 @@ it('loads the samples on a second attempt after a read error', async () => {
   expect(records.getSamples()).toHaveLength(1);
 });
 
-it('treats a project whose samples are damaged as not downloaded', async () => {
+it('treats a project whose samples are corrupt as not downloaded', async () => {
   const owner = await createSampledProject();
   const keys = await owner.disk.values.getAllKeys();
   await owner.disk.values.removeMany(keys.filter((key) => SAMPLE_SEGMENT_KEY.test(key)));

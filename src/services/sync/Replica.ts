@@ -133,7 +133,7 @@ export class Replica {
   }
 }
 
-/** The server has every confirmed record, so the next pull replaces a damaged cache. */
+/** The server has every confirmed record, so the next pull replaces a corrupt cache. */
 async function openCache(storage: EncryptedStorage): Promise<RecordCache> {
   const openList = () => SegmentedList.open(storage, EMPTY_CHECKPOINT, getCacheGroup);
   return (await ignoreCorruption(openList())) ?? storage.clear().then(openList);

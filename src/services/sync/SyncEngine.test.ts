@@ -10,6 +10,7 @@ import {
   createOwner,
   restartMember,
   saveAndSync,
+  saveOffline,
   syncMember,
 } from '@dev/testing/clients';
 
@@ -25,12 +26,6 @@ async function createTeam() {
     backend: { ...server, sendRequest: (config) => link.send(config) },
   });
   return { server, link, owner, editor };
-}
-
-async function saveOffline(member, records) {
-  member.device.setState({ isAirplaneMode: true });
-  await member.project.saveRecords(records);
-  member.device.setState({ isAirplaneMode: false });
 }
 
 const listStatuses = ({ project }) => project.outbox.store.getState().map(({ status }) => status);
@@ -187,7 +182,7 @@ it('rejects a write whose request the server can never accept', async () => {
   expect(listStatuses(editor)).toEqual(['invalid']);
 });
 
-it('downloads a damaged cache again and keeps the queue', async () => {
+it('downloads a corrupt cache again and keeps the queue', async () => {
   const { editor } = await createTeam();
   await saveOffline(editor, [buildSample({ assetId: asset.id })]);
   const keys = await editor.disk.values.getAllKeys();

@@ -46,7 +46,7 @@ export class SyncEngine {
       pulledFraction: 0,
       error: null,
     }));
-    // Loading a damaged cache resets the checkpoint.
+    // Loading a corrupt cache resets the checkpoint.
     options.replica.loadStage.subscribe(() => this.progress.setState(this.readCheckpoint()));
   }
 

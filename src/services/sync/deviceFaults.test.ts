@@ -8,6 +8,7 @@ import {
   restartClient,
   restartMember,
   saveAndSync,
+  saveOffline,
   syncMember,
 } from '@dev/testing/clients';
 import { corruptValue } from '@dev/testing/corruptValue';
@@ -18,12 +19,6 @@ const SAMPLE = buildSample({ assetId: ASSET.id });
 async function createTeam() {
   const owner = await createOwner(createMemoryServer(), { records: [ASSET] });
   return { owner, editor: await addMember(owner) };
-}
-
-async function saveOffline({ device, project }, record) {
-  device.setState({ isAirplaneMode: true });
-  await project.saveRecords([record]);
-  device.setState({ isAirplaneMode: false });
 }
 
 async function restartAndRefresh(member) {
@@ -44,7 +39,7 @@ describe('a corrupt stored value', () => {
     'outbox/manifest',
   ])('does not stop the queue from being sent: %s', async (name) => {
     const { owner, editor } = await createTeam();
-    await saveOffline(editor, SAMPLE);
+    await saveOffline(editor, [SAMPLE]);
     await corruptValue(editor.disk, name);
 
     await (await restartAndRefresh(editor)).sync.syncNow();
@@ -70,7 +65,7 @@ describe('a corrupt stored value', () => {
 
   it('does not hide the unsent work of a removed member', async () => {
     const { owner, editor } = await createTeam();
-    await saveOffline(editor, SAMPLE);
+    await saveOffline(editor, [SAMPLE]);
     await corruptValue(editor.disk, 'summary');
     await removeMember(owner, editor);
 
@@ -81,8 +76,8 @@ describe('a corrupt stored value', () => {
 
   it('loses only its own segment of the outbox', async () => {
     const { editor } = await createTeam();
-    await saveOffline(editor, buildAsset({ notes: 'x'.repeat(40_000) }));
-    await saveOffline(editor, SAMPLE);
+    await saveOffline(editor, [buildAsset({ notes: 'x'.repeat(40_000) })]);
+    await saveOffline(editor, [SAMPLE]);
     await corruptValue(editor.disk, 'outbox/0');
 
     const { project } = await restartMember(editor);
@@ -92,13 +87,13 @@ describe('a corrupt stored value', () => {
 });
 
 describe('a failing cipher', () => {
-  const breakCipher = () =>
+  const injectCipherFailure = () =>
     jest.spyOn(crypto.subtle, 'decrypt').mockRejectedValue(new Error('cipher failed'));
 
   it('does not make a pull skip a record', async () => {
     const { owner, editor } = await createTeam();
     await saveAndSync(owner, [SAMPLE]);
-    const decrypt = breakCipher();
+    const decrypt = injectCipherFailure();
     await editor.project.sync.syncNow();
     decrypt.mockRestore();
 
@@ -111,7 +106,7 @@ describe('a failing cipher', () => {
     const { owner, editor } = await createTeam();
     await removeMember(owner, await addMember(owner));
     await syncMember(owner);
-    breakCipher();
+    injectCipherFailure();
 
     await expect(editor.user.projects.refreshProjects()).rejects.toThrow('cipher failed');
 

@@ -9,7 +9,7 @@ import { pressButton } from '@dev/testing/screenActions';
 
 const WARNING = /Some unsynced work may be missing/;
 
-/** Opens the project on the second start after the damage. */
+/** Opens the project on the second start after the corruption. */
 async function renderRepairedProject() {
   const owner = await createOwner(createMemoryServer());
   owner.device.setState({ isAirplaneMode: true });
@@ -22,7 +22,7 @@ async function renderRepairedProject() {
   return owner;
 }
 
-it('warns of a damaged outbox, even after another restart', async () => {
+it('warns of a corrupt outbox, even after another restart', async () => {
   await renderRepairedProject();
 
   expect(await screen.findByText(WARNING)).toBeOnTheScreen();
@@ -34,5 +34,5 @@ it('does not warn again once the user has read it', async () => {
   await pressButton('Got it');
 
   await waitFor(() => expect(screen.queryByText(WARNING)).toBeNull());
-  expect((await restartMember(owner)).project.outbox.wasDamaged.getState()).toBe(false);
+  expect((await restartMember(owner)).project.outbox.wasCorrupt.getState()).toBe(false);
 });

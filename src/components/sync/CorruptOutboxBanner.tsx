@@ -5,11 +5,11 @@ import { Banner } from '@/components/shared/Banner';
 import { useOpenProject } from '@/contexts/OpenProjectContext';
 import { useAction } from '@/hooks/useAction';
 
-export function DamagedOutboxBanner(): ReactNode {
+export function CorruptOutboxBanner(): ReactNode {
   const { outbox } = useOpenProject();
-  const wasDamaged = useStore(outbox.wasDamaged);
-  const acknowledgement = useAction(() => outbox.acknowledgeDamage());
-  if (!wasDamaged) return null;
+  const wasCorrupt = useStore(outbox.wasCorrupt);
+  const acknowledgement = useAction(() => outbox.acknowledgeCorruption());
+  if (!wasCorrupt) return null;
 
   return (
     <Banner
